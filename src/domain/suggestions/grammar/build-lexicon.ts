@@ -1,0 +1,116 @@
+import type { Language } from "../languages/language";
+import { foldText, type Lexicon, type NumberValue } from "./tokenize";
+
+const MIN_CORRECTED_WORD_LENGTH = 5;
+const UMLAUT_SPELLINGS: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue", ß: "ss" };
+const WORD_WITH_UMLAUT = /[a-z]*[äöüß][a-zäöüß]*/g;
+
+/** A letter, and what text recognition tends to read in its place. */
+const MISREADINGS = [
+  ["o", "0"],
+  ["l", "1"],
+  ["l", "i"],
+  ["i", "l"],
+  ["i", "1"],
+  ["m", "rn"],
+] as const;
+
+/** Whole tokens that text recognition misreads. A correction keeps the length. */
+const MISREAD_TOKENS = [
+  ["spm", "5pm"],
+  ["lpm", "1pm"],
+  ["lst", "1st"],
+  ["ler", "1er"],
+  ["oo", "00"],
+] as const;
+
+/** Reads "one|a, two" as [["one", "a"], ["two"]]. */
+export function parseWordTable(table: string): string[][] {
+  return table.split(",").map((entry) => entry.split("|").map((word) => word.trim()));
+}
+
+function splitWords(words: string): string[] {
+  return words.trim().split(/\s+/).map(foldText);
+}
+
+function listNumberWords({ numbers }: Language): [string, NumberValue][] {
+  const entries: [string, NumberValue][] = [];
+  function addWords(words: string[], value: number, isOrdinal = false): void {
+    for (const word of words) {
+      entries.push([foldText(word), { value, isOrdinal }]);
+      entries.push([foldText(spellOutUmlauts(word)), { value, isOrdinal }]);
+    }
+  }
+  const cardinals = parseWordTable(numbers.cardinals);
+  cardinals.forEach((words, value) => addWords(words, value));
+  parseWordTable(numbers.tens).forEach(([tens = ""], tensIndex) => {
+    const tensValue = (tensIndex + 2) * 10;
+    addWords([tens], tensValue);
+    cardinals.slice(1, 10).forEach((units, unitIndex) => {
+      const words = units.flatMap((unit) => numbers.joinTensAndUnit(tens, unit));
+      addWords(words, tensValue + unitIndex + 1);
+    });
+  });
+  parseWordTable(numbers.ordinalStems).forEach((stems, index) => {
+    const words = stems.flatMap((stem) => numbers.ordinalEndings.map((ending) => stem + ending));
+    addWords(words, index + 1, true);
+  });
+  return entries;
+}
+
+function listPrefixes(phrase: string): string[] {
+  const words = phrase.split(" ");
+  return words.slice(1).map((_, index) => words.slice(0, index + 1).join(" "));
+}
+
+function spellOutUmlauts(word: string): string {
+  return word.replace(/[äöüß]/g, (letter) => UMLAUT_SPELLINGS[letter] ?? letter);
+}
+
+/** The word with two inner letters swapped or with one letter misread. */
+function listMisspellings(word: string): string[] {
+  const swaps = [...word.slice(3)].map((_, offset) => {
+    const index = offset + 1;
+    return word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
+  });
+  const misreadings = MISREADINGS.map(([letter, misread]) => word.replace(letter, misread));
+  return word.length > MIN_CORRECTED_WORD_LENGTH ? [...swaps, ...misreadings] : misreadings;
+}
+
+function listCorrections(language: Language): (readonly [string, string])[] {
+  const names = parseWordTable(`${language.months},${language.weekdays}`)
+    .map(([name = ""]) => foldText(name))
+    .filter((name) => name.length >= MIN_CORRECTED_WORD_LENGTH);
+  const umlautWords = JSON.stringify(language).match(WORD_WITH_UMLAUT) ?? [];
+  return [
+    ...names.flatMap((name) => listMisspellings(name).map((typo) => [typo, name] as const)),
+    ...umlautWords.map((word) => [spellOutUmlauts(word), foldText(word)] as const),
+  ];
+}
+
+function listMonths({ months }: Language): [string, number][] {
+  return parseWordTable(months).flatMap((names, index) =>
+    names.map((name): [string, number] => [foldText(name), index + 1]),
+  );
+}
+
+function listAbbreviations(language: Language): string[] {
+  const monthAbbreviations = parseWordTable(language.months).flatMap((names) => names.slice(1));
+  const weekdayAbbreviations = parseWordTable(language.shortWeekdays).flat();
+  return splitWords(
+    [...monthAbbreviations, ...weekdayAbbreviations, language.abbreviations].join(" "),
+  );
+}
+
+/** Where two languages share a word, the later one wins. */
+export function buildLexicon(languages: readonly Language[]): Lexicon {
+  const numbers = new Map(languages.flatMap(listNumberWords));
+  return {
+    months: new Map(languages.flatMap(listMonths)),
+    numbers,
+    numberPrefixes: new Set([...numbers.keys()].flatMap(listPrefixes)),
+    ordinalSuffixes: new Set(languages.flatMap(({ numbers }) => splitWords(numbers.suffixes))),
+    abbreviations: new Set(languages.flatMap(listAbbreviations)),
+    corrections: new Map([...MISREAD_TOKENS, ...languages.flatMap(listCorrections)]),
+  };
+}

@@ -1,0 +1,72 @@
+import type { Recurrence } from "@/domain/task/task";
+
+import type { PhraseKind } from "../suggestion";
+
+/** A "context" phrase claims words that look like a value and are not, such as "Chapter 3.4". */
+export type MatchKind = PhraseKind | "context";
+
+export type DayPart = "morning" | "afternoon" | "evening" | "night";
+
+type DateFields = {
+  year?: number;
+  month?: number;
+  day?: number;
+  /** 0 is Sunday. */
+  weekday?: number;
+  /** Counts days, or occurrences of `weekday`, within a month. -1 is the last one. */
+  nth?: number;
+  dayOffset?: number;
+  weekOffset?: number;
+  monthOffset?: number;
+  /** `count` times `unitDays` or `unitMonths` is added to the date. */
+  count?: number;
+  unitDays?: number;
+  unitMonths?: number;
+  isSubtracted?: boolean;
+  /** `weekday` may be today; otherwise it is the next one after today. */
+  includesToday?: boolean;
+  /** Holds the weekday to pick in the resulting week: "Tuesday in two weeks". */
+  target?: Fields;
+  role?: "deadline" | "attribute" | "possessive";
+};
+
+type TimeFields = {
+  hour?: number;
+  minute?: number;
+  /** Hour and minute as one number: 730. */
+  compactTime?: number;
+  minutesAfter?: number;
+  minutesBefore?: number;
+  meridiem?: "am" | "pm";
+  dayPart?: DayPart;
+  /** The half of the day that an activity such as "dinner" suggests. */
+  likelyMeridiem?: "am" | "pm";
+  /** The hour is on the 24-hour clock even when it is below 13: "06:30". */
+  isLiteralHour?: boolean;
+  /** Written as on a digital clock, "8:30", and not as spoken, "half eight". */
+  isDigital?: boolean;
+  /** The time is now plus the duration fields. */
+  isFromNow?: boolean;
+};
+
+type DurationFields = {
+  hours?: number;
+  tenths?: number;
+  hundredths?: number;
+  quarters?: number;
+  minutes?: number;
+};
+
+/** What a template captured. A sequence merges the fields of its parts, and later ones win. */
+export type Fields = DateFields &
+  TimeFields &
+  DurationFields &
+  Partial<Pick<Recurrence, "frequency" | "interval">> & {
+    kind?: MatchKind;
+    /** The end of a range of dates or times. */
+    end?: Fields;
+    isNotUrgent?: boolean;
+  };
+
+/** A template, or templates with the fields that each one sets. See parse-template.ts. */
+export type RuleDefinition = string | Record<string, Fields>;

@@ -1,0 +1,174 @@
+import { normalizeForSearch } from "@/domain/task/task-text";
+
+/** What separates a token from the one before. Hyphens in words and apostrophes are not tokens. */
+export type Gap = "none" | "hyphen" | "apostrophe" | "space" | "line" | "paragraph";
+
+export type NumberValue = { value: number; isOrdinal: boolean };
+
+export type Token = {
+  /** Folded and with its spelling repaired. */
+  text: string;
+  sourceText: string;
+  start: number;
+  end: number;
+  kind: "word" | "digits" | "symbol";
+  gap: Gap;
+  /** Set for digits and for number words. */
+  number: NumberValue | undefined;
+  /** Set for the name of a month; 1 is January. */
+  month: number | undefined;
+  /** The token is an abbreviation, and `end` includes its dot. */
+  hasDot: boolean;
+};
+
+/** The words that the tokenizer needs to know, all folded. */
+export type Lexicon = {
+  months: ReadonlyMap<string, number>;
+  numbers: ReadonlyMap<string, NumberValue>;
+  /** The leading words of each number that has several: "twenty" for "twenty five". */
+  numberPrefixes: ReadonlySet<string>;
+  ordinalSuffixes: ReadonlySet<string>;
+  abbreviations: ReadonlySet<string>;
+  corrections: ReadonlyMap<string, string>;
+};
+
+// A run of letters and digits, which a hyphen may break across lines, or one other character.
+const CHUNK = /[\p{L}\p{M}\d]+(?:-\r?\n\p{Ll}+)?|\S/gu;
+const PIECE = /\d+|\D+/g;
+const PLAIN_WORD = /^[a-z]+$/;
+const LETTER = /^\p{L}/u;
+const DIGIT = /\d/;
+const NON_ASCII = /[^ -~]/;
+const LINE_BREAK = /\r\n?|\n/g;
+const WRAP_HYPHEN = /-\r?\n/;
+const DASH = /[\u2010-\u2015\u2212]/;
+const APOSTROPHE = /^['’`´]$/;
+const MISREAD_ONE = /^[li](?=[\do]*\d)/;
+const MISREAD_ZERO = /(\d)o(?![a-np-z])|(\d)oo(?![a-z])|^o(?=\d\d?$)/g;
+
+export function foldText(text: string): string {
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  return normalizeForSearch(text).replace(WRAP_HYPHEN, "").replace(DASH, "-");
+}
+
+export function isCapitalized({ sourceText }: Token): boolean {
+  return sourceText.charAt(0) !== sourceText.charAt(0).toLowerCase();
+}
+
+function getWhitespaceGap(whitespace: string): Gap {
+  if (whitespace === "") return "none";
+  if (whitespace === " ") return "space";
+  const lineBreakCount = whitespace.match(LINE_BREAK)?.length ?? 0;
+  if (lineBreakCount === 0) return "space";
+  return lineBreakCount === 1 ? "line" : "paragraph";
+}
+
+/** Text recognition reads 15 as "l5" and 2027 as "2O27". The length stays the same. */
+function repairDigits(chunk: string): string {
+  return chunk.replace(MISREAD_ONE, "1").replace(MISREAD_ZERO, (match) => match.replace(/o/g, "0"));
+}
+
+function createToken(text: string, sourceText: string, start: number, gap: Gap): Token {
+  const end = start + sourceText.length;
+  const number = undefined;
+  return { text, sourceText, start, end, kind: "word", gap, number, month: number, hasDot: false };
+}
+
+/** Splits "3pm" into "3" and "pm". */
+function splitChunk(chunk: string, start: number, gap: Gap, lexicon: Lexicon): Token[] {
+  const foldedChunk = foldText(chunk);
+  const text = lexicon.corrections.get(foldedChunk) ?? foldedChunk;
+  if (!DIGIT.test(text) || text.length !== chunk.length) {
+    return [createToken(text, chunk, start, gap)];
+  }
+  let offset = 0;
+  return (repairDigits(text).match(PIECE) ?? []).map((piece) => {
+    const sourceText = chunk.slice(offset, offset + piece.length);
+    const token = createToken(piece, sourceText, start + offset, offset === 0 ? gap : "none");
+    offset += piece.length;
+    return token;
+  });
+}
+
+function classifyToken(token: Token, lexicon: Lexicon): void {
+  const { text } = token;
+  if (PLAIN_WORD.test(text) || LETTER.test(text)) {
+    token.number = lexicon.numbers.get(text);
+    token.month = lexicon.months.get(text);
+  } else if (DIGIT.test(text)) {
+    token.kind = "digits";
+    token.number = { value: Number(text), isOrdinal: false };
+  } else {
+    token.kind = "symbol";
+  }
+}
+
+/** Adds `token` to the end of `tokens`, or folds it into the tokens that are there. */
+function appendToken(tokens: Token[], token: Token, lexicon: Lexicon): void {
+  const previous = tokens[tokens.length - 1];
+  if (!previous || token.gap !== "none") {
+    tokens.push(token);
+  } else if (previous.number && !previous.number.isOrdinal && isSuffix(previous, token, lexicon)) {
+    previous.text += token.text;
+    previous.number = { value: previous.number.value, isOrdinal: true };
+    previous.end = token.end;
+  } else if (token.text === "." && !previous.hasDot && isAbbreviation(previous, lexicon)) {
+    previous.hasDot = true;
+    previous.end = token.end;
+  } else if (token.kind === "word" && isWordJoiner(previous, tokens[tokens.length - 2])) {
+    const gap = previous.text === "-" ? "hyphen" : "apostrophe";
+    tokens[tokens.length - 1] = { ...token, gap };
+  } else {
+    tokens.push(token);
+  }
+}
+
+function isSuffix(previous: Token, token: Token, lexicon: Lexicon): boolean {
+  return previous.kind === "digits" && lexicon.ordinalSuffixes.has(token.text);
+}
+
+function isAbbreviation({ kind, text }: Token, lexicon: Lexicon): boolean {
+  return kind === "word" && (text.length === 1 || lexicon.abbreviations.has(text));
+}
+
+function isWordJoiner(symbol: Token, tokenBefore: Token | undefined): boolean {
+  const isJoiner = symbol.text === "-" || APOSTROPHE.test(symbol.text);
+  return isJoiner && symbol.gap === "none" && (tokenBefore?.kind ?? "symbol") !== "symbol";
+}
+
+/** Turns "forty", "five" into one token. */
+function mergeNumberWords(tokens: readonly Token[], lexicon: Lexicon): Token[] {
+  const mergedTokens: Token[] = [];
+  let nextIndex = 0;
+  tokens.forEach((token, index) => {
+    if (index < nextIndex) return;
+    let mergedToken = token;
+    let text = token.text;
+    for (let lastIndex = index + 1; lexicon.numberPrefixes.has(text); lastIndex += 1) {
+      const lastToken = tokens[lastIndex];
+      if (!lastToken) break;
+      text = `${text} ${lastToken.text}`;
+      const number = lexicon.numbers.get(text);
+      if (!number) continue;
+      mergedToken = { ...token, text, number, end: lastToken.end };
+      nextIndex = lastIndex + 1;
+    }
+    mergedTokens.push(mergedToken);
+  });
+  return mergedTokens;
+}
+
+export function tokenize(text: string, lexicon: Lexicon): Token[] {
+  const tokens: Token[] = [];
+  let previousEnd = 0;
+  for (const { 0: chunk, index } of text.matchAll(CHUNK)) {
+    const gap =
+      tokens.length === 0 ? "paragraph" : getWhitespaceGap(text.slice(previousEnd, index));
+    for (const token of splitChunk(chunk, index, gap, lexicon)) {
+      classifyToken(token, lexicon);
+      appendToken(tokens, token, lexicon);
+    }
+    previousEnd = index + chunk.length;
+  }
+  return mergeNumberWords(tokens, lexicon);
+}

@@ -1,0 +1,230 @@
+import type { DayPart, Fields } from "../grammar/fields";
+import type { Language } from "./language";
+
+const WEEKDAYS = "sonntag, montag, dienstag, mittwoch, donnerstag, freitag, samstag|sonnabend";
+const DAY_PART_SUFFIXES: Record<DayPart, string[]> = {
+  morning: ["morgen", "morgens", "früh", "frühmorgens", "vormittag", "vormittags"],
+  afternoon: ["mittag", "mittags", "nachmittag", "nachmittags"],
+  evening: ["abend", "abends", "spätabends"],
+  night: ["nacht", "nachts"],
+};
+
+/** German writes a weekday and a part of the day as one word: "Freitagabend". */
+function listCompoundDays(): [string, Fields][] {
+  return WEEKDAYS.split(", ").flatMap((names, weekday) =>
+    Object.entries(DAY_PART_SUFFIXES).map(([dayPart, suffixes]): [string, Fields] => [
+      names
+        .split("|")
+        .flatMap((name) => suffixes.map((suffix) => name + suffix))
+        .join(" | "),
+      { weekday, dayPart: dayPart as DayPart },
+    ]),
+  );
+}
+
+export const GERMAN: Language = {
+  code: "de",
+  months: `januar|jan|jänner, februar|feb|febr, märz|mär|mrz, april|apr, mai, juni|jun, juli|jul,
+    august|aug, september|sep|sept, oktober|okt, november|nov, dezember|dez`,
+  weekdays: WEEKDAYS,
+  shortWeekdays: "so|son, mo|mon, di|die, mi|mit, do|don, fr|fre, sa|sam",
+  habitualWeekdays: "sonntags, montags, dienstags, mittwochs, donnerstags, freitags, samstags",
+  abbreviations: "nr ca bzw ggf evtl inkl zzgl usw str std hr fam kap bzgl wg spät med dipl",
+  numbers: {
+    cardinals: `null, eins|ein, zwei|zwo, drei, vier, fünf, sechs, sieben, acht, neun, zehn, elf,
+      zwölf, dreizehn, vierzehn, fünfzehn, sechzehn, siebzehn, achtzehn, neunzehn`,
+    tens: "zwanzig, dreißig, vierzig, fünfzig, sechzig, siebzig, achtzig, neunzig",
+    joinTensAndUnit: (tens, unit) => [`${unit}und${tens}`],
+    ordinalStems: `erst, zweit, dritt, viert, fünft, sechst, siebt, acht, neunt, zehnt, elft, zwölft,
+      dreizehnt, vierzehnt, fünfzehnt, sechzehnt, siebzehnt, achtzehnt, neunzehnt, zwanzigst,
+      einundzwanzigst, zweiundzwanzigst, dreiundzwanzigst, vierundzwanzigst, fünfundzwanzigst,
+      sechsundzwanzigst, siebenundzwanzigst, achtundzwanzigst, neunundzwanzigst, dreißigst,
+      einunddreißigst`,
+    ordinalEndings: ["e", "en", "er", "em", "es"],
+    suffixes: "te ten ter ste sten",
+  },
+  lastAfternoonHour: 5,
+  capitalizesNouns: true,
+  isVerbLast: true,
+  infinitiveEndings: ["en", "ern", "eln"],
+  phraseRules: {
+    the: "der | den | dem | die | des",
+    of: "des | der | im | von | vom",
+    and: "und",
+    in: "im | innerhalb [von | der nächsten] | binnen",
+    this: "diese | diesen | dieser | dieses | diesem",
+    linkWord: `um | am | im | mit | bei | beim | zum | zur | zu | und | oder | für | nach | ins | auf | an
+      | bis | ab | gegen | noch | mal | bitte | wegen | {the} | das | ist | sein | muss | nein | äh`,
+    today: "heute | heut | heutigen tag | am ende des tages | [genau] jetzt &{end}",
+    tomorrow: "morgen | morgigen tag",
+    dayAfterTomorrow: "übermorgen",
+    dayWithPart: { ...Object.fromEntries(listCompoundDays()), "heute {dayPart}": { dayOffset: 0 } },
+    dateLeadIn: "am | an | ab [dem] | zum",
+    deadlineLeadIn:
+      "[spätestens | fällig] bis [spätestens] [zum | zur | einschließlich] | spätestens | fällig | vor",
+    attributeLeadIn: "für | von",
+    dayUnit: "tag | tage | tagen | tages",
+    weekUnit: "woche | wochen",
+    monthUnit: "monat | monate | monaten | monats",
+    yearUnit: "jahr | jahre | jahren | jahres",
+    weekend: "wochenende",
+    next: "[in der] (nächste | nächsten | nächster | nächstes | kommende | kommenden | kommender | kommendes)",
+    last: "letzte | letzten | letzter",
+    endOf: "ende",
+    startOf: "anfang",
+    later: "später | ab jetzt",
+    after: "nach | ab",
+    before: "vor | vorher | früher",
+    count: { "eine | einer | einem | einen": { count: 1 }, "ein paar": { count: 2 } },
+    dayOfMonth: `(am | zum | bis [zum] | den) ({day 1-31} ~ . | {ordinal day 1-31}) &({phraseEnd} | !{capitalized} {word})
+      | (am | zum | bis [zum] | den) {day 13-31} ~ . | &({digits} ~ . ~ {digits} ~ . !(~ {digits})) {looseDate}
+      | (am | zum | bis [zum] | den | {anyWeekday} [,]) &({digits} ~ . {digits}) {looseDate}
+      | (am | zum | bis [zum] | den) {ordinal day 1-31} {ordinal month 1-12}`,
+    dateIdiom: {
+      "(übernächste | übernächsten | übernächster) (woche | {weekday})": { weekOffset: 2 },
+      "{weekday} [in der] (übernächste | übernächsten | übernächster) woche": { weekOffset: 2 },
+      "{weekday} nach dem nächsten | {weekday} in acht tagen": { count: 1, unitDays: 7 },
+      monatsende: { monthOffset: 0, nth: -1 },
+      heiligabend: { month: 12, day: 24 },
+      silvester: { month: 12, day: 31 },
+    },
+    at: "um | gegen | so (gegen | um)",
+    timeLeadIn: "ab | bis | von | nach | vor | für",
+    about: "ca | circa | zirka | etwa | ungefähr | so | rund | punkt | mindestens | gut | knapp",
+    clockWord: "uhr",
+    notMeridiem: "!~ am ({capitalized} | {weekday} | {number} | {dayPart} | {next})",
+    notHour: "ein",
+    digitalClock: "ein uhr [{spokenMinute}]",
+    noon: "mittag !(essen | machen | kochen) | 12 uhr mittags",
+    midnight: "mitternacht | mitternachts",
+    clockIdiom: {
+      "halb {hour 1-12}": { minutesBefore: 30 },
+      "viertel nach {clockBase}": { minutesAfter: 15 },
+      "(viertel vor | dreiviertel | drei viertel) {clockBase}": { minutesBefore: 15 },
+      "viertel {hour 1-12}": { minutesBefore: 45 },
+      "{minutesAfter 1-29} [{minuteUnit}] nach {clockBase}": {},
+      "{minutesBefore 1-29} [{minuteUnit}] vor {clockBase}": {},
+      "{minutesAfter 1-14} nach halb {hour 1-12}": { minutesBefore: 30 },
+      "{minutesBefore 1-14} vor halb {hour 1-12}": { minutesAfter: -30 },
+    },
+    clearTime: "&halb {clockIdiom} !{quantityUnit}",
+    morning: "morgen | früh | vormittag",
+    afternoon: "nachmittag",
+    evening: "abend",
+    night: "nacht",
+    dayPartLeadIn: "am [frühen | späten] | in der",
+    dayPartPhrase: {
+      "morgens | früh | frühmorgens | vormittags | in der frühe": { dayPart: "morning" },
+      "mittags | nachmittags": { dayPart: "afternoon" },
+      "abends | spätabends": { dayPart: "evening" },
+      nachts: { dayPart: "night" },
+    },
+    morningActivity: "frühstück | aufstehen | wecker | wecken",
+    eveningActivity: "abendessen | kino | konzert | feier | elternabend",
+    rangeFrom: "von | vom | zwischen | ab",
+    rangeTo: "bis [zum] | (aber | und) vor",
+    for: "für | dauer [:] | dauert",
+    hourUnit: "stunde | stunden | std | stündchen",
+    minuteUnit: "minuten",
+    fraction: {
+      "[eine | einer | ne] (halbe | halben | halbes)": { quarters: 2 },
+      "[eine | einer] viertel": { quarters: 1 },
+      "[eine | einer] (dreiviertel | drei viertel)": { quarters: 3 },
+    },
+    hours: {
+      "eine | einer | ne": { hours: 1 },
+      "anderthalb | eineinhalb": { tenths: 15 },
+      zweieinhalb: { tenths: 25 },
+      dreieinhalb: { tenths: 35 },
+      viereinhalb: { tenths: 45 },
+      fünfeinhalb: { tenths: 55 },
+      sechseinhalb: { tenths: 65 },
+      siebeneinhalb: { tenths: 75 },
+      "{hours 1-9} einhalb": { tenths: 5 },
+    },
+    durationIdiom: {
+      "[eine | einer | ne] viertelstunde": { quarters: 1 },
+      "[eine | einer | ne] dreiviertelstunde": { quarters: 3 },
+      "(eine | einer) minute": { minutes: 1 },
+      "ein paar stunden": { hours: 2 },
+      "ein paar minuten": { minutes: 2 },
+    },
+    duration: "[{for}] [{about}] {timeSpan} lang",
+    every: "jede | jeden | jedes | jeder | alle",
+    recurrenceIdiom: {
+      "jeden (werktag | wochentag | arbeitstag) | werktags | wochentags | an werktagen": {
+        frequency: "weekdays",
+      },
+      "[immer] {habitualWeekday}": { frequency: "weekly" },
+      "einmal (pro | im | am | die | in der) {period}": {},
+      täglich: { frequency: "daily" },
+      wöchentlich: { frequency: "weekly" },
+      zweiwöchentlich: { frequency: "weekly", interval: 2 },
+      monatlich: { frequency: "monthly" },
+      vierteljährlich: { frequency: "monthly", interval: 3 },
+      jährlich: { frequency: "yearly" },
+    },
+    urgent: `[(es | das) ist | ist] [sehr | ganz] (dringend | eilig | wichtig) | dringende | dringender | dringendes
+      | dringenden | [es] eilt | sofort | umgehend | unverzüglich | schnellstens | schnellstmöglich | baldmöglichst
+      | so (schnell | bald) wie möglich | (hohe | höchste) (priorität | prio)`,
+    negation: "nicht | nichts | kein | keine | statt",
+    negationFiller: "so | sehr | ganz | mehr | besonders | wirklich | allzu",
+    numberLabel: `kapitel | kap | seite | seiten | s | aufgabe | aufgaben | übung | übungen | abschnitt | lektion
+      | folie | folien | raum | zimmer | gleis | nr | nummer | größe | klasse | band | folge | staffel | § | note | kw`,
+    quantityUnit:
+      "prozent | stück | gramm | meter | zoll | personen | leute | grad | seiten | pfund | tasse | cent",
+    streetWord: "straße | str",
+    honorific: "herr | herrn | frau",
+    namePrefix:
+      "herr | herrn | frau | familie | onkel | tante | straße des | platz des | (bild | welt) am",
+    pastPhrase: `[von] (gestern | vorgestern) [{dayPart}] [{clockTime}] | seit [dem] {singleDay}
+      | ({last} | vergangenen | vergangene | vorigen | vorige) ({weekday} | woche) [{clockTime}]
+      | vom [{anyWeekday} [,]] ({calendarDate} | {looseDate} | {weekday}) !{rangeTo}
+      | (protokoll | notizen | fotos | mail | reste) von {singleDay} | vor ({dateSpan} | {timeSpan})`,
+    falsePhrase: `(guten | gute | schönen | einen | den [ganzen]) {dayPart} | heute (show | journal) | (zu | zum) mittag
+      | {number} ~ : ~ {number} (gewonnen | verloren) | (die | mit | so | son) &{end} | (am | für) (die | mit | so)`,
+    correction:
+      "[ach] nein [warte | doch] | nee | äh | ich meine | quatsch | sondern | [doch] lieber | besser | verschoben auf",
+  },
+  documentRules: {
+    referenceLabel: `rechnungsdatum | belegdatum | bestelldatum | lieferdatum | leistungsdatum | ausstellungsdatum | geburtsdatum
+      | kaufdatum | druckdatum | ablesedatum | buchungsdatum | geboren | geb | stand | ausgestellt | gedruckt | erstellt
+      | veröffentlicht | aktualisiert | eingegangen | zeitraum | abrechnungszeitraum | leistungszeitraum | versicherungszeitraum
+      | vertragsbeginn | versicherungsbeginn | laufzeit | gültig ab | gegründet`,
+    deadlineCue: `bis | spätestens | fällig | fälligkeit | frist | zahlbar | zahlungsziel | abgabe | anmeldeschluss
+      | einsendeschluss | abgabetermin | fälligkeitsdatum | endet | läuft | innerhalb`,
+    openingHoursCue: `öffnungszeiten | sprechzeiten | sprechstunde | sprechstunden | bürozeiten | geschäftszeiten
+      | servicezeiten | geöffnet | geschlossen | erreichbar | erreichen | sekretariat`,
+    pastTense: `war | waren | wurde | wurden | hatte | hatten | fand | fanden | kam | kamen | dank | danke | danken | seit
+      | erhalten | eingegangen | gefunden | teilgenommen | stattgefunden | gewonnen`,
+    noActionCue: `nichts [weiter] (zu tun | tun | unternehmen | veranlassen) | (für ihre | zu ihren) unterlagen | in kraft
+      | (gilt | gelten) ab | (erhöht | ändert | ändern) sich | (dankend | bereits) (erhalten | bezahlt)`,
+    greeting: "(liebe | lieber | liebes) &{capitalized} | sehr (geehrte | geehrter) | guten tag",
+    closing: `[mit] (freundlichen | herzlichen | besten | sportlichen) grüßen | (viele | herzliche | freundliche | liebe | beste) grüße
+      | für ihren (einkauf | besuch)`,
+    actionHeading: `aufgaben | aufgabenliste | zu erledigen | erledigen | erledigungen | checkliste | einkaufsliste | packliste
+      | nächste schritte | maßnahmen | offene punkte | hausaufgaben | nicht vergessen | besorgungen`,
+    fieldLabel: `datum | uhrzeit | zeit | wann | wer | was | wo | ort | aufgabe | frist | fällig | beginn | zuständig | offen
+      | verantwortlich | betreff | uhr | termin | spätestens`,
+    paymentWord: `zahlbar | zahlung | zahlen | betrag | rechnung | rechnungsbetrag | gesamtbetrag | überweisen | zahlungsziel
+      | nachzahlung | summe | beitrag | fälligkeit`,
+    eventWord: `termin | termine | besprechung | sitzung | treffen | untersuchung | prüfung | ausflug | elternabend | einladung
+      | feier | versammlung | wartung | ablesung | lieferung | geburtstag`,
+    pronoun: "er | es | dieser | diese | dies | dieses | ihn",
+    actionVerb: `anrufen | kaufen | einkaufen | besorgen | holen | abholen | bringen | wegbringen | zurückbringen | bezahlen
+      | zahlen | überweisen | schreiben | schicken | senden | abschicken | abgeben | zurückgeben | einreichen | buchen
+      | bestellen | reservieren | kündigen | verlängern | beantragen | anmelden | putzen | waschen | aufräumen | gießen
+      | mähen | füttern | kochen | backen | packen | reparieren | wechseln | tanken | machen | ausmachen | vereinbaren
+      | erledigen | lesen | lernen | üben | prüfen | vorbereiten | rausstellen | rausbringen | gehen | fahren | fragen
+      | unterschreiben | ausfüllen | drucken | erstellen | organisieren | klären | einholen | ruf | kauf | hol | bring`,
+    taskOpener: `[bitte] (erinnere | erinner) mich [daran | an] | (ich | wir) (muss | müssen | sollte | sollten | will | möchte) [noch | auch]
+      | (muss | müssen | sollte) (ich | wir) [noch | auch] | nicht vergessen | (denk | denken sie) [bitte] (daran | dran | an)
+      | bitte | wir bitten (sie | euch) | (ich habe | habe ich | hab ich | ich brauche) [noch]`,
+    filler: "äh | ähm | also | ach | ja | so | okay | und | dann | noch | zuerst | erst",
+    taskSeparator:
+      "[und] (dann | danach | außerdem | anschließend | zuletzt | zum schluss) | und (auch | noch) | ach (ja | und)",
+    functionWord: `der | die | das | den | dem | des | ein | eine | einen | einem | und | oder | am | um | im | zum | zur | bis
+      | für | von | vom | mit | auf | an | zu | ist | sind | wird | ihre | ihren | ihrem | bei | spätestens`,
+    schedulingVerb: "findet | finden | statt | stattfinden | geplant | vorgesehen",
+  },
+};

@@ -1,0 +1,164 @@
+import type { RuleDefinition } from "../grammar/fields";
+import type { SharedRuleName } from "./shared-rules";
+
+/** Words that shared-rules.ts combines into phrases. */
+type PhraseRuleName =
+  // Function words
+  | "the"
+  | "of"
+  | "and"
+  | "in"
+  | "this"
+  /** A word that may follow a phrase that could also be something else: "at 5 with Ana". */
+  | "linkWord"
+  // Dates
+  | "today"
+  | "tomorrow"
+  | "dayAfterTomorrow"
+  /** A day together with a part of it: "tonight". */
+  | "dayWithPart"
+  | "dateLeadIn"
+  | "deadlineLeadIn"
+  /** Ties a date to a noun, which makes it less likely to be the due date: "the party on Sunday". */
+  | "attributeLeadIn"
+  | "dayUnit"
+  | "weekUnit"
+  | "monthUnit"
+  | "yearUnit"
+  | "weekend"
+  | "next"
+  | "last"
+  | "endOf"
+  | "startOf"
+  | "later"
+  | "after"
+  | "before"
+  | "count"
+  /** A date that is complete only with its lead-in: "on the 1st". */
+  | "dayOfMonth"
+  | "dateIdiom"
+  // Times
+  | "at"
+  | "timeLeadIn"
+  | "about"
+  | "clockWord"
+  | "meridiem"
+  | "notMeridiem"
+  | "notHour"
+  | "noon"
+  | "midnight"
+  | "clockIdiom"
+  | "minuteSuffix"
+  | "morning"
+  | "afternoon"
+  | "evening"
+  | "night"
+  | "dayPartLeadIn"
+  | "dayPartPhrase"
+  /** Activities that tell whether "at 7" is in the morning or the evening. */
+  | "morningActivity"
+  | "eveningActivity"
+  | "rangeFrom"
+  | "rangeTo"
+  // Durations
+  | "for"
+  | "hourUnit"
+  | "minuteUnit"
+  | "fraction"
+  | "durationIdiom"
+  // Repeats and priority
+  | "every"
+  | "recurrenceIdiom"
+  | "frequencyAdverb"
+  | "urgent"
+  /** Means "urgent" only when no noun follows: "important". */
+  | "important"
+  | "negation"
+  | "negationFiller"
+  // Look-alikes
+  /** Labels a number as something other than a date: "chapter". */
+  | "numberLabel"
+  | "quantityUnit"
+  | "streetWord"
+  /** Makes the next word part of a name: "Mrs", "rue du". */
+  | "namePrefix"
+  | "honorific"
+  | "pastPhrase"
+  | "ago"
+  /** Any other words that hold a date, time, duration or priority word and mean none of them. */
+  | "falsePhrase"
+  /** Stands between a date or time and the one that replaces it: "no wait". */
+  | "correction";
+
+/** Words that tell the parts of a document or of a spoken list apart. */
+type DocumentRuleName =
+  /** Precedes a date that describes the document: "Statement date". */
+  | "referenceLabel"
+  | "deadlineCue"
+  | "openingHoursCue"
+  | "pastTense"
+  /** Marks a sentence that informs and asks for nothing: "takes effect". */
+  | "noActionCue"
+  | "greeting"
+  | "closing"
+  | "actionHeading"
+  /** A label of a field or column that says nothing about the task: "Date", "Owner". */
+  | "fieldLabel"
+  | "paymentWord"
+  | "eventWord"
+  /** Refers to the previous sentence: "This has been booked". */
+  | "pronoun"
+  | "actionVerb"
+  /** Introduces a task: "remind me to". */
+  | "taskOpener"
+  | "filler"
+  /** Always starts the next task of a spoken list: "and then". */
+  | "taskSeparator"
+  /** A title neither ends with it, nor does a line that ends with it end its sentence. */
+  | "functionWord"
+  /** Says only that something takes place: "will be held". */
+  | "schedulingVerb";
+
+export type RuleName = PhraseRuleName | DocumentRuleName;
+
+/**
+ * The words of one language. In a table, commas separate the entries and "|" the spellings of one
+ * entry. Rules are templates (grammar/parse-template.ts) that add to the English or shared rule
+ * of the same name.
+ */
+export type Language = {
+  /** ISO 639-1. */
+  code: string;
+  /** A table from January, with the full name first. */
+  months: string;
+  /** A table from Sunday, with the full name first. */
+  weekdays: string;
+  /** A table from Sunday of forms that need support from their context: "sun", "Do". */
+  shortWeekdays: string;
+  /** A table from Sunday of forms that mean every week: "Fridays". */
+  habitualWeekdays: string;
+  /** Other words whose dot does not end a sentence. */
+  abbreviations: string;
+  numbers: {
+    /** A table from 0. */
+    cardinals: string;
+    /** A table from 20 to 90. */
+    tens: string;
+    joinTensAndUnit: (tens: string, unit: string) => string[];
+    /** A table from 1. */
+    ordinalStems: string;
+    ordinalEndings: string[];
+    /** What follows the digits of an ordinal. */
+    suffixes: string;
+  };
+  /** Without other signs, the hours from 1 to this one are in the afternoon. */
+  lastAfternoonHour: number;
+  /** Whether a capital letter says nothing about a word being a name. */
+  capitalizesNouns: boolean;
+  /** Whether the verb of a task comes last: "Milch kaufen". */
+  isVerbLast: boolean;
+  /** Recognizes verbs that `actionVerb` does not list. */
+  infinitiveEndings: string[];
+  phraseRules: Partial<Record<PhraseRuleName | SharedRuleName, RuleDefinition>>;
+  documentRules: Record<DocumentRuleName, string>;
+};

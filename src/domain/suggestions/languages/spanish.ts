@@ -1,0 +1,181 @@
+import type { Language } from "./language";
+
+export const SPANISH: Language = {
+  code: "es",
+  months: `enero|ene, febrero|feb, marzo|mar, abril|abr, mayo|may, junio|jun, julio|jul, agosto|ago,
+    septiembre|setiembre|sep|sept|set, octubre|oct, noviembre|nov, diciembre|dic`,
+  weekdays: "domingo, lunes, martes, miércoles, jueves, viernes, sábado",
+  shortWeekdays: "dom|do, lun|lu, mar|ma, mié|miér|mi, jue|ju, vie|vi, sáb|sa",
+  habitualWeekdays: "domingos, lunes, martes, miércoles, jueves, viernes, sábados",
+  abbreviations: "sr sra srta dra dña avda núm pág págs aprox cap tfno ud uds",
+  numbers: {
+    cardinals: `cero, uno|una|un, dos, tres, cuatro, cinco, seis, siete, ocho, nueve, diez, once, doce,
+      trece, catorce, quince, dieciséis, diecisiete, dieciocho, diecinueve`,
+    tens: "veinte, treinta, cuarenta, cincuenta, sesenta, setenta, ochenta, noventa",
+    joinTensAndUnit: (tens, unit) => [tens === "veinte" ? `veinti${unit}` : `${tens} y ${unit}`],
+    ordinalStems:
+      "primer|primero|primera, segundo|segunda, tercer|tercero|tercera, cuarto|cuarta, quinto",
+    ordinalEndings: [""],
+    suffixes: "º ª ° ro ero er do",
+  },
+  lastAfternoonHour: 6,
+  capitalizesNouns: false,
+  isVerbLast: false,
+  infinitiveEndings: ["ar", "er", "ir", "arle", "erle", "irle", "arme", "arse"],
+  phraseRules: {
+    the: "el [día] | la",
+    of: "de | del",
+    and: "y",
+    in: "en | dentro de | de aquí a | en (un | el) plazo de",
+    this: "este | esta",
+    linkWord: `a | al | con | en | para | por | y | o | de | del | el | desde | hasta | sobre | que | es | tengo | hay
+      | sin | mejor | perdón | digo`,
+    today: "hoy [mismo] | este día | (ahora | ahorita | en este momento) &{end}",
+    tomorrow: "mañana | mñn | día siguiente",
+    dayAfterTomorrow: "pasado mañana",
+    dayWithPart: { "esta {dayPart}": { dayOffset: 0 }, "este &{noon}": { dayOffset: 0 } },
+    dateLeadIn: "desde | a partir {of} | en",
+    deadlineLeadIn:
+      "para | antes {of} | hasta | a más tardar | como (muy tarde | tarde | máximo) | vence",
+    attributeLeadIn: "de | del",
+    dayUnit: "día | días",
+    weekUnit: "semana | semanas",
+    monthUnit: "mes | meses",
+    yearUnit: "año | años",
+    weekend: "(fin | fines) de semana | finde",
+    next: "próximo | próxima | siguiente | que (viene | entra)",
+    last: "último | última",
+    endOf: "[a | al] (fin | final | finales) {of}",
+    startOf: "[a | al] (principio | principios | primeros | comienzos) {of}",
+    later: "después !{of} | más tarde | (a partir de | desde) ahora",
+    after: "después {of} | a partir {of} | desde",
+    before: "antes [{of}]",
+    count: { "un par de": { count: 2 }, "unos | unas": { count: 3 } },
+    dayOfMonth: `(el | del) [día] ({day 1-31} [~ . º] | &{digits} {ordinal day 1-31}) &{numberEnd} !({of} {word} !{boundary} !{of})
+      | (el | del) día {day 1-31} | día {day 1-31} &{numberEnd} | {weekday} {day 1-31} &{numberEnd}
+      | (el | en | del) [día] {looseDate} &{numberEnd}`,
+    day: "{next} [día] ({calendarDate} | {weekdayAndDate})",
+    dateIdiom: {
+      "en una quincena": { count: 15, unitDays: 1 },
+      nochebuena: { month: 12, day: 24 },
+      "día de navidad": { month: 12, day: 25 },
+      nochevieja: { month: 12, day: 31 },
+    },
+    at: "(a | al | para | sobre | hacia | desde | hasta | a eso de | a partir de | antes de | después de | son | es) (las | la &(una | 1))",
+    timeLeadIn: "las | a | al | antes del",
+    about: "unos | unas | aproximadamente | como | al menos",
+    clockWord: "en punto",
+    notHour: "un",
+    digitalClock:
+      "&({hour 9-12} h !{of} | {hour 13-23} horas !{of}) {hourMarkClock} | {hour} ~ (: | .) ~ {minute} horas",
+    noon: "mediodía | medio día",
+    midnight: "medianoche | media noche",
+    minuteSuffix: {
+      "y media": { minutesAfter: 30 },
+      "y cuarto": { minutesAfter: 15 },
+      "y tres cuartos": { minutesAfter: 45 },
+      "menos cuarto": { minutesBefore: 15 },
+      "(y | con) {minutesAfter 1-59} [{minuteUnit}] | menos {minutesBefore 1-29}": {},
+    },
+    clockIdiom: { "[un] cuarto para (las | la) {hour 1-12}": { minutesBefore: 15 } },
+    morning: "mañana | madrugada",
+    afternoon: "tarde",
+    evening: "atardecer",
+    night: "noche",
+    dayPartLeadIn:
+      "[por | de | en | a | para | durante | toda] la | a (primera | última) hora de la",
+    dayPartPhrase: { "del mediodía": { dayPart: "afternoon" } },
+    morningActivity:
+      "desayuno | desayunar | despertar | despertador | levantarse | levantarme | madrugar",
+    eveningActivity: "cena | cenar | cine | concierto | fiesta | copas",
+    rangeFrom: "(de | desde | entre) [las | la] | del",
+    rangeTo: "(a | hasta) [las | la] | al | y las",
+    for: "durante | por | de | duración [:]",
+    hourUnit: "hora | horas | horita | hs",
+    minuteUnit: "minuto | minutos | minutitos",
+    fraction: {
+      media: { quarters: 2 },
+      "[un] cuarto": { quarters: 1 },
+      "tres cuartos": { quarters: 3 },
+    },
+    durationIdiom: { "hora y {fraction}": { hours: 1 }, "un par de horas": { hours: 2 } },
+    duration: "{timeSpan} de",
+    every: "cada | todos los | todas las",
+    period: {
+      "{habitualWeekday}": { frequency: "weekly" },
+      "mañanas | tardes | noches": { frequency: "daily" },
+    },
+    recurrenceIdiom: {
+      "({every} | los) {dayUnit} (laborable | laborables | hábiles | de semana) | entre semana": {
+        frequency: "weekdays",
+      },
+      "los {habitualWeekday}": { frequency: "weekly" },
+      "una vez (al | a la | por) {period}": {},
+      "a diario | diariamente": { frequency: "daily" },
+      semanalmente: { frequency: "weekly" },
+      mensualmente: { frequency: "monthly" },
+      anualmente: { frequency: "yearly" },
+    },
+    urgent: `[es] [muy] (urgente | urgentes | prioritario | prioritaria) | urgentemente | urge | con urgencia | cuanto antes
+      | lo (antes | más pronto | más rápido) posible | inmediatamente | de inmediato | ahora mismo | ya mismo | alta prioridad
+      | prioridad [:] (alta | máxima) | corre prisa`,
+    important: "[es] [muy] importante",
+    negation: "nada | sin | en (vez | lugar) de",
+    negationFiller: "es | muy | tan | nada | hace falta | hacerlo",
+    numberLabel: `capítulo | capítulos | cap | página | páginas | pág | págs | ejercicio | ejercicios | tema | temas | lección | aula
+      | sala | habitación | puerta | piso | planta | talla | línea | autobús | número | núm | nº | n º | apartado | versión | temporada`,
+    quantityUnit:
+      "litro | litros | metros | gramos | personas | veces | grados | pulgadas | taza | docena | pesos | por ciento",
+    streetWord: "calle",
+    honorific: "sr | sra | dra | don | doña",
+    namePrefix:
+      "sr | sra | señor | señora | don | doña | tío | santo | san | (calle | avenida | avda | plaza | colegio) [del | de]",
+    pastPhrase: `[de] (ayer | anteayer | antier | anoche) [{dayPartPhrase}] [{clockTime}] | hace ({dateSpan} | {timeSpan})
+      | [{of}] [{the}] (({weekday} | semana) (pasado !mañana | pasada) | (pasado | pasada) ({weekday} | {calendarDate} | semana))
+      | (acta | apuntes | notas | fotos | factura | carta | correo | recibo | ticket) {of} {singleDay} !{rangeTo} | con fecha [de] {singleDay}`,
+    falsePhrase: `(turno | horario) de mañana | media mañana | (a | con) &{capitalized} domingo | hoy en día | viernes santo
+      | [{leadIn}] (el | la | del | al) mar !{number} | (mi | vi) &{end} | {leadIn} mi`,
+    correction:
+      "no [espera | mejor | perdón] | perdón | mejor [dicho] | digo | sino | quiero decir | (aplazado | aplazada | se traslada) (a | al)",
+  },
+  documentRules: {
+    referenceLabel: `fecha de [la] (factura | emisión | nacimiento | expedición | compra | pedido | lectura | efecto | alta) | fecha factura
+      | emitido | emitida | publicado | publicada | actualizado | impreso | expedido | recibido | periodo | vigencia | fundado
+      | próxima (lectura | factura)`,
+    deadlineCue:
+      "antes | hasta | plazo | fecha límite | vence | vencimiento | último día | a más tardar | caduca | finaliza",
+    openingHoursCue:
+      "horario | horarios | abierto | abierta | abrimos | cerrado | atención al (cliente | público) | atendemos",
+    pastTense: `fue | fueron | tuvo | hubo | celebró | celebrada | celebrado | realizó | terminó | asistieron | participaron | recibimos
+      | (hemos | ha | han) (recibido | sido) | gracias | agradecemos | pasado | pasada`,
+    noActionCue: `no (tiene que | necesita | es necesario) (hacer | realizar) | (entra | entrará | entrarán) en vigor
+      | a título informativo | pagado | pagada`,
+    greeting:
+      "estimado | estimada | estimados | estimadas | querido | querida | queridos | queridas | muy (señor | señores)",
+    closing:
+      "atentamente | [reciba | reciban] un [cordial] saludo | saludos | cordialmente | gracias por su (compra | visita)",
+    actionHeading: `tareas | pendientes | pendiente | por hacer | (cosas | qué) [que | por] hacer | lista | acciones | acuerdos
+      | próximos pasos | deberes | recados | no olvidar`,
+    fieldLabel:
+      "fecha | hora | día | cuándo | quién | lugar | responsable | tarea | acción | plazo | límite | asunto | pendiente | vencimiento | vence",
+    paymentWord:
+      "pagar | pago | importe | factura | recibo | abonar | abone | cuota | cargo | saldo",
+    eventWord:
+      "cita | reunión | consulta | excursión | examen | entrevista | visita | junta | revisión | entrega | fiesta | cumpleaños | partido",
+    pronoun: "esta | este | esto | ello",
+    actionVerb: `llamar | comprar | pagar | enviar | mandar | escribir | responder | contestar | reservar | pedir | recoger | llevar
+      | traer | devolver | entregar | ir | pasar | hacer | terminar | acabar | preparar | ordenar | limpiar | lavar | sacar | regar
+      | arreglar | reparar | cambiar | renovar | cancelar | confirmar | firmar | rellenar | imprimir | leer | estudiar | repasar
+      | revisar | preguntar | avisar | poner | tender | planchar | buscar | presentar | solicitar | organizar | actualizar | dar
+      | echar | tirar | felicitar | visitar | llama | recoge`,
+    taskOpener: `(tengo | tenemos | hay | tendré) que | debo | necesito | quiero | (recuérdame | recordar | recuerde | recuerden) [que]
+      | (acordarme | acuérdate) de | (no olvidar | no olvides | no olvide | no olviden | que no se me olvide) | por favor [,]
+      | [le | les | os] (rogamos | pedimos | recordamos | informamos [de]) [que] | tengo`,
+    filler: "eh | bueno | pues | vale | a ver | ah | y | luego | también | primero | oye",
+    taskSeparator: "[y] (luego | también | además | después !{of} | por último) | ah y | y aparte",
+    functionWord: `el | la | los | las | un | una | de | del | a | al | y | o | para | por | en | con | antes | hasta | es | son
+      | será | su | sus | que | se | próximo`,
+    schedulingVerb:
+      "(tendrá | tendrán) lugar | se (celebrará | realizará | llevará a cabo) | (está | queda) (prevista | previsto | programada | fijada) | será",
+  },
+};

@@ -1,0 +1,35 @@
+import dayjs from "dayjs";
+
+import { readLines } from "./documents/read-lines";
+import { splitSentences } from "./documents/split-sentences";
+import { getGrammar } from "./grammar/grammar";
+import { buildSuggestion } from "./phrases/build-suggestion";
+import { addExclamation } from "./phrases/exclamation";
+import { resolveTask } from "./phrases/resolve-task";
+import { selectTaskPhrases } from "./phrases/select-phrases";
+import type { ParseContext, TaskSuggestion } from "./suggestion";
+
+/** This function runs on every keystroke, so it looks for phrases only in the first page or so. */
+const MAX_PARSED_LENGTH = 2000;
+
+function getParsedPrefix(text: string): string {
+  if (text.length <= MAX_PARSED_LENGTH) return text;
+  // A cut inside "15 March" or "120 min" would change its value, so the last line or word goes.
+  const prefix = text.slice(0, MAX_PARSED_LENGTH);
+  const lineEnd = prefix.lastIndexOf("\n");
+  return prefix.slice(0, lineEnd > MAX_PARSED_LENGTH / 2 ? lineEnd : prefix.lastIndexOf(" ") + 1);
+}
+
+/** Reads the whole of `text` as one task. */
+export function parseTaskText(text: string, context: ParseContext): TaskSuggestion {
+  const grammar = getGrammar(context.locale);
+  const today = dayjs(context.now).startOf("day");
+  const lines = readLines(getParsedPrefix(text), grammar, context.now);
+  const phrases = lines
+    .flatMap(splitSentences)
+    .flatMap((sentence) => selectTaskPhrases(sentence, today, lines.length > 1));
+  return buildSuggestion(
+    text,
+    resolveTask(addExclamation(phrases, text), context, grammar.language),
+  );
+}

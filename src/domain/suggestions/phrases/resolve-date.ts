@@ -1,0 +1,105 @@
+import dayjs, { type Dayjs } from "dayjs";
+
+import type { Fields } from "../grammar/fields";
+
+const DAYS_PER_WEEK = 7;
+const MONDAY = 1;
+/** 29 February can be eight years away. */
+const MAX_YEARS_AHEAD = 8;
+/** Any weekday falls on any day of the month within this many months. */
+const MAX_MONTHS_AHEAD = 24;
+
+/** `month` 1 is January, and later months run into the next years. Null for 31 April. */
+function createDate(year: number, month: number, day: number): Dayjs | null {
+  const date = dayjs(new Date(year, month - 1, day));
+  return date.date() === day ? date : null;
+}
+
+function getWeekdayInWeek(date: Dayjs, weekday: number): Dayjs {
+  const countFromMonday = (day: number): number => (day + DAYS_PER_WEEK - MONDAY) % DAYS_PER_WEEK;
+  return date.add(countFromMonday(weekday) - countFromMonday(date.day()), "day");
+}
+
+function getNextWeekday(today: Dayjs, weekday: number, includesToday = false): Dayjs {
+  const dayCount = (weekday - today.day() + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return today.add(dayCount === 0 && !includesToday ? DAYS_PER_WEEK : dayCount, "day");
+}
+
+function getDayInMonth(year: number, month: number, { day, nth, weekday }: Fields): Dayjs | null {
+  if (nth === undefined) return createDate(year, month, day ?? 1);
+  const firstDate = dayjs(new Date(year, month - 1, 1));
+  const days = Array.from({ length: firstDate.daysInMonth() }, (_, index) => index + 1).filter(
+    (candidate) =>
+      weekday === undefined || (firstDate.day() + candidate - 1) % DAYS_PER_WEEK === weekday,
+  );
+  const nthDay = days.at(nth > 0 ? nth - 1 : nth);
+  return nthDay ? createDate(year, month, nthDay) : null;
+}
+
+/** The first date from today on among the months `month`, `month + step` and so on. */
+function findUpcomingDate(
+  fields: Fields,
+  today: Dayjs,
+  { month, step, stepCount }: { month: number; step: number; stepCount: number },
+): Dayjs | null {
+  let firstDate: Dayjs | null = null;
+  for (let stepIndex = 0; stepIndex <= stepCount; stepIndex += 1) {
+    const date = getDayInMonth(today.year(), month + stepIndex * step, fields);
+    if (!date || date.valueOf() < today.valueOf()) continue;
+    if (fields.weekday === undefined || date.day() === fields.weekday) return date;
+    firstDate ??= date;
+  }
+  return firstDate;
+}
+
+function resolveCalendarDate(fields: Fields, today: Dayjs): Dayjs | null {
+  // "12 to 14 March" names its month and year only at the end.
+  const month = fields.month ?? fields.end?.month;
+  const year = fields.year ?? (month === fields.end?.month ? fields.end?.year : undefined);
+  const currentMonth = today.month() + 1;
+  if (month === undefined) {
+    if (fields.monthOffset)
+      return getDayInMonth(today.year(), currentMonth + fields.monthOffset, fields);
+    return findUpcomingDate(fields, today, {
+      month: currentMonth,
+      step: 1,
+      stepCount: MAX_MONTHS_AHEAD,
+    });
+  }
+  if (year !== undefined) return getDayInMonth(year, month, fields);
+  const stepCount = fields.weekday === undefined ? MAX_YEARS_AHEAD : 1;
+  return findUpcomingDate(fields, today, { month, step: 12, stepCount });
+}
+
+function resolveBaseDate(fields: Fields, today: Dayjs): Dayjs | null {
+  const { day, nth, weekday, dayOffset, weekOffset, includesToday } = fields;
+  if (day !== undefined || nth !== undefined) return resolveCalendarDate(fields, today);
+  if (dayOffset !== undefined) return today.add(dayOffset, "day");
+  if (weekOffset !== undefined)
+    return getWeekdayInWeek(today.add(weekOffset, "week"), weekday ?? MONDAY);
+  return weekday === undefined ? today : getNextWeekday(today, weekday, includesToday);
+}
+
+export function hasDateFields({
+  day,
+  nth,
+  weekday,
+  dayOffset,
+  weekOffset,
+  count,
+}: Fields): boolean {
+  return (day ?? nth ?? weekday ?? dayOffset ?? weekOffset ?? count) !== undefined;
+}
+
+/** `today` is the start of the day. The result is null for a date that does not exist. */
+export function resolveDate(fields: Fields, today: Dayjs): Dayjs | null {
+  const baseDate = resolveBaseDate(fields, today);
+  if (!baseDate || fields.count === undefined) return baseDate;
+  const count = fields.isSubtracted ? -fields.count : fields.count;
+  const date = fields.unitMonths
+    ? baseDate.add(count * fields.unitMonths, "month")
+    : baseDate.add(count * (fields.unitDays ?? 0), "day");
+  return fields.target?.weekday === undefined
+    ? date
+    : getWeekdayInWeek(date, fields.target.weekday);
+}

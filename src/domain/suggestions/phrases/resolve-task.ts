@@ -1,0 +1,134 @@
+import dayjs, { type Dayjs } from "dayjs";
+
+import { DEFAULT_DURATION_MIN, MAX_DURATION_MIN, MIN_DURATION_MIN } from "@/domain/task/task";
+import { toLocalDate } from "@/domain/time/local-date";
+
+import type { Language } from "../languages/language";
+import type { ParseContext, Phrase, PhraseKind, TaskSuggestion } from "../suggestion";
+import { hasDateFields, resolveDate } from "./resolve-date";
+import { resolveMinutes, resolveTime } from "./resolve-time";
+import type { TaskPhrase } from "./select-phrases";
+
+export type TaskValues = Omit<TaskSuggestion, "title" | "notes" | "titleWithoutPhrases">;
+
+type ChosenPhrases = Partial<Record<PhraseKind, TaskPhrase>>;
+type Schedule = { date: Dayjs | null; minuteOfDay?: number; length?: number };
+
+const SATURDAY = 6;
+const SUNDAY = 0;
+/** "Tonight at 1" is on the next calendar day. */
+const END_OF_NIGHT_MINUTE = 6 * 60;
+
+function rankDate({ isDeadline, fields }: TaskPhrase): number {
+  const isAttribute = fields.role === "attribute" || fields.role === "possessive";
+  return (isDeadline ? 4 : 0) + (isAttribute ? 0 : 2) + (fields.day === undefined ? 0 : 1);
+}
+
+/** The best date, the time closest to it, and the first phrase of each other kind. */
+function choosePhrases(phrases: readonly TaskPhrase[]): ChosenPhrases {
+  const chosen: ChosenPhrases = {};
+  for (const phrase of phrases) {
+    if (phrase.kind === "context") continue;
+    const current = chosen[phrase.kind];
+    if (!current || (phrase.kind === "date" && rankDate(phrase) > rankDate(current))) {
+      chosen[phrase.kind] = phrase;
+    }
+  }
+  const { date } = chosen;
+  const hasSeveralDates = phrases.some((phrase) => phrase.kind === "date" && phrase !== date);
+  if (date && hasSeveralDates) {
+    const getDistance = ({ start, end }: TaskPhrase): number =>
+      Math.max(start - date.end, date.start - end);
+    const times = phrases.filter(({ kind }) => kind === "time");
+    chosen.time = times.sort((first, second) => getDistance(first) - getDistance(second))[0];
+  }
+  return chosen;
+}
+
+function resolveStatedDate({ date, time, recurrence }: ChosenPhrases, today: Dayjs): Dayjs | null {
+  const repeatsOnDay = recurrence && hasDateFields(recurrence.fields);
+  if (repeatsOnDay) {
+    // "Every Friday from 1 March" starts on the first Friday from then on.
+    return resolveDate({ ...recurrence.fields, includesToday: Boolean(date) }, date?.date ?? today);
+  }
+  return (
+    date?.date ?? (time && hasDateFields(time.fields) ? resolveDate(time.fields, today) : null)
+  );
+}
+
+function resolveSchedule(
+  chosen: ChosenPhrases,
+  phrases: readonly TaskPhrase[],
+  now: Dayjs,
+  language: Language,
+): Schedule {
+  const today = now.startOf("day");
+  const date = resolveStatedDate(chosen, today);
+  const { time } = chosen;
+  if (!time) return { date: date ?? (chosen.recurrence ? today : null) };
+  if (time.fields.isFromNow) {
+    const start = now.add(resolveMinutes(time.fields), "minute");
+    return { date: start.startOf("day"), minuteOfDay: start.hour() * 60 + start.minute() };
+  }
+  const currentMinute = now.hour() * 60 + now.minute();
+  const isToday = !date || date.valueOf() === today.valueOf();
+  const dayPart =
+    chosen.date?.fields.dayPart ??
+    phrases.find(({ kind, fields }) => kind !== "time" && fields.dayPart)?.fields.dayPart;
+  const { minuteOfDay, length } = resolveTime(time.fields, {
+    dayPart,
+    likelyMeridiem: phrases.find(({ fields }) => fields.likelyMeridiem)?.fields.likelyMeridiem,
+    lastAfternoonHour: language.lastAfternoonHour,
+    currentMinute: isToday && !chosen.recurrence ? currentMinute : undefined,
+  });
+  const isAfterMidnight =
+    minuteOfDay === 0 || (dayPart === "night" && minuteOfDay < END_OF_NIGHT_MINUTE);
+  const isTomorrow = isToday && minuteOfDay <= currentMinute && (!date || isAfterMidnight);
+  return { date: isTomorrow ? today.add(1, "day") : (date ?? today), minuteOfDay, length };
+}
+
+function skipWeekend(date: Dayjs): Dayjs {
+  return date.day() === SATURDAY || date.day() === SUNDAY ? skipWeekend(date.add(1, "day")) : date;
+}
+
+function formatMinuteOfDay(minuteOfDay: number): string {
+  const parts = [Math.floor(minuteOfDay / 60), minuteOfDay % 60];
+  return parts.map((part) => String(part).padStart(2, "0")).join(":");
+}
+
+function listPhrases(chosen: ChosenPhrases, phrases: readonly TaskPhrase[]): Phrase[] {
+  return phrases.flatMap((phrase) => {
+    const { kind, start, end } = phrase;
+    const isUsed = kind !== "context" && (kind === "priority" || chosen[kind] === phrase);
+    return isUsed ? [{ kind, start, end }] : [];
+  });
+}
+
+/** Turns the phrases of one task, in the order of the text, into its values. */
+export function resolveTask(
+  allPhrases: readonly TaskPhrase[],
+  { now, ignoredKinds = [] }: ParseContext,
+  language: Language,
+): TaskValues {
+  const phrases = allPhrases.filter(
+    ({ kind }) => kind === "context" || !ignoredKinds.includes(kind),
+  );
+  const chosen = choosePhrases(phrases);
+  const { date, minuteOfDay, length } = resolveSchedule(chosen, phrases, dayjs(now), language);
+  const { frequency, interval = 1 } = chosen.recurrence?.fields ?? {};
+  const dueDate =
+    date && toLocalDate((frequency === "weekdays" ? skipWeekend(date) : date).toDate());
+  const statedMinutes = chosen.duration
+    ? resolveMinutes(chosen.duration.fields)
+    : length || DEFAULT_DURATION_MIN;
+  const durationMin = Math.min(Math.max(statedMinutes, MIN_DURATION_MIN), MAX_DURATION_MIN);
+  return {
+    dueDate,
+    startTime: minuteOfDay === undefined ? null : formatMinuteOfDay(minuteOfDay),
+    durationMin,
+    isDurationClamped: durationMin !== statedMinutes,
+    priority: chosen.priority ? "high" : "medium",
+    recurrence: frequency && dueDate ? { anchorDate: dueDate, frequency, interval } : null,
+    phrases: listPhrases(chosen, phrases),
+  };
+}

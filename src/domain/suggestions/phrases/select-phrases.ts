@@ -1,0 +1,90 @@
+import type { Dayjs } from "dayjs";
+
+import { findRule, hasRuleAt, matchRuleAt, type Passage, type PhraseMatch } from "./passage";
+import { resolveDate } from "./resolve-date";
+
+/** How many tokens may stand between a label and its date: "Statement date: ". */
+const MAX_LABEL_DISTANCE = 5;
+const MAX_CORRECTION_LENGTH = 6;
+
+/** A phrase that can give the task a value. `date` is set for a date. */
+export type TaskPhrase = PhraseMatch & { date?: Dayjs; isDeadline?: boolean };
+
+function isWeekdayRange({ fields }: PhraseMatch): boolean {
+  return (
+    fields.day === undefined && fields.weekday !== undefined && fields.end?.weekday !== undefined
+  );
+}
+
+function isWeeklyHours({ kind, fields }: PhraseMatch): boolean {
+  const isWeekday = fields.weekday !== undefined && fields.day === undefined;
+  return kind === "time" || (kind !== "context" && isWeekday);
+}
+
+/** The index from which the times and weekdays of `sentence` are opening hours. */
+function findOpeningHours(sentence: Passage, isDocument: boolean): number {
+  const { matches } = sentence;
+  const hasTimeRange = matches.some(({ kind, fields }) => kind === "time" && fields.end);
+  const hasWeekdayRange = matches.some(isWeekdayRange);
+  if (!hasTimeRange && !hasWeekdayRange) return Infinity;
+  const lastDateEnd = matches.findLast(
+    ({ kind, fields }) => kind === "date" && fields.day,
+  )?.endIndex;
+  if (isDocument && hasWeekdayRange && lastDateEnd === undefined) return 0;
+  return findRule(sentence, "openingHoursCue", lastDateEnd)?.startIndex ?? Infinity;
+}
+
+function hasLabel(
+  sentence: Passage,
+  name: "referenceLabel" | "deadlineCue",
+  match: PhraseMatch,
+): boolean {
+  const previousDate = sentence.matches.findLast(
+    (other) => other.kind === "date" && other.start < match.start,
+  );
+  const fromIndex = Math.max(previousDate?.endIndex ?? 0, match.startIndex - MAX_LABEL_DISTANCE);
+  return findRule(sentence, name, fromIndex, match.startIndex + 1) !== undefined;
+}
+
+/** "Monday, no wait, Tuesday" and "from Monday to Tuesday" after "move" mean the second. */
+function isCorrected(
+  sentence: Passage,
+  match: PhraseMatch,
+  next: PhraseMatch | undefined,
+): boolean {
+  if (!next || next.startIndex - match.endIndex > MAX_CORRECTION_LENGTH) return false;
+  let index = match.endIndex;
+  let hasCorrection = false;
+  while (index < next.startIndex) {
+    const correctionEnd = matchRuleAt(sentence, "correction", index);
+    const isSkipped =
+      sentence.tokens[index]?.kind === "symbol" || hasRuleAt(sentence, "filler", index);
+    if (correctionEnd === undefined && !isSkipped) return false;
+    hasCorrection ||= correctionEnd !== undefined;
+    index = correctionEnd ?? index + 1;
+  }
+  return hasCorrection;
+}
+
+/** Drops opening hours, corrected phrases, past dates and dates that describe a document. */
+export function selectTaskPhrases(
+  sentence: Passage,
+  today: Dayjs,
+  isDocument: boolean,
+): TaskPhrase[] {
+  const { matches } = sentence;
+  const openingHoursIndex = findOpeningHours(sentence, isDocument);
+  return matches.flatMap((match, position): TaskPhrase[] => {
+    if (match.startIndex >= openingHoursIndex && isWeeklyHours(match)) return [];
+    const next = matches.slice(position + 1, position + 3).find(({ kind }) => kind === match.kind);
+    if (match.kind !== "context" && isCorrected(sentence, match, next)) return [];
+    if (match.kind !== "date") return [match];
+    const date = resolveDate(match.fields, today);
+    if (!date || date.valueOf() < today.valueOf()) return [];
+    if (!isDocument) return [{ ...match, date, isDeadline: match.fields.role === "deadline" }];
+    const isDeadline = match.fields.role === "deadline" || hasLabel(sentence, "deadlineCue", match);
+    return !isDeadline && hasLabel(sentence, "referenceLabel", match)
+      ? []
+      : [{ ...match, date, isDeadline }];
+  });
+}
