@@ -1,0 +1,48 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = "app.fernday.planner";
+const BRAND_COLOR = "#2A5A46";
+
+const config: ExpoConfig = {
+  name: "Fernday",
+  slug: "fernday",
+  version: "1.0.0",
+  scheme: "fernday",
+  platforms: ["ios", "android"],
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  primaryColor: BRAND_COLOR,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-light.png",
+        imageWidth: 160,
+        backgroundColor: "#EEF1EC",
+        dark: { image: "./assets/splash-dark.png", backgroundColor: "#0F1411" },
+      },
+    ],
+    ["expo-localization", { supportedLocales: ["en", "de", "fr", "es"] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    "@react-native-community/datetimepicker",
+    "./plugins/with-storage-limit",
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+};
+
+export default config;

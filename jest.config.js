@@ -1,0 +1,47 @@
+// A zone with an offset and daylight saving, so that a test cannot pass by assuming UTC.
+process.env.TZ = "Europe/Berlin";
+
+const ROOTS = ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev"];
+const LOGIC_TESTS = "/(src/(domain|lib|i18n|imaging)|test/integration|dev)/.*\\.test\\.ts$";
+const SOURCE_FILES = "\\.[jt]sx?$";
+
+function createNativeProject(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, { caller }] = preset.transform[SOURCE_FILES];
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ROOTS,
+    testMatch: ["**/*.test.ts?(x)"],
+    testPathIgnorePatterns: [LOGIC_TESTS],
+    testEnvironment: "<rootDir>/test/support/native-environment.js",
+    setupFilesAfterEnv: ["<rootDir>/test/support/setup-native.js"],
+    // Tests run the components as they ship, through React Compiler.
+    transform: {
+      "/src/.*\\.tsx?$(?<!/node_modules/.*)": [
+        transformer,
+        { caller: { ...caller, supportsReactCompiler: true } },
+      ],
+      ...preset.transform,
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(@gorhom|@shopify|uuid|"),
+    ),
+  };
+}
+
+module.exports = {
+  // The first test of a file compiles every route.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "logic",
+      roots: ROOTS,
+      testRegex: LOGIC_TESTS,
+      testEnvironment: "<rootDir>/test/support/logic-environment.js",
+      moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+    },
+    createNativeProject("ios"),
+    createNativeProject("android"),
+  ],
+};

@@ -1,0 +1,38 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium } from "./test/e2e/support/find-chromium";
+
+const PREVIEW_PORT = 4011;
+
+// PREVIEW_URL points the tests at a running `npm run dev`, which saves the export.
+const runningPreviewUrl = process.env.PREVIEW_URL;
+
+export default defineConfig({
+  outputDir: process.env.PLAYWRIGHT_OUTPUT_DIRECTORY ?? "test-results",
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  use: {
+    baseURL: runningPreviewUrl ?? `http://localhost:${PREVIEW_PORT}`,
+    viewport: { width: Number(process.env.SCREEN_WIDTH ?? 390), height: 844 },
+    locale: "en-GB",
+    timezoneId: "Europe/London",
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: "e2e", testDir: "test/e2e" },
+    { name: "screens", testDir: "test/screens", use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: runningPreviewUrl
+    ? []
+    : [
+        {
+          command: `tsx scripts/serve-preview.ts ${PREVIEW_PORT}`,
+          port: PREVIEW_PORT,
+          timeout: 900_000,
+        },
+      ],
+});
