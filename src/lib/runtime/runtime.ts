@@ -1,0 +1,47 @@
+import { z } from "zod";
+
+import type { Services } from "@/lib/services/services";
+import { loadSettings, type Settings } from "@/lib/settings/settings";
+import { loadInstallation, type Installation } from "@/lib/storage/installation";
+import { ensureStorageVersion } from "@/lib/storage/storage-version";
+import { loadStoredValue, type StoredValue } from "@/lib/storage/stored-value";
+import { TaskRepository } from "@/lib/tasks/task-repository";
+
+/** The services and the loaded state. Screens and headless handlers share one instance. */
+export type Runtime = {
+  services: Services;
+  installation: Installation;
+  settings: StoredValue<Settings>;
+  /** The server's clock minus this device's, added to the timestamp of each edit. */
+  clockOffsetMs: StoredValue<number>;
+  tasks: TaskRepository;
+};
+
+export async function loadRuntime(services: Services): Promise<Runtime> {
+  const { storage, createId, getNow } = services;
+  await ensureStorageVersion(storage);
+  const installation = await loadInstallation({ storage, createId });
+  const settings = await loadSettings(storage);
+  const clockOffsetMs = await loadStoredValue(storage, {
+    key: "clockOffsetMs",
+    schema: z.number(),
+    defaultValue: 0,
+  });
+  const tasks = await TaskRepository.load(storage, () => ({
+    instant: new Date(getNow().getTime() + clockOffsetMs.getSnapshot()).toISOString(),
+    deviceId: installation.deviceId,
+  }));
+  return { services, installation, settings, clockOffsetMs, tasks };
+}
+
+/** Returns a function that loads the runtime on its first call, and again after a failure. */
+export function createRuntimeLoader(services: Services): () => Promise<Runtime> {
+  let runtime: Promise<Runtime> | undefined;
+  return () => {
+    runtime ??= loadRuntime(services).catch((error: unknown) => {
+      runtime = undefined;
+      throw error;
+    });
+    return runtime;
+  };
+}

@@ -1,0 +1,3 @@
+export type HapticEffect = "complete" | "lift" | "selection";
+
+export type PlayHaptic = (effect: HapticEffect) => void;

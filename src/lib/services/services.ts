@@ -1,0 +1,23 @@
+import type { ComponentType } from "react";
+
+import type { DateTimePickerProps } from "./date-time-picker";
+import type { DeviceLocale } from "./device-locale";
+import type { ShowDialog } from "./dialogs";
+import type { PlayHaptic } from "./haptics";
+import type { KeyValueStore } from "./key-value-store";
+import type { SecureStore } from "./secure-store";
+
+/** Everything that the app needs from the device. An entry point supplies the implementations. */
+export type Services = {
+  appVersion: string;
+  storage: KeyValueStore;
+  secureStore: SecureStore;
+  getNow: () => Date;
+  createId: () => string;
+  getDeviceLocale: () => DeviceLocale;
+  showDialog: ShowDialog;
+  playHaptic: PlayHaptic;
+  openSystemSettings: () => Promise<void>;
+  openUrl: (url: string) => Promise<void>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+};

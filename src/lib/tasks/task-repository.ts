@@ -1,0 +1,103 @@
+import { applyTaskEdits, type TaskEdit } from "@/domain/task/apply-task-edits";
+import { createTask, type EditStamp, type TaskDraft } from "@/domain/task/create-task";
+import { taskSchema, type Task } from "@/domain/task/task";
+import type { KeyValueStore } from "@/lib/services/key-value-store";
+import { ObservableValue, type Observable } from "@/lib/storage/observable-value";
+import { parseJson } from "@/lib/storage/parse-json";
+import { SerialQueue } from "@/lib/storage/serial-queue";
+
+// AsyncStorage on Android cannot read a value above 2 MB, so each task has its own key.
+export const TASK_KEY_PREFIX = "task:";
+
+export type TaskChanges = { tasks?: readonly Task[]; removedIds?: readonly string[] };
+
+export type Undo = () => Promise<unknown>;
+
+/**
+ * The only writer of tasks. Writes run one at a time, and memory and subscribers change only after
+ * storage has accepted a write. The snapshot includes deleted tasks until they are purged.
+ */
+export class TaskRepository implements Observable<readonly Task[]> {
+  private readonly queue = new SerialQueue();
+  private readonly snapshot: ObservableValue<readonly Task[]>;
+
+  private constructor(
+    private readonly storage: KeyValueStore,
+    private readonly getStamp: () => EditStamp,
+    private readonly tasksById: Map<string, Task>,
+    /** Records that failed to parse at launch. They stay in storage untouched. */
+    readonly unreadableCount: number,
+  ) {
+    this.snapshot = new ObservableValue<readonly Task[]>([...tasksById.values()]);
+  }
+
+  static async load(storage: KeyValueStore, getStamp: () => EditStamp): Promise<TaskRepository> {
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(TASK_KEY_PREFIX));
+    const tasksById = new Map<string, Task>();
+    for (const [, json] of await storage.multiGet(keys)) {
+      const task = parseJson(json, taskSchema);
+      if (task !== undefined) tasksById.set(task.id, task);
+    }
+    return new TaskRepository(storage, getStamp, tasksById, keys.length - tasksById.size);
+  }
+
+  getSnapshot = (): readonly Task[] => this.snapshot.getSnapshot();
+
+  subscribe = (listener: () => void): (() => void) => this.snapshot.subscribe(listener);
+
+  getTask = (id: string): Task | undefined => this.tasksById.get(id);
+
+  /** Skips a draft whose id exists, so a repeated save adds nothing. Returns the new tasks. */
+  async createTasks(drafts: readonly TaskDraft[]): Promise<Task[]> {
+    const { tasks } = await this.write((stamp) => ({
+      tasks: drafts
+        .filter((draft) => !this.tasksById.has(draft.id))
+        .map((draft) => createTask(draft, stamp)),
+    }));
+    return tasks;
+  }
+
+  /** Applies `edits` in one write, and returns the function that restores the previous values. */
+  async editTasks(edits: readonly TaskEdit[]): Promise<Undo> {
+    const { undoEdits } = await this.write((stamp) => {
+      const { changedTasks, undoEdits } = applyTaskEdits(this.getTask, edits, stamp);
+      return { tasks: changedTasks, undoEdits };
+    });
+    return () => this.editTasks(undoEdits);
+  }
+
+  /**
+   * Stores what `buildChanges` returns, and resolves with it. `buildChanges` runs when earlier
+   * writes have finished, so what it reads from this repository is current.
+   */
+  write<Changes extends TaskChanges>(
+    buildChanges: (stamp: EditStamp) => Changes,
+  ): Promise<Changes> {
+    return this.queue.run(async () => {
+      const changes = buildChanges(this.getStamp());
+      await this.storeChanges(changes);
+      return changes;
+    });
+  }
+
+  private async storeChanges({ tasks = [], removedIds = [] }: TaskChanges): Promise<void> {
+    let hasChanged = false;
+    try {
+      // Tasks are stored before any is removed, so an interruption cannot lose a replacement.
+      if (tasks.length > 0) {
+        await this.storage.multiSet(
+          tasks.map((task) => [TASK_KEY_PREFIX + task.id, JSON.stringify(task)]),
+        );
+        tasks.forEach((task) => this.tasksById.set(task.id, task));
+        hasChanged = true;
+      }
+      if (removedIds.length > 0) {
+        await this.storage.multiRemove(removedIds.map((id) => TASK_KEY_PREFIX + id));
+        removedIds.forEach((id) => this.tasksById.delete(id));
+        hasChanged = true;
+      }
+    } finally {
+      if (hasChanged) this.snapshot.set([...this.tasksById.values()]);
+    }
+  }
+}
