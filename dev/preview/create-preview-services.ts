@@ -1,0 +1,37 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+
+import type { SecureStore } from "@/lib/services/secure-store";
+import type { Services } from "@/lib/services/services";
+import { getDeviceLocale } from "@/platform/device-locale";
+
+import { showPreviewDialog } from "./preview-dialog";
+import { PreviewDateTimePicker } from "./PreviewDateTimePicker";
+
+const previewSecureStore: SecureStore = {
+  getItem: (key) => AsyncStorage.getItem(`secure:${key}`),
+  setItem: (key, value) => AsyncStorage.setItem(`secure:${key}`, value),
+  removeItem: (key) => AsyncStorage.removeItem(`secure:${key}`),
+};
+
+async function showPreviewNotice(title: string, message: string): Promise<void> {
+  await showPreviewDialog({ title, message, buttons: [{ label: "OK", value: null }] });
+}
+
+export function createPreviewServices(): Services {
+  return {
+    appVersion: Constants.expoConfig?.version ?? "",
+    storage: AsyncStorage,
+    secureStore: previewSecureStore,
+    getNow: () => new Date(),
+    createId: randomUUID,
+    getDeviceLocale,
+    showDialog: showPreviewDialog,
+    playHaptic: () => undefined,
+    openSystemSettings: () =>
+      showPreviewNotice("System settings", "A phone opens its settings here."),
+    openUrl: (url) => showPreviewNotice("Link", `A phone opens ${url} here.`),
+    DateTimePicker: PreviewDateTimePicker,
+  };
+}

@@ -1,0 +1,30 @@
+import type { Services } from "@/lib/services/services";
+import { registerApp } from "@/register-app";
+
+import type { Scenario } from "./scenario";
+import { taskScenarios } from "./scenarios/task-scenarios";
+
+const SCENARIOS: Record<string, Scenario> = {
+  ...taskScenarios,
+};
+
+export const SCENARIO_NAMES = Object.keys(SCENARIOS);
+
+function getScenario(name: string): Scenario {
+  const scenario = SCENARIOS[name];
+  if (!scenario) throw new Error(`scenario "${name}" is not one of ${SCENARIO_NAMES.join(", ")}`);
+  return scenario;
+}
+
+export function registerDevApp(baseServices: Services, scenarioNames: readonly string[]): void {
+  const scenarios = scenarioNames.map(getScenario);
+  const services = scenarios.reduce(
+    (current, scenario) => ({ ...current, ...scenario.replaceServices?.(current) }),
+    baseServices,
+  );
+  const getRuntime = registerApp(services);
+
+  void (async () => {
+    for (const { seed } of scenarios) await seed?.(await getRuntime());
+  })();
+}

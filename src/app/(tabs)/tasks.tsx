@@ -1,0 +1,1 @@
+export { TaskListScreen as default } from "@/screens/task-list/TaskListScreen";

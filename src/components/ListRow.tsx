@@ -1,0 +1,111 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing, type ColorName } from "@/theme";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+export type ListRowProps = {
+  label: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** A second, quieter line. */
+  detail?: string;
+  /** The current setting, shown at the trailing edge. A pressable row with one gets a chevron. */
+  value?: string;
+  /** A control of its own at the trailing edge. */
+  accessory?: ReactNode;
+  /** Shows a chevron without a value. */
+  isLink?: boolean;
+  /** Makes the row one of several choices, with a tick when chosen. */
+  isSelected?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+};
+
+/** One row of a settings or form card. */
+export function ListRow({
+  label,
+  icon,
+  iconColor = "primary",
+  detail,
+  value,
+  accessory,
+  isLink = false,
+  isSelected,
+  isDestructive = false,
+  isDisabled,
+  onPress,
+}: ListRowProps): ReactNode {
+  const hasChevron = isLink || (onPress !== undefined && value !== undefined && !accessory);
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={isDestructive ? "error" : iconColor} />}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <AppText color={isDestructive ? "error" : "textPrimary"}>{label}</AppText>
+          {detail !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
+          <AppText color="textSecondary" style={styles.value}>
+            {value}
+          </AppText>
+        )}
+      </View>
+      {isSelected && <Icon name="checkmark" />}
+      {hasChevron && <Icon name="chevron-forward" size={17} color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          label={[label, value, detail].filter(Boolean).join(", ")}
+          role={isSelected === undefined ? "button" : "radio"}
+          aria-checked={isSelected}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+  },
+  // The value moves below the label when both do not fit on one line.
+  texts: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  labels: { flexShrink: 1 },
+  value: { flexShrink: 1 },
+  accessory: { maxWidth: "55%", marginLeft: -spacing.sm, paddingRight: 14 },
+});

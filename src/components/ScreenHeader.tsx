@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { sizes, spacing } from "@/theme";
+
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { layoutStyles } from "./layout-styles";
+
+export type ScreenHeaderProps = {
+  title: string;
+  onBack: () => void;
+  /** Shows a cross in place of the back arrow. */
+  isModal?: boolean;
+  /** A button at the trailing edge. */
+  action?: ReactNode;
+};
+
+export function ScreenHeader({ title, onBack, isModal, action }: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[layoutStyles.column, styles.header]}>
+      <View style={styles.side}>
+        <IconButton
+          icon={isModal ? "close" : "chevron-back"}
+          label={isModal ? t("common.close") : t("common.back")}
+          onPress={onBack}
+        />
+      </View>
+      {title !== "" && (
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          isCentered
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
+      <View style={[styles.side, styles.trailingSide]}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget },
+  trailingSide: { alignItems: "flex-end" },
+  title: { flexShrink: 1 },
+});

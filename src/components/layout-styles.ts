@@ -1,0 +1,14 @@
+import { StyleSheet } from "react-native";
+
+import { sizes, spacing } from "@/theme";
+
+export const layoutStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  /** A centred column with the screen's side margins, no wider than is comfortable to read. */
+  column: {
+    width: "100%",
+    maxWidth: sizes.readableWidth,
+    alignSelf: "center",
+    paddingHorizontal: spacing.md,
+  },
+});

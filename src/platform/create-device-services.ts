@@ -1,0 +1,30 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { openSettings, openURL } from "expo-linking";
+
+import type { Services } from "@/lib/services/services";
+
+import { getDeviceLocale } from "./device-locale";
+import { showDialog } from "./dialogs";
+import { playHaptic } from "./haptics";
+import { deviceSecureStore } from "./secure-store";
+import { SystemDateTimePicker } from "./SystemDateTimePicker";
+
+export function createDeviceServices(): Services {
+  return {
+    appVersion: Constants.expoConfig?.version ?? "",
+    storage: AsyncStorage,
+    secureStore: deviceSecureStore,
+    getNow: () => new Date(),
+    createId: randomUUID,
+    getDeviceLocale,
+    showDialog,
+    playHaptic,
+    openSystemSettings: openSettings,
+    openUrl: async (url) => {
+      await openURL(url);
+    },
+    DateTimePicker: SystemDateTimePicker,
+  };
+}

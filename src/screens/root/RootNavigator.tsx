@@ -1,0 +1,30 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { layoutStyles } from "@/components/layout-styles";
+import { useSheetStore } from "@/hooks/sheet-store";
+import { useColors } from "@/hooks/use-theme";
+
+import { SheetHost } from "./SheetHost";
+
+export function RootNavigator(): ReactNode {
+  const { background } = useColors();
+  const isMotionReduced = useReducedMotion();
+  const isBehindSheet = useSheetStore((state) => state.mountedSheetCount > 0);
+
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+      <BottomSheetModalProvider>
+        <View aria-hidden={isBehindSheet} collapsable={false} style={layoutStyles.fill}>
+          <Stack
+            screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
+          />
+        </View>
+        <SheetHost />
+      </BottomSheetModalProvider>
+    </ThemeProvider>
+  );
+}

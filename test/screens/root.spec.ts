@@ -1,0 +1,12 @@
+import { openApp, test } from "../e2e/support/app";
+import { captureScreen } from "./capture-screen";
+
+test("an unknown route", async ({ page }) => {
+  await openApp(page, { path: "/no-such-page" });
+  await captureScreen(page, "root-not-found");
+});
+
+test("storage written by a newer release", async ({ page }) => {
+  await openApp(page, { scenario: "newer-storage" });
+  await captureScreen(page, "root-newer-storage");
+});

@@ -1,0 +1,34 @@
+import { randomUUID } from "node:crypto";
+
+import type { DeviceLocale } from "@/lib/services/device-locale";
+import type { Services } from "@/lib/services/services";
+
+import { FakeDateTimePicker } from "../fakes/FakeDateTimePicker";
+import { FakeDialogs } from "../fakes/FakeDialogs";
+import { InMemoryKeyValueStore } from "../fakes/InMemoryKeyValueStore";
+
+/** Every service as a fake. The type keeps each fake's switches visible to tests. */
+export function createFakeServices() {
+  const dialogs = new FakeDialogs();
+  const openedTargets: string[] = [];
+  const services = {
+    appVersion: "1.2.3",
+    storage: new InMemoryKeyValueStore(),
+    secureStore: new InMemoryKeyValueStore(),
+    getNow: () => new Date(),
+    createId: (): string => randomUUID(),
+    getDeviceLocale: (): DeviceLocale => ({
+      languageTag: "en-GB",
+      uses24HourClock: true,
+      firstWeekday: 1,
+    }),
+    showDialog: dialogs.show,
+    playHaptic: (): void => undefined,
+    openSystemSettings: async (): Promise<void> => void openedTargets.push("system-settings"),
+    openUrl: async (url: string): Promise<void> => void openedTargets.push(url),
+    DateTimePicker: FakeDateTimePicker,
+  } satisfies Services;
+  return { ...services, dialogs, openedTargets };
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -1,0 +1,3 @@
+const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
+
+module.exports = require("./time-zone-environment")(ReactNativeEnvironment);
