@@ -13,7 +13,7 @@ function createNativeProject(platform) {
     displayName: platform,
     roots: ROOTS,
     testMatch: ["**/*.test.ts?(x)"],
-    testPathIgnorePatterns: [LOGIC_TESTS],
+    testPathIgnorePatterns: [LOGIC_TESTS, "/test/native-project/"],
     testEnvironment: "<rootDir>/test/support/native-environment.js",
     setupFilesAfterEnv: ["<rootDir>/test/support/setup-native.js"],
     // Tests run the components as they ship, through React Compiler.
