@@ -47,7 +47,8 @@ export function createApp(options: AppOptions): Express {
 
   app.use(createRequestLogger(logger));
   app.use(helmet());
-  app.use(compression({ level: zlibConstants.Z_BEST_SPEED }));
+  // A response below the threshold fits in TCP's initial window, so compressing it saves no time.
+  app.use(compression({ level: zlibConstants.Z_BEST_SPEED, threshold: "12kb" }));
   app.use((_request, response, next) => {
     // Neither a proxy nor the phone's HTTP cache may keep tasks or tokens.
     response.setHeader("Cache-Control", "no-store");

@@ -1,4 +1,4 @@
-import { pino } from "pino";
+import { destination, pino } from "pino";
 
 import { createApp } from "./app.js";
 import {
@@ -12,7 +12,9 @@ import { serve } from "./serve.js";
 import { getSystemTime } from "./time.js";
 
 const config = loadConfig(serverConfigSchema);
-const logger = pino({ level: config.LOG_LEVEL });
+// Buffering avoids a blocking write for each request. pino flushes the buffer at exit.
+const logDestination = destination({ sync: false, minLength: 8192, periodicFlush: 250 });
+const logger = pino({ level: config.LOG_LEVEL }, logDestination);
 const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
 
 const app = createApp({

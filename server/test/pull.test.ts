@@ -113,7 +113,7 @@ test("concurrent edits of different fields of one task all survive", async () =>
 
 test("a page is compressed and may not be cached", async () => {
   const client = await signIn((await startServer(testDatabase.url)).url);
-  await client.push(buildTasks(20));
+  await client.push(buildTasks(50));
 
   const { headers } = await client.agent.get("/sync/pull").set("Accept-Encoding", "gzip");
   expect(headers).toMatchObject({

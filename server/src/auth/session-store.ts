@@ -37,15 +37,15 @@ export function createSessionStore(database: Database, getTime: Clock): SessionS
       const sessionToken = randomBytes(32).toString("base64url");
       const expiresAt = new Date(getTime().getTime() + SESSION_IDLE_TIMEOUT_MS);
 
-      await runInTransaction(database, async (transaction) => {
+      await runInTransaction(database, async (connection) => {
         // The no-op update returns an existing row, and locks it against a concurrent erase.
-        const [account] = await transaction
+        const [account] = await connection
           .insert(accounts)
           .values({ identityHash })
           .onConflictDoUpdate({ target: accounts.identityHash, set: { identityHash } })
           .returning({ id: accounts.id });
         assert(account, "the account upsert returned no row");
-        await transaction
+        await connection
           .insert(sessions)
           .values({ tokenHash: hashText(sessionToken), accountId: account.id, expiresAt });
       });

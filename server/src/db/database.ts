@@ -6,7 +6,7 @@ import type { Logger } from "pino";
 import { describeError } from "../logging.js";
 import { ConnectionError } from "./errors.js";
 
-/** Runs statements, on the pool or inside a transaction. */
+/** Runs statements, on the pool or on one connection. */
 export type Executor = NodePgDatabase;
 export type Database = Executor & { $client: pg.Pool };
 
@@ -32,19 +32,26 @@ export function openDatabase(url: string, poolSize: number, logger: Logger): Dat
   return drizzle({ client: pool });
 }
 
+const connectionsByClient = new WeakMap<pg.PoolClient, Executor>();
+
 /**
- * Runs `operation` in a transaction. Drizzle's own `transaction` on a pool leaks the client when
- * BEGIN fails, and reuses a client whose ROLLBACK timed out, so the client is managed here.
+ * Runs `operation` in a transaction. It receives the same `connection` whenever the pool provides
+ * the same client, so it can keep prepared statements.
+ *
+ * Drizzle's own `transaction` on a pool leaks the client when BEGIN fails, and reuses a client
+ * whose ROLLBACK timed out, so the client is managed here.
  */
 export async function runInTransaction<Result>(
   database: Database,
-  operation: (transaction: Executor) => Promise<Result>,
+  operation: (connection: Executor) => Promise<Result>,
 ): Promise<Result> {
   const client = await database.$client.connect().catch((cause: unknown) => {
     throw new ConnectionError(cause);
   });
+  const connection = connectionsByClient.get(client) ?? drizzle({ client });
+  connectionsByClient.set(client, connection);
   try {
-    const result = await drizzle({ client }).transaction(operation);
+    const result = await connection.transaction(() => operation(connection));
     client.release();
     return result;
   } catch (error) {

@@ -22,10 +22,10 @@ export async function purgeExpiredRows(database: Database, now: Date): Promise<n
 
   let purgedCount = 0;
   for (const { accountId } of owners) {
-    purgedCount += await runInTransaction(database, async (transaction) => {
+    purgedCount += await runInTransaction(database, async (connection) => {
       // Without the lock, a push could read a tombstone and write it back after its purge.
-      await transaction.select().from(accounts).where(eq(accounts.id, accountId)).for("update");
-      const { rowCount } = await transaction.execute(sql`
+      await connection.select().from(accounts).where(eq(accounts.id, accountId)).for("update");
+      const { rowCount } = await connection.execute(sql`
         with deleted as (
           delete from ${tasks} where ${eq(tasks.accountId, accountId)} and ${isOldTombstone}
           returning account_id, id, changed_at

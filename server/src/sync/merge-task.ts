@@ -2,6 +2,8 @@ import { isDeepStrictEqual } from "node:util";
 
 import { MERGED_FIELDS, type SyncTask } from "./schemas.js";
 
+const METADATA_FIELDS = ["source", "createdAt", "updatedAt", "deviceId"] as const;
+
 function getLatestStamp(stamps: SyncTask["fieldUpdatedAt"]): string {
   return Object.values(stamps).reduce((latest, stamp) => (stamp > latest ? stamp : latest));
 }
@@ -30,9 +32,13 @@ export function mergeTask(stored: SyncTask | undefined, incoming: SyncTask): Syn
 
 /** Compares only the fields of `sent`, which lacks the optional fields in an older app. */
 export function matchesSentTask(task: SyncTask, sent: SyncTask): boolean {
-  return isDeepStrictEqual(task, {
-    ...task,
-    ...sent,
-    fieldUpdatedAt: { ...task.fieldUpdatedAt, ...sent.fieldUpdatedAt },
-  });
+  return (
+    METADATA_FIELDS.every((field) => task[field] === sent[field]) &&
+    MERGED_FIELDS.every(
+      (field) =>
+        sent[field] === undefined ||
+        (task.fieldUpdatedAt[field] === sent.fieldUpdatedAt[field] &&
+          isDeepStrictEqual(task[field], sent[field])),
+    )
+  );
 }
