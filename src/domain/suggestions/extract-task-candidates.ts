@@ -1,10 +1,36 @@
-import { parseTaskText } from "./parse-task-text";
+import { findDocumentTasks } from "./documents/find-document-tasks";
+import { findSpokenTasks } from "./documents/find-spoken-tasks";
+import { shortenTitle } from "./documents/build-title";
+import { readLines } from "./documents/read-lines";
+import { createCapture, type TaskSource } from "./documents/task-source";
+import { getGrammar } from "./grammar/grammar";
+import { resolveTask } from "./phrases/resolve-task";
 import type { ParseContext, TaskCandidate } from "./suggestion";
 
+const LINE_BREAK = /[\r\n]/;
+
+function buildCandidate(source: TaskSource, text: string, context: ParseContext): TaskCandidate {
+  const values = resolveTask(source.phrases, context, getGrammar(context.locale).language);
+  const sourceText = text.slice(source.start, source.end);
+  // A date that comes from a heading lies outside the source text.
+  const phrases = values.phrases
+    .filter(({ start }) => start >= source.start)
+    .map(({ kind, start, end }) => ({
+      kind,
+      start: start - source.start,
+      end: end - source.start,
+    }));
+  const title = source.title || shortenTitle(sourceText.replace(/\s+/g, " "));
+  return { ...values, title, titleWithoutPhrases: title, notes: "", phrases, sourceText };
+}
+
+/** Finds each task in a letter, bill, table, list or dictation, in the order of the text. */
 export function extractTaskCandidates(text: string, context: ParseContext): TaskCandidate[] {
-  return text
-    .split("\n")
-    .map((sourceText) => ({ ...parseTaskText(sourceText, context), sourceText }))
-    .filter((candidate) => candidate.dueDate !== null)
-    .map((candidate) => ({ ...candidate, title: candidate.titleWithoutPhrases }));
+  const lines = readLines(text, getGrammar(context.locale), context.now);
+  const capture = createCapture(text, context.now);
+  const isRunningText = !LINE_BREAK.test(text.trim());
+  const sources = isRunningText
+    ? lines.flatMap((line) => findSpokenTasks(line, capture))
+    : findDocumentTasks(lines, capture);
+  return sources.map((source) => buildCandidate(source, text, context));
 }

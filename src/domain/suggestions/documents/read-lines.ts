@@ -1,8 +1,9 @@
 import type { Grammar } from "../grammar/grammar";
-import { isCapitalized, type Token, tokenize } from "../grammar/tokenize";
+import { type Token, tokenize } from "../grammar/tokenize";
 import { addChronoPhrases } from "../phrases/add-chrono-phrases";
 import { findPhrases } from "../phrases/find-phrases";
-import { createPassage, hasRuleAt, type Passage } from "../phrases/passage";
+import type { Passage } from "../phrases/passage";
+import { joinWrappedLines, type RawLine } from "./join-wrapped-lines";
 
 /** A line as its writer meant it: lines that only wrapped are one. */
 export type Line = Passage & {
@@ -12,30 +13,26 @@ export type Line = Passage & {
   startsParagraph: boolean;
 };
 
-type RawLine = { tokens: Token[]; marker: string; startsParagraph: boolean };
-
-/** A line that runs to the margin of a page has at least this many characters. */
-const MIN_WRAPPED_LENGTH = 48;
+/** Longer lines are cut, which keeps the time linear in the length of any text. */
+const MAX_LINE_TOKEN_COUNT = 500;
 const MAX_MARKER_LENGTH = 8;
-const SENTENCE_ENDS = [".", "!", "?", ":"];
-// Text recognition reads a bullet as "e", "o", "¢" or "«", before a capital letter or a digit.
-const BULLET = /^(?:(?:[-–—*+•·◦▪‣●○■□☐☑☒✓✔>¢«»°©®=~_]+|\[[ xX]?\])\s*)+|^[eo]\s+(?=[\p{Lu}\d])/u;
+const BULLET = /^(?:(?:[-–—*+•·◦▪‣●○■□☐☑☒✓✔>¢«»°©®=~_]+|\[[ xX]?\])\s*)+/;
+// Text recognition reads a round bullet as "e" or "o".
+const MISREAD_BULLET = /^[eo]\s+(?=[\p{Lu}\d])/u;
 const ITEM_NUMBER = /^(?:\(?\d{1,2}[.)]|[a-h]\))(?:\s+|(?=\p{L}))/u;
 const CHECKED_MARKER = /\[[xX]\]|[☑☒✓✔]/;
 
+/** "7. Mai 2027" starts with a day, and "1. May 7: concert" with the number of an item. */
+function startsWithDay([, dot, month, next]: readonly Token[]): boolean {
+  const isDayNext = next?.kind === "digits" && next.text.length <= 2 && next.gap === "space";
+  return dot?.text === "." && month?.month !== undefined && !isDayNext;
+}
+
 function createRawLine(tokens: Token[], text: string): RawLine {
   const start = tokens[0]?.start ?? 0;
-  const prefix = text.slice(
-    start,
-    Math.min(start + MAX_MARKER_LENGTH, tokens.at(-1)?.end ?? start),
-  );
-  // "7. Mai" and "7. 5. 2027" start with a date, not with the number of an item.
-  const isDate =
-    tokens[1]?.text === "." &&
-    tokens[2]?.month !== undefined &&
-    !tokens[3]?.number?.isOrdinal &&
-    (tokens[3]?.number?.value ?? 99) > 31;
-  const [marker = ""] = BULLET.exec(prefix) ?? (isDate ? null : ITEM_NUMBER.exec(prefix)) ?? [];
+  const prefix = text.slice(start, Math.min(start + MAX_MARKER_LENGTH, tokens.at(-1)?.end ?? 0));
+  const itemNumber = startsWithDay(tokens) ? null : ITEM_NUMBER.exec(prefix);
+  const [marker = ""] = BULLET.exec(prefix) ?? MISREAD_BULLET.exec(prefix) ?? itemNumber ?? [];
   return {
     tokens: marker ? tokens.filter((token) => token.start >= start + marker.length) : tokens,
     marker,
@@ -54,81 +51,31 @@ function splitLines(tokens: readonly Token[], text: string): RawLine[] {
     .filter((line) => line.tokens.length > 0);
 }
 
-function endsSentence(line: RawLine | undefined): boolean {
-  return SENTENCE_ENDS.includes(line?.tokens.at(-1)?.text ?? "");
-}
-
-function isFullWidth({ tokens }: RawLine): boolean {
-  return (tokens.at(-1)?.end ?? 0) - (tokens[0]?.start ?? 0) >= MIN_WRAPPED_LENGTH;
-}
-
-/** "by 15" and "March 2027", "March 15," and "2027", "2:00" and "PM". */
-function breaksPhrase(previous: RawLine, next: RawLine, grammar: Grammar): boolean {
-  const tail = previous.tokens.slice(-3);
-  const head = next.tokens.slice(0, 3);
-  const [last, first] = [tail.at(-1), head[0]];
-  const mayBreak =
-    tail.some((token) => token.number ?? token.month) &&
-    (first?.number ?? first?.month ?? last?.number);
-  if (!mayBreak || hasRuleAt(createPassage(next.tokens, grammar), "calendarDate", 0)) return false;
-  return findPhrases([...tail, ...head], grammar).matches.some(
-    ({ kind, fields, startIndex, endIndex }) =>
-      (fields.month !== undefined || (kind === "time" && !first?.number)) &&
-      startIndex < tail.length &&
-      endIndex > tail.length,
-  );
-}
-
-function continuesLine(lines: readonly RawLine[], index: number, grammar: Grammar): boolean {
-  const [previous, line] = [lines[index - 1], lines[index]];
-  const [last, first] = [previous?.tokens.at(-1), line?.tokens[0]];
-  if (!previous || !line || !last || !first || line.marker) return false;
-  const startsLowerCase = first.kind === "word" && !isCapitalized(first);
-  if (endsSentence(previous)) {
-    const endsWithDayNumber = last.text === "." && previous.tokens.at(-2)?.kind === "digits";
-    return endsWithDayNumber && !line.startsParagraph && breaksPhrase(previous, line, grammar);
+/** Cuts after a full stop where there is one, so that no phrase is torn. */
+function cutLongLine(line: RawLine): RawLine[] {
+  if (line.tokens.length <= MAX_LINE_TOKEN_COUNT) return [line];
+  const parts: RawLine[] = [];
+  for (let startIndex = 0; startIndex < line.tokens.length;) {
+    const tokens = line.tokens.slice(startIndex, startIndex + MAX_LINE_TOKEN_COUNT);
+    const stopIndex = tokens.findLastIndex(
+      ({ text }, index) => text === "." && tokens[index - 1]?.kind === "word",
+    );
+    const isCut = tokens.length === MAX_LINE_TOKEN_COUNT && stopIndex > 0;
+    parts.push({ ...line, tokens: isCut ? tokens.slice(0, stopIndex + 1) : tokens });
+    startIndex += isCut ? stopIndex + 1 : tokens.length;
   }
-  if (line.startsParagraph) return startsLowerCase && isFullWidth(previous) && last.text !== ",";
-  if (breaksPhrase(previous, line, grammar)) return true;
-  const isProse =
-    endsSentence(line) ||
-    line.tokens.some(
-      (token) =>
-        token.text === "." &&
-        token.gap === "none" &&
-        !line.tokens[line.tokens.indexOf(token) - 1]?.number,
-    ) ||
-    (isFullWidth(line) && endsSentence(lines[index + 1]));
-  if (
-    isFullWidth(previous) &&
-    (isProse || (startsLowerCase && previous.tokens.some(isCapitalized)))
-  )
-    return true;
-  const endsWithFunctionWord = hasRuleAt(createPassage([last], grammar), "functionWord", 0);
-  return (
-    endsWithFunctionWord &&
-    !isCapitalized(last) &&
-    (isFullWidth(previous) || first.number !== undefined || isProse)
-  );
-}
-
-function joinWrappedLines(lines: readonly RawLine[], grammar: Grammar): RawLine[] {
-  const joinedLines: RawLine[] = [];
-  lines.forEach((line, index) => {
-    const target = continuesLine(lines, index, grammar) ? joinedLines.at(-1) : undefined;
-    if (target) for (const token of line.tokens) target.tokens.push(token);
-    else joinedLines.push({ ...line, tokens: [...line.tokens] });
-  });
-  return joinedLines;
+  return parts;
 }
 
 /** Splits `text` into lines and finds the phrases in each. */
 export function readLines(text: string, grammar: Grammar, now: Date): Line[] {
   const rawLines = splitLines(tokenize(text, grammar.lexicon), text);
-  return joinWrappedLines(rawLines, grammar).map(({ tokens, marker, startsParagraph }) => ({
-    ...addChronoPhrases(findPhrases(tokens, grammar), text, now),
-    isListItem: marker !== "",
-    isChecked: CHECKED_MARKER.test(marker),
-    startsParagraph,
-  }));
+  return joinWrappedLines(rawLines, grammar)
+    .flatMap(cutLongLine)
+    .map(({ tokens, marker, startsParagraph }) => ({
+      ...addChronoPhrases(findPhrases(tokens, grammar), text, now),
+      isListItem: marker !== "",
+      isChecked: CHECKED_MARKER.test(marker),
+      startsParagraph,
+    }));
 }

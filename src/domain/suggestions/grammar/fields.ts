@@ -9,6 +9,8 @@ export type DayPart = "morning" | "afternoon" | "evening" | "night";
 
 type DateFields = {
   year?: number;
+  /** Two digits that are the year only if that year is near: "5 March 27". */
+  shortYear?: number;
   month?: number;
   day?: number;
   /** 0 is Sunday. */
@@ -23,6 +25,8 @@ type DateFields = {
   unitDays?: number;
   unitMonths?: number;
   isSubtracted?: boolean;
+  /** The base date is the first of the `count`: "three Fridays from now". */
+  countsBase?: boolean;
   /** `weekday` may be today; otherwise it is the next one after today. */
   includesToday?: boolean;
   /** Holds the weekday to pick in the resulting week: "Tuesday in two weeks". */

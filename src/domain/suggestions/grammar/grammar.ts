@@ -58,7 +58,9 @@ function createRuleGetter(ruleSets: readonly RuleSet[], lexicon: Lexicon): Gramm
     if (name === "dayAndMonth") {
       return createCalendarDateMatcher(lexicon.months.keys(), getRule("dateSeparator"));
     }
-    const definitions = ruleSets.flatMap((ruleSet) => ruleSet[name] ?? []);
+    const definitions = ruleSets
+      .map((ruleSet) => ruleSet[name])
+      .filter((rule) => rule !== undefined);
     if (definitions.length === 0) throw new ReferenceError(`rule "${name}" is not defined`);
     return createChoice(definitions.flatMap(compileDefinition));
   }

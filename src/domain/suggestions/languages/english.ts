@@ -32,7 +32,7 @@ export const ENGLISH: Language = {
     and: "and",
     in: "in | within",
     this: "this [coming] | the current | current",
-    linkWord: `at | on | in | for | with | to | and | or | about | from | until | by | then | so | but
+    linkWord: `at | on | in | for | with | to | and | or | about | around | from | until | by | then | so | but
       | if | please | sharp | ish | this | next | every | is | it | i | we | that | because | before
       | after | no | not | actually | also | oh | works | instead | re | called | titled | named`,
     today: `today | todays | later today | eod | cob | close of business | for the day
@@ -54,6 +54,7 @@ export const ENGLISH: Language = {
     monthUnit: "month | months",
     yearUnit: "year | years | yr | yrs",
     weekend: "weekend",
+    century: "twenty | two thousand [and]",
     next: "next | nxt | following | coming | upcoming",
     last: "last | final",
     endOf: "[at] [the] end of",
@@ -72,7 +73,7 @@ export const ENGLISH: Language = {
       | (on | by | due) &({digits} ~ (- | .) ~ {digits}) {looseDate} &{numberEnd}`,
     dateIdiom: {
       "next {anyWeekday}": { weekOffset: 1 },
-      "{count} {habitualWeekday} {later}": { unitDays: 7, includesToday: true },
+      "{count} {habitualWeekday} {later}": { unitDays: 7, countsBase: true },
       "[this] (coming | upcoming) {anyWeekday}": {},
       "{anyWeekday} after next | ({weekday} | {relativeDay}) week | a week on {weekday}": {
         count: 1,
@@ -89,8 +90,9 @@ export const ENGLISH: Language = {
       "new (year's | years) eve": { month: 12, day: 31 },
       "new (year's | years) day": { month: 1, day: 1 },
     },
-    at: "at | @",
-    timeLeadIn: "by | from | for | before | after | until | till | around | about | starting [at]",
+    at: "at | @ | around",
+    timeLeadIn:
+      "by | from | for | before | after | until | till | about | starting [at] | later than",
     about:
       "about | around | approx | approximately | roughly | like | at least | exactly | another",
     clockWord: "o'clock | oclock | ish",
@@ -101,7 +103,7 @@ export const ENGLISH: Language = {
     notMeridiem: "am i",
     notHour: "oh | one (of | point | time | go | another)",
     noon: "noon | midday | noonish",
-    midnight: "midnight",
+    midnight: "midnight | mid night",
     clockIdiom: {
       "half [past] {hour 1-12} | half past {clockBase}": { minutesAfter: 30 },
       "[a] quarter (past | after) {clockBase}": { minutesAfter: 15 },
@@ -123,7 +125,8 @@ export const ENGLISH: Language = {
     eveningActivity: `dinner | supper | drinks | party | pub | movie | cinema | concert | bed | bedtime
       | evening | night`,
     rangeFrom: "from | between",
-    rangeTo: "- | to | until | untill | till | til | through | thru | &{hyphenated}",
+    rangeTo:
+      "- | to | until | untill | till | til | through | thru | (but | and) before | &{hyphenated}",
     for: "for | takes | lasting",
     hourUnit: "hour | hours | hr | hrs",
     minuteUnit: "minute | minutes | min | mins",
@@ -217,7 +220,7 @@ export const ENGLISH: Language = {
     pastTense: `was | were | had | held !(on | in | at) | took | came | went | raised | won | joined | attended | placed
       | finished | ended | began | started | opened | received | sent | made | paid | thank | thanks | last | ago | since`,
     noActionCue: `no (further action | action | payment) | (do not | don't) need to | nothing (further | to pay | to do)
-      | for (your records | information only) | (takes | take | comes into) effect | paid in full | (has been | is) (cancelled | canceled)
+      | ingredients | for (your records | information only) | (takes | take | comes into) effect | paid in full | (has been | is) (cancelled | canceled)
       | (runs | valid | covered) (from | until | through) | (will | to) (increase | rise | change)`,
     greeting: "dear | to whom it may concern | (hi | hello) [{word}] [{word}] [,] &{end}",
     closing: `yours (sincerely | faithfully | truly) | sincerely | [kind | warm | best] regards | [with] best wishes
@@ -241,6 +244,10 @@ export const ENGLISH: Language = {
       | paint | charge | descale | go | see | meet | visit | drive | study | practice | practise | revise | do | find | look | chase
       | follow | set | back | refill | move | hang | sell | donate | give | share | research | talk | speak | watch | hand | attend
       | top | fold | sweep | trim | measure | download | forward | clear | throw | swap | redirect | notify | provide`,
+    clearVerb: `buy | pay | send | renew | cancel | submit | collect | pick up | drop off
+      | (call | ring | text | email) !{phraseEnd} | {actionVerb} (the | my | a | some)`,
+    assignment: "(to | will | should | : | -) {actionVerb}",
+    subordinator: "if | that | because | when | whether | so | say | says | said | what",
     taskOpener: `remind me (to | about | that) | (don't | dont | do not) (let me forget | forget) [to | about] | remember to | be sure to
       | [i | we | i'll | you | you'll | you will] [also | still | really] (need | have | want) to | (i | we | you) [also] (must | should)
       | [i've | we've | i | we] (got to | gotta) | make sure (to | i | you) | [can you | could you] please | kindly
@@ -250,7 +257,7 @@ export const ENGLISH: Language = {
     taskSeparator: `[and] then | [and] also | oh and | and oh | [and] after that | [and] (finally | lastly) | and plus
       | one more thing | another thing | and afterwards`,
     functionWord: `the | a | an | of | to | for | by | on | at | in | and | or | with | from | your | our | is | are | be | will
-      | than | before | until | that | which | has | been | must | between | its | their`,
+      | than | before | until | that | which | has | been | must | between | its | their | i | we | my`,
     schedulingVerb: `[will be | is | are | has been | have been | is being] (held | scheduled | booked | planned | arranged | set)
       | [will] (take | takes) place | (is | are) due | will be | (starts | begins | starting | beginning)`,
   },

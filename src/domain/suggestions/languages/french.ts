@@ -48,7 +48,8 @@ export const FRENCH: Language = {
     last: "dernier | dernière",
     endOf: "[à la | en] fin [{of}]",
     startOf: "[au | en] début [{of}]",
-    later: "plus tard",
+    later: "plus tard | après &{end}",
+    century: "deux mille",
     after: "après | à partir {of}",
     before: "avant",
     count: { quelques: { count: 3 } },
@@ -64,7 +65,7 @@ export const FRENCH: Language = {
       "(jour de | à) noël": { month: 12, day: 25 },
     },
     at: "à | vers | dès | à partir de",
-    clockTime: "(avant | jusqu'à) {hourMarkClock}",
+    clockTime: "(avant | jusqu'à) {hourMarkClock} | {hour 13-23} à {bareClock as end} &{end}",
     timeLeadIn: "pour | avant | après | jusqu'à",
     about: "environ | à peu près | au moins | les",
     notHour: "un | une | neuf | !{digits} {number} !({rangeTo} | {and} | {dayPartPhrase})",
@@ -148,7 +149,7 @@ export const FRENCH: Language = {
     pastTense: `(a | ont | avez | avons | avait) (été | eu | reçu | participé | permis | réuni | fait) | était | étaient | s'est
       | merci (pour | à | d'avoir) | remercions | depuis | dernier | dernière | lors`,
     noActionCue: `aucune (action | démarche) | rien à (faire | payer | régler) | (entre | entrera | entreront) en vigueur | à conserver
-      | pour information | acquittée | (prend | prendra) effet`,
+      | pour information | ingrédients | acquittée | (prend | prendra) effet`,
     greeting: "cher | chère | chers | chères | (madame | monsieur | bonjour) [{word}] [{word}] ,",
     closing:
       "cordialement | veuillez agréer | [meilleures | sincères] salutations | bien à vous | merci de votre (visite | achat)",
@@ -167,6 +168,9 @@ export const FRENCH: Language = {
       | renouveler | résilier | annuler | confirmer | signer | remplir | imprimer | lire | relire | réviser | vérifier | demander
       | contacter | relancer | prévenir | inscrire | mettre | vider | poster | donner | retourner | organiser | rédiger | voir
       | j'appelle | j'achète | j'envoie | j'aille | je (passe | fasse | prenne | paie | réserve | récupère)`,
+    clearVerb: "{actionVerb}",
+    assignment: "doit | se charge | s'occupe",
+    subordinator: "si | que | qu | quand",
     taskOpener: `[il] (faut | faudra | faudrait) [aussi] [que | qu] | (je | on) (dois | doit | devrais | vais) [aussi] | rappelle-moi [de | d]
       | (penser | pense | pensez) [aussi] à | (ne pas oublier | n'oublie pas | n'oubliez pas) [de | d] | merci (de | d) [bien vouloir] [nous]
       | veuillez [nous] | prière de | nous vous (prions | demandons | remercions) (de | d) [bien vouloir] [nous] | j'ai | vous devez`,
@@ -174,7 +178,7 @@ export const FRENCH: Language = {
     taskSeparator:
       "[et] (puis | ensuite | enfin) [aussi] | et (aussi | après !demain) | ah [oui] et | après ça | aussi",
     functionWord: `le | la | les | l | un | une | de | du | des | d | à | au | aux | et | ou | pour | avant | en | dans | sur | par
-      | avec | est | sont | sera | votre | vos | que | qui`,
+      | avec | est | sont | sera | votre | vos | que | qui | je | j | nous | vous`,
     schedulingVerb:
       "(aura | auront | a) lieu | se (tiendra | déroulera | tiendront) | (est | sont) (prévu | prévue | prévus | fixé | fixée)",
   },

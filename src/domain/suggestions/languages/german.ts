@@ -29,7 +29,7 @@ export const GERMAN: Language = {
   weekdays: WEEKDAYS,
   shortWeekdays: "so|son, mo|mon, di|die, mi|mit, do|don, fr|fre, sa|sam",
   habitualWeekdays: "sonntags, montags, dienstags, mittwochs, donnerstags, freitags, samstags",
-  abbreviations: "nr ca bzw ggf evtl inkl zzgl usw str std hr fam kap bzgl wg spät med dipl",
+  abbreviations: "nr tg ca bzw ggf evtl inkl zzgl usw str std hr fam kap bzgl wg spät med dipl",
   numbers: {
     cardinals: `null, eins|ein, zwei|zwo, drei, vier, fünf, sechs, sieben, acht, neun, zehn, elf,
       zwölf, dreizehn, vierzehn, fünfzehn, sechzehn, siebzehn, achtzehn, neunzehn`,
@@ -63,11 +63,12 @@ export const GERMAN: Language = {
     deadlineLeadIn:
       "[spätestens | fällig] bis [spätestens] [zum | zur | einschließlich] | spätestens | fällig | vor",
     attributeLeadIn: "für | von",
-    dayUnit: "tag | tage | tagen | tages",
+    dayUnit: "tag | tage | tagen | tages | tg",
     weekUnit: "woche | wochen",
     monthUnit: "monat | monate | monaten | monats",
     yearUnit: "jahr | jahre | jahren | jahres",
     weekend: "wochenende",
+    calendarDate: "{ordinal day 1-31} {ordinal month 1-12} [{year}]",
     next: "[in der] (nächste | nächsten | nächster | nächstes | kommende | kommenden | kommender | kommendes)",
     last: "letzte | letzten | letzter",
     endOf: "ende",
@@ -79,7 +80,7 @@ export const GERMAN: Language = {
     dayOfMonth: `(am | zum | bis [zum] | den) ({day 1-31} ~ . | {ordinal day 1-31}) &({phraseEnd} | !{capitalized} {word})
       | (am | zum | bis [zum] | den) {day 13-31} ~ . | &({digits} ~ . ~ {digits} ~ . !(~ {digits})) {looseDate}
       | (am | zum | bis [zum] | den | {anyWeekday} [,]) &({digits} ~ . {digits}) {looseDate}
-      | (am | zum | bis [zum] | den) {ordinal day 1-31} {ordinal month 1-12}`,
+      `,
     dateIdiom: {
       "(übernächste | übernächsten | übernächster) (woche | {weekday})": { weekOffset: 2 },
       "{weekday} [in der] (übernächste | übernächsten | übernächster) woche": { weekOffset: 2 },
@@ -99,7 +100,7 @@ export const GERMAN: Language = {
     midnight: "mitternacht | mitternachts",
     clockIdiom: {
       "halb {hour 1-12}": { minutesBefore: 30 },
-      "viertel nach {clockBase}": { minutesAfter: 15 },
+      "[ein] viertel nach {clockBase}": { minutesAfter: 15 },
       "(viertel vor | dreiviertel | drei viertel) {clockBase}": { minutesBefore: 15 },
       "viertel {hour 1-12}": { minutesBefore: 45 },
       "{minutesAfter 1-29} [{minuteUnit}] nach {clockBase}": {},
@@ -197,7 +198,7 @@ export const GERMAN: Language = {
       | servicezeiten | geöffnet | geschlossen | erreichbar | erreichen | sekretariat`,
     pastTense: `war | waren | wurde | wurden | hatte | hatten | fand | fanden | kam | kamen | dank | danke | danken | seit
       | erhalten | eingegangen | gefunden | teilgenommen | stattgefunden | gewonnen`,
-    noActionCue: `nichts [weiter] (zu tun | tun | unternehmen | veranlassen) | (für ihre | zu ihren) unterlagen | in kraft
+    noActionCue: `nichts [weiter] (zu tun | tun | unternehmen | veranlassen) | (für ihre | zu ihren) unterlagen | in kraft | zutaten
       | (gilt | gelten) ab | (erhöht | ändert | ändern) sich | (dankend | bereits) (erhalten | bezahlt)`,
     greeting: "(liebe | lieber | liebes) &{capitalized} | sehr (geehrte | geehrter) | guten tag",
     closing: `[mit] (freundlichen | herzlichen | besten | sportlichen) grüßen | (viele | herzliche | freundliche | liebe | beste) grüße
@@ -217,6 +218,9 @@ export const GERMAN: Language = {
       | mähen | füttern | kochen | backen | packen | reparieren | wechseln | tanken | machen | ausmachen | vereinbaren
       | erledigen | lesen | lernen | üben | prüfen | vorbereiten | rausstellen | rausbringen | gehen | fahren | fragen
       | unterschreiben | ausfüllen | drucken | erstellen | organisieren | klären | einholen | ruf | kauf | hol | bring`,
+    clearVerb: "ruf | kauf | hol",
+    assignment: "(: | -) {word} | kümmert sich | übernimmt",
+    subordinator: "dass | ob | weil | wenn",
     taskOpener: `[bitte] (erinnere | erinner) mich [daran | an] | (ich | wir) (muss | müssen | sollte | sollten | will | möchte) [noch | auch]
       | (muss | müssen | sollte) (ich | wir) [noch | auch] | nicht vergessen | (denk | denken sie) [bitte] (daran | dran | an)
       | bitte | wir bitten (sie | euch) | (ich habe | habe ich | hab ich | ich brauche) [noch]`,
@@ -224,7 +228,7 @@ export const GERMAN: Language = {
     taskSeparator:
       "[und] (dann | danach | außerdem | anschließend | zuletzt | zum schluss) | und (auch | noch) | ach (ja | und)",
     functionWord: `der | die | das | den | dem | des | ein | eine | einen | einem | und | oder | am | um | im | zum | zur | bis
-      | für | von | vom | mit | auf | an | zu | ist | sind | wird | ihre | ihren | ihrem | bei | spätestens`,
+      | für | von | vom | mit | auf | an | zu | ist | sind | wird | ihre | ihren | ihrem | bei | spätestens | ich | wir`,
     schedulingVerb: "findet | finden | statt | stattfinden | geplant | vorgesehen",
   },
 };

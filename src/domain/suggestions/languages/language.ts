@@ -26,6 +26,8 @@ type PhraseRuleName =
   | "monthUnit"
   | "yearUnit"
   | "weekend"
+  /** The spoken start of a year: "two thousand". */
+  | "century"
   | "next"
   | "last"
   | "endOf"
@@ -109,6 +111,12 @@ type DocumentRuleName =
   /** Refers to the previous sentence: "This has been booked". */
   | "pronoun"
   | "actionVerb"
+  /** A verb that cannot be a noun there, so it starts a task without any separator. */
+  | "clearVerb"
+  /** Follows a name in the minutes of a meeting: "Ana to book the hall". */
+  | "assignment"
+  /** Starts a dependent clause: "if", "because". */
+  | "subordinator"
   /** Introduces a task: "remind me to". */
   | "taskOpener"
   | "filler"

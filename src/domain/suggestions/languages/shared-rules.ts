@@ -14,7 +14,9 @@ const DATE_RULES = {
     | {digits} ~ (. | -) ~ {digits} ~ (. | -) ~ {twoDigits} | {year} ~ (. | -) ~ {digits}`,
   /** Shapes that are a date only after a lead-in or a weekday, or as the whole text. */
   looseDate: "&({digits} [. | - | {of}] {digits}) {dayAndMonth} [~ .] !{timeUnit} !(~ :)",
-  calendarDate: `&{dateShape} {dayAndMonth} | {dayNumber} {of} {relativeMonth}
+  yearSuffix:
+    "[' | {of}] &{twoDigits} {shortYear 13-99} &{end} | [, | {of}] {century} {shortYear 10-99}",
+  calendarDate: `&{dateShape} {dayAndMonth} [{yearSuffix}] | {dayNumber} {of} {relativeMonth}
     | {nth} ({anyWeekday} [{dayPart}] | {dayUnit}) ({of} | {in}) {namedMonth}`,
   weekdayAndDate: `{anyWeekday} [,] [{dateLeadIn}] [{the}] {calendarDate}
     | {anyWeekday} [,] [{the}] &({digits} ~ . ~ {digits} ~ .) {looseDate}
@@ -111,6 +113,10 @@ const TIME_RULES = {
   hourMarkClock: {
     "{hour} (h | {hourUnit}) [{spokenMinute} | {minuteSuffix}]": { isDigital: true },
   },
+  compactClock: {
+    "&{leadingZero} {compactTime 0-959}": { isLiteralHour: true },
+    "!{leadingZero} {compactTime 600-2359} !{month}": {},
+  },
   digitalClock: {
     "{hour} ~ : ~ {minute} [~ : ~ {twoDigits}] [{clockWord} | h | hrs | hs]": { isDigital: true },
     "({hour} | {hour} ~ . ~ {minute}) {clockWord} [{spokenMinute} !{timeUnit}]": {
@@ -126,7 +132,7 @@ const TIME_RULES = {
   /** A time wherever it stands. */
   clearTime: `({digitalClock} | {namedClock} | {clockIdiom} {clockWord}) [{dayPartPhrase}]
     | ({bareClock} | {digitalClock} | {hourMarkClock} | {compactTime 100-1259}) {clockMarker}
-    | {bareClock} &{dayWithPart}`,
+    | {bareClock} &([,] {dayWithPart})`,
   clockMarker:
     "!{notMeridiem} [~ .] {meridiem} [{minuteSuffix}] [{dayPartPhrase}] | {dayPartPhrase}",
   anyClock: "{clearTime} | {bareClock} | {hourMarkClock}",
@@ -135,7 +141,9 @@ const TIME_RULES = {
     | {bareClock} {rangeTo} ({clearTime as end} | {hourMarkClock as end} !{of})
     | {rangeFrom} {anyClock} ({rangeTo} | {and}) ({markedClock as end} | {bareClock as end} &{numberEnd})`,
   clockTime: `[{at} | {timeLeadIn}] [{about}] ({clearTime} | {timeRange})
-    | {at} [{about}] ({hourMarkClock} | {bareClock} &{hourEnd})
+    | {at} [{about}] ({hourMarkClock} | ({bareClock} | {compactClock}) &{hourEnd})
+    | !{for} {timeLeadIn} [{about}] {bareClock} &({relativeDay} | [{dateLeadIn}] {weekday})
+    | {rangeFrom} {hour} &({end} | {for} {timeSpan})
     | {timeLeadIn} [{about}] ({clockIdiom} | {hour} ~ . ~ {minute}) &{numberEnd}`,
   time: {
     "[{dayPartPhrase}] {clockTime}": {},

@@ -45,6 +45,7 @@ export const SPANISH: Language = {
     weekend: "(fin | fines) de semana | finde",
     next: "próximo | próxima | siguiente | que (viene | entra)",
     last: "último | última",
+    century: "dos mil",
     endOf: "[a | al] (fin | final | finales) {of}",
     startOf: "[a | al] (principio | principios | primeros | comienzos) {of}",
     later: "después !{of} | más tarde | (a partir de | desde) ahora",
@@ -96,9 +97,13 @@ export const SPANISH: Language = {
     fraction: {
       media: { quarters: 2 },
       "[un] cuarto": { quarters: 1 },
-      "tres cuartos": { quarters: 3 },
+      "tres (cuartos | cuarto)": { quarters: 3 },
     },
-    durationIdiom: { "hora y {fraction}": { hours: 1 }, "un par de horas": { hours: 2 } },
+    durationIdiom: {
+      "hora y {fraction}": { hours: 1 },
+      "un par de horas": { hours: 2 },
+      "(unas | algunas) horas": { hours: 3 },
+    },
     duration: "{timeSpan} de",
     every: "cada | todos los | todas las",
     period: {
@@ -149,7 +154,7 @@ export const SPANISH: Language = {
     pastTense: `fue | fueron | tuvo | hubo | celebró | celebrada | celebrado | realizó | terminó | asistieron | participaron | recibimos
       | (hemos | ha | han) (recibido | sido) | gracias | agradecemos | pasado | pasada`,
     noActionCue: `no (tiene que | necesita | es necesario) (hacer | realizar) | (entra | entrará | entrarán) en vigor
-      | a título informativo | pagado | pagada`,
+      | a título informativo | ingredientes | pagado | pagada`,
     greeting:
       "estimado | estimada | estimados | estimadas | querido | querida | queridos | queridas | muy (señor | señores)",
     closing:
@@ -168,6 +173,9 @@ export const SPANISH: Language = {
       | arreglar | reparar | cambiar | renovar | cancelar | confirmar | firmar | rellenar | imprimir | leer | estudiar | repasar
       | revisar | preguntar | avisar | poner | tender | planchar | buscar | presentar | solicitar | organizar | actualizar | dar
       | echar | tirar | felicitar | visitar | llama | recoge`,
+    clearVerb: "{actionVerb}",
+    assignment: "debe | se (encarga | encargará | ocupa)",
+    subordinator: "si | que | porque | cuando",
     taskOpener: `(tengo | tenemos | hay | tendré) que | debo | necesito | quiero | (recuérdame | recordar | recuerde | recuerden) [que]
       | (acordarme | acuérdate) de | (no olvidar | no olvides | no olvide | no olviden | que no se me olvide) | por favor [,]
       | [le | les | os] (rogamos | pedimos | recordamos | informamos [de]) [que] | tengo`,

@@ -1,4 +1,5 @@
-import { Chrono, type ParsedComponents, type ParsedResult } from "chrono-node/en";
+import type { ParsedComponents, ParsedResult } from "chrono-node";
+import { Chrono } from "chrono-node/en";
 
 import type { Fields } from "../grammar/fields";
 import { getOffsets, type Passage, type PhraseMatch } from "./passage";

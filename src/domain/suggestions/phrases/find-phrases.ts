@@ -9,6 +9,7 @@ import {
   type Passage,
   type PhraseMatch,
 } from "./passage";
+import { isValidClock } from "./resolve-time";
 
 /** Symbols that join the parts of an address or identifier: "monday.com", "report_friday". */
 const IDENTIFIER_SYMBOLS = [".", "_", "@", "/", "\\", "="];
@@ -30,7 +31,7 @@ function canStartPhrase(tokens: readonly Token[], index: number): boolean {
 }
 
 function canEndPhrase(passage: Passage, { endIndex, fields }: Match): boolean {
-  if (isInsideUnit(passage.tokens, endIndex)) return false;
+  if (isInsideUnit(passage.tokens, endIndex) || !isValidClock(fields)) return false;
   if (fields.kind === "context" || passage.tokens[endIndex - 1]?.kind !== "digits") return true;
   return !hasRuleAt(passage, "quantityUnit", endIndex);
 }
@@ -95,5 +96,6 @@ export function findPhrases(tokens: readonly Token[], grammar: Grammar): Passage
     followsDate = match?.kind === "date" || match?.kind === "recurrence";
     index = match?.endIndex ?? index + 1;
   }
-  return passage;
+  // A new passage, so that the cached matches of a long text are released line by line.
+  return createPassage(tokens, grammar, matches);
 }

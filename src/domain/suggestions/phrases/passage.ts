@@ -87,9 +87,3 @@ export function findRule(
 export function hasRule(passage: Passage, name: GrammarRuleName): boolean {
   return findRule(passage, name) !== undefined;
 }
-
-export function findMatchAround(passage: Passage, index: number): PhraseMatch | undefined {
-  return passage.matches.find(
-    (match) => match.kind !== "context" && match.startIndex <= index && index < match.endIndex,
-  );
-}

@@ -4,6 +4,7 @@ import type { Fields } from "../grammar/fields";
 
 const DAYS_PER_WEEK = 7;
 const MONDAY = 1;
+const CENTURY = 2000;
 /** 29 February can be eight years away. */
 const MAX_YEARS_AHEAD = 8;
 /** Any weekday falls on any day of the month within this many months. */
@@ -52,10 +53,19 @@ function findUpcomingDate(
   return firstDate;
 }
 
+function getStatedYear({ year, shortYear, month, end }: Fields, today: Dayjs): number | undefined {
+  if (shortYear !== undefined) {
+    const yearsAhead = CENTURY + shortYear - today.year();
+    if (yearsAhead >= 0 && yearsAhead <= MAX_YEARS_AHEAD) return CENTURY + shortYear;
+  }
+  if (year !== undefined || end?.year === undefined) return year;
+  return month !== undefined && month > (end.month ?? month) ? end.year - 1 : end.year;
+}
+
 function resolveCalendarDate(fields: Fields, today: Dayjs): Dayjs | null {
   // "12 to 14 March" names its month and year only at the end.
   const month = fields.month ?? fields.end?.month;
-  const year = fields.year ?? (month === fields.end?.month ? fields.end?.year : undefined);
+  const year = getStatedYear(fields, today);
   const currentMonth = today.month() + 1;
   if (month === undefined) {
     if (fields.monthOffset)
@@ -95,7 +105,7 @@ export function hasDateFields({
 export function resolveDate(fields: Fields, today: Dayjs): Dayjs | null {
   const baseDate = resolveBaseDate(fields, today);
   if (!baseDate || fields.count === undefined) return baseDate;
-  const count = fields.isSubtracted ? -fields.count : fields.count;
+  const count = (fields.isSubtracted ? -fields.count : fields.count) - (fields.countsBase ? 1 : 0);
   const date = fields.unitMonths
     ? baseDate.add(count * fields.unitMonths, "month")
     : baseDate.add(count * (fields.unitDays ?? 0), "day");

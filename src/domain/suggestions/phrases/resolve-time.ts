@@ -9,15 +9,20 @@ const ACTIVITY_HOURS = [4, 5, 6, 7, 8, 9];
 
 /** What decides between morning and evening when the time itself does not. */
 export type ClockHints = {
-  dayPart: DayPart | undefined;
-  likelyMeridiem: Fields["likelyMeridiem"];
+  dayPart?: DayPart;
+  likelyMeridiem?: Fields["likelyMeridiem"];
   lastAfternoonHour: number;
   /** The current minute of the day, if the task may be today. */
-  currentMinute: number | undefined;
+  currentMinute?: number;
 };
 
 /** Both in minutes. `length` is set for a range. */
 export type ResolvedTime = { minuteOfDay: number; length: number | undefined };
+
+/** "At 1899" is no time. */
+export function isValidClock({ compactTime = 0 }: Fields): boolean {
+  return compactTime % 100 < 60;
+}
 
 function getHour({ hour, compactTime = 0 }: Fields): number {
   return hour ?? Math.floor(compactTime / 100);

@@ -1,11 +1,20 @@
 import type { Dayjs } from "dayjs";
 
-import { findRule, hasRuleAt, matchRuleAt, type Passage, type PhraseMatch } from "./passage";
+import {
+  findRule,
+  hasRule,
+  hasRuleAt,
+  matchRuleAt,
+  type Passage,
+  type PhraseMatch,
+  type TokenRange,
+} from "./passage";
 import { resolveDate } from "./resolve-date";
 
 /** How many tokens may stand between a label and its date: "Statement date: ". */
 const MAX_LABEL_DISTANCE = 5;
 const MAX_CORRECTION_LENGTH = 6;
+const RECENT_DAY_COUNT = 75;
 
 /** A phrase that can give the task a value. `date` is set for a date. */
 export type TaskPhrase = PhraseMatch & { date?: Dayjs; isDeadline?: boolean };
@@ -43,7 +52,21 @@ function hasLabel(
     (other) => other.kind === "date" && other.start < match.start,
   );
   const fromIndex = Math.max(previousDate?.endIndex ?? 0, match.startIndex - MAX_LABEL_DISTANCE);
-  return findRule(sentence, name, fromIndex, match.startIndex + 1) !== undefined;
+  return findRule(sentence, name, fromIndex, match.startIndex + 1);
+}
+
+/** "Statement date: 4 June" describes the document, and "Send the revised plan 4 June" does not. */
+function isReferenceDate(sentence: Passage, match: PhraseMatch): boolean {
+  const label = findLabel(sentence, "referenceLabel", match);
+  if (!label) return false;
+  const tokensBetween = sentence.tokens.slice(label.endIndex, match.startIndex);
+  return (
+    tokensBetween.at(-1)?.text === ":" ||
+    tokensBetween.every(
+      ({ kind }, offset) =>
+        kind !== "word" || hasRuleAt(sentence, "functionWord", label.endIndex + offset),
+    )
+  );
 }
 
 /** "Monday, no wait, Tuesday" and "from Monday to Tuesday" after "move" mean the second. */
@@ -66,6 +89,22 @@ function isCorrected(
   return hasCorrection;
 }
 
+/** A document says "12 February" of the past too, which a bare date otherwise never means. */
+function isPastMention(
+  sentence: Passage,
+  { fields }: PhraseMatch,
+  date: Dayjs,
+  today: Dayjs,
+): boolean {
+  if (fields.month === undefined || (fields.year ?? fields.end?.year) !== undefined) return false;
+  const previousDate = date.subtract(1, "year");
+  if (fields.weekday !== undefined)
+    return previousDate.day() === fields.weekday && previousDate.isBefore(today);
+  if (today.diff(previousDate, "day") <= RECENT_DAY_COUNT) return true;
+  const isFarAhead = date.diff(today, "day") > RECENT_DAY_COUNT;
+  return isFarAhead && fields.role !== "deadline" && hasRule(sentence, "pastTense");
+}
+
 /** Drops opening hours, corrected phrases, past dates and dates that describe a document. */
 export function selectTaskPhrases(
   sentence: Passage,
@@ -82,9 +121,9 @@ export function selectTaskPhrases(
     const date = resolveDate(match.fields, today);
     if (!date || date.valueOf() < today.valueOf()) return [];
     if (!isDocument) return [{ ...match, date, isDeadline: match.fields.role === "deadline" }];
-    const isDeadline = match.fields.role === "deadline" || hasLabel(sentence, "deadlineCue", match);
-    return !isDeadline && hasLabel(sentence, "referenceLabel", match)
-      ? []
-      : [{ ...match, date, isDeadline }];
+    if (isPastMention(sentence, match, date, today)) return [];
+    const isDeadline =
+      match.fields.role === "deadline" || findLabel(sentence, "deadlineCue", match) !== undefined;
+    return !isDeadline && isReferenceDate(sentence, match) ? [] : [{ ...match, date, isDeadline }];
   });
 }

@@ -1,0 +1,127 @@
+import { getOffsets, hasRule } from "../phrases/passage";
+import { resolveTime } from "../phrases/resolve-time";
+import type { TaskPhrase } from "../phrases/select-phrases";
+import { buildStatementTitle, isGeneric } from "./build-statement-title";
+import type { Line } from "./read-lines";
+import { readStatements, type Statement } from "./read-statements";
+import { type Capture, findDatePhrase, findTimePhrase, type TaskSource } from "./task-source";
+import { isInstruction, listContentWords } from "./words";
+
+/** How many statements after "Date: 12 May" may give its time. */
+const MAX_TIME_DISTANCE = 2;
+const MAX_NOTE_TOKEN_COUNT = 8;
+const MIN_KEYWORD_LENGTH = 5;
+
+type Entry = { statement: Statement; index: number; phrases: TaskPhrase[] };
+
+/** A date of today on paper is the day it was written, unless a time still ahead says otherwise. */
+function isIssueDate(
+  date: TaskPhrase,
+  { passage, phrases }: Statement,
+  { now, today }: Capture,
+): boolean {
+  if (!date.date?.isSame(today) || date.isDeadline) return false;
+  const time = findTimePhrase(phrases);
+  if (!time) return date.fields.day !== undefined || !isInstruction(passage);
+  const { minuteOfDay } = resolveTime(time.fields, { lastAfternoonHour: 0 });
+  return minuteOfDay <= now.diff(today, "minute");
+}
+
+function isDatedTask(statement: Statement, capture: Capture): boolean {
+  const { passage, phrases } = statement;
+  const date = findDatePhrase(phrases);
+  if (!date || isIssueDate(date, statement, capture)) return false;
+  if (hasRule(passage, "noActionCue") && !hasRule(passage, "taskOpener")) return false;
+  if (date.fields.month !== undefined) return true;
+  // Letters mention weekdays in passing, so "Friday" needs another sign of being a task.
+  if (hasRule(passage, "openingHoursCue") || hasRule(passage, "pastTense")) return false;
+  return (
+    date.isDeadline ||
+    findTimePhrase(phrases) !== undefined ||
+    passage.tokens.length <= MAX_NOTE_TOKEN_COUNT ||
+    isInstruction(passage) ||
+    hasRule(passage, "eventWord")
+  );
+}
+
+/** The time from "Time: 10:40" or "The coach leaves at 8.30am" after a statement with a date. */
+function findFollowingTime(statements: readonly Statement[], index: number): TaskPhrase[] {
+  for (const { passage, phrases, line, isListItem } of statements.slice(
+    index + 1,
+    index + 1 + MAX_TIME_DISTANCE,
+  )) {
+    if (isListItem || passage.matches.some(({ kind }) => kind === "date" || kind === "recurrence"))
+      break;
+    const time = findTimePhrase(phrases);
+    const isRelated =
+      line === statements[index]?.line || hasRule(passage, "fieldLabel") || !line.startsParagraph;
+    if (time && !time.fields.isFromNow && isRelated) return [time];
+  }
+  return [];
+}
+
+/** In a program, "Monday 3 May" on a line of its own dates the items and times below it. */
+function isDateHeading(statement: Statement, next: Statement | undefined): boolean {
+  if (!next || findDatePhrase(next.phrases) || listContentWords(statement.passage).length > 0)
+    return false;
+  const startsWithTime = findTimePhrase(next.phrases)?.startIndex === 0;
+  return (
+    !findTimePhrase(statement.phrases) && (next.isListItem || (startsWithTime && !isGeneric(next)))
+  );
+}
+
+function findEntries(statements: readonly Statement[], capture: Capture): Entry[] {
+  let headingDate: TaskPhrase | undefined;
+  return statements.flatMap((statement, index): Entry[] => {
+    const { phrases, isListItem } = statement;
+    const [date, time] = [findDatePhrase(phrases), findTimePhrase(phrases)];
+    if (date && isDateHeading(statement, statements[index + 1])) {
+      headingDate = date;
+      return [];
+    }
+    if (!date && headingDate && (isListItem || time?.startIndex === 0)) {
+      return [{ statement, index, phrases: [headingDate, ...phrases] }];
+    }
+    if (isListItem) return [{ statement, index, phrases }];
+    headingDate = undefined;
+    if (!isDatedTask(statement, capture)) return [];
+    const followingTime = time || date?.isDeadline ? [] : findFollowingTime(statements, index);
+    return [{ statement, index, phrases: [...phrases, ...followingTime] }];
+  });
+}
+
+/** A bill states its due date in the summary, in the text and on the payment slip. */
+function isRepetition({ statement, phrases }: Entry, earlier: Entry): boolean {
+  if (statement.isListItem || statement.line.isListItem) return false;
+  const [time, earlierTime] = [findTimePhrase(phrases), findTimePhrase(earlier.phrases)];
+  if (time && time.fields.hour !== earlierTime?.fields.hour) return false;
+  const passages = [statement.passage, earlier.statement.passage];
+  if (passages.every((passage) => hasRule(passage, "paymentWord"))) return true;
+  if (isGeneric(statement) || isGeneric(earlier.statement)) return true;
+  const earlierWords = listContentWords(earlier.statement.passage).map(({ text }) => text);
+  return listContentWords(statement.passage).some(
+    ({ text }) => text.length >= MIN_KEYWORD_LENGTH && earlierWords.includes(text),
+  );
+}
+
+function dropRepetitions(entries: readonly Entry[]): Entry[] {
+  const entriesByDate = new Map<number, Entry>();
+  return entries.filter((entry) => {
+    const dateKey = findDatePhrase(entry.phrases)?.date?.valueOf();
+    if (dateKey === undefined) return true;
+    const earlier = entriesByDate.get(dateKey);
+    if (earlier && isRepetition(entry, earlier)) return false;
+    entriesByDate.set(dateKey, entry);
+    return true;
+  });
+}
+
+/** The deadlines, appointments and action items of a letter, bill, table or list. */
+export function findDocumentTasks(lines: readonly Line[], capture: Capture): TaskSource[] {
+  const statements = readStatements(lines, capture);
+  return dropRepetitions(findEntries(statements, capture)).map(({ statement, index, phrases }) => {
+    const { start, end } = getOffsets(statement.passage);
+    const title = buildStatementTitle(capture.text, statements, index);
+    return { title, phrases, start, end: Math.max(end, phrases.at(-1)?.end ?? end) };
+  });
+}

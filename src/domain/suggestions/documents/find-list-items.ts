@@ -1,0 +1,98 @@
+import { isCapitalized } from "../grammar/tokenize";
+import { findRule, hasRule, hasRuleAt } from "../phrases/passage";
+import type { Line } from "./read-lines";
+import { isInstruction, listContentWords } from "./words";
+
+const MAX_HEADING_TOKEN_COUNT = 7;
+const MAX_NOTE_TOKEN_COUNT = 12;
+/** A list may have a title and a footer. */
+const MAX_OTHER_LINE_COUNT = 2;
+const MIN_LIST_SHARE = 0.6;
+
+export function isLetter(lines: readonly Line[]): boolean {
+  return lines.some((line) => hasRuleAt(line, "greeting", 0) || hasRuleAt(line, "closing", 0));
+}
+
+function isActionHeading(line: Line): boolean {
+  if (line.isListItem || line.tokens.length > MAX_HEADING_TOKEN_COUNT) return false;
+  const heading = findRule(line, "actionHeading");
+  if (!heading) return false;
+  // "Action: book the hall" and "Do homework" are tasks themselves.
+  const hasInlineTask =
+    line.tokens[heading.endIndex]?.text === ":" && heading.endIndex + 1 < line.tokens.length;
+  return !hasInlineTask && (heading.startIndex === 0 || !hasRuleAt(line, "actionVerb", 0));
+}
+
+function isHeading(line: Line): boolean {
+  if (line.isListItem) return false;
+  return line.tokens.at(-1)?.text === ":" || listContentWords(line, ["fieldLabel"]).length === 0;
+}
+
+/** "Ana to book the hall", "Action: book the hall". */
+function isAssignment(line: Line): boolean {
+  const [first] = line.tokens;
+  if (!first || !isCapitalized(first) || hasRuleAt(line, "functionWord", 0)) return false;
+  if (hasRuleAt(line, "actionHeading", 0) && findRule(line, "assignment", 1, 3)) return true;
+  return line.isListItem && hasRuleAt(line, "assignment", 1);
+}
+
+/** A short line in lower case, as people type them. */
+function isNote({ tokens: [first, ...others] }: Line): boolean {
+  return first?.kind === "word" && !isCapitalized(first) && others.length < MAX_NOTE_TOKEN_COUNT;
+}
+
+/** Whether the capture as a whole is a list of things to do. */
+export function isTaskList(lines: readonly Line[]): boolean {
+  if (
+    isLetter(lines) ||
+    lines.some((line) => line.tokens.length < 3 && hasRuleAt(line, "noActionCue", 0))
+  )
+    return false;
+  const bodyLines = lines.filter((line) => !isHeading(line) && !isActionHeading(line));
+  const isItem = (line: Line): boolean => line.isListItem || isInstruction(line) || isNote(line);
+  const itemCount = bodyLines.filter(isItem).length;
+  const otherCount = bodyLines.length - itemCount;
+  if (lines.slice(1).some(isActionHeading) && otherCount > MAX_OTHER_LINE_COUNT) return false;
+  if (lines[0] && isActionHeading(lines[0]) && itemCount > 0) return true;
+  return (
+    itemCount >= 2 &&
+    (otherCount <= Math.min(itemCount, MAX_OTHER_LINE_COUNT) ||
+      itemCount / bodyLines.length >= MIN_LIST_SHARE)
+  );
+}
+
+function findItemsOfList(lines: readonly Line[]): Line[] {
+  const hasMarkers = lines.filter((line) => line.isListItem).length >= 2;
+  return lines.filter((line, index) => {
+    if (line.isListItem) return !hasRule(line, "noActionCue");
+    if (isHeading(line) || isActionHeading(line)) return false;
+    const isTitle = index === 0 && lines[1]?.startsParagraph;
+    return hasMarkers || isTitle ? index > 0 && isInstruction(line) : true;
+  });
+}
+
+/** The lines under a heading such as "Action items", up to the first that is no such item. */
+function findItemsOfSections(lines: readonly Line[]): Line[] {
+  const items: Line[] = [];
+  let section: Line[] | undefined;
+  for (const line of lines) {
+    if (isActionHeading(line)) {
+      section = [];
+    } else if (section && !isHeading(line)) {
+      const [firstItem] = section;
+      const hasVerb = isInstruction(line) || findRule(line, "actionVerb", 0, 3) !== undefined;
+      const isRow = firstItem
+        ? !firstItem.isListItem && (hasVerb || !line.startsParagraph)
+        : hasVerb;
+      if (line.isListItem || isRow) section.push(line);
+      else section = undefined;
+    }
+    if (section?.at(-1) === line || isAssignment(line)) items.push(line);
+  }
+  return items;
+}
+
+/** The lines that are tasks even without a date. */
+export function findListItems(lines: readonly Line[]): ReadonlySet<Line> {
+  return new Set(isTaskList(lines) ? findItemsOfList(lines) : findItemsOfSections(lines));
+}

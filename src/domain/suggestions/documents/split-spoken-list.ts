@@ -1,0 +1,119 @@
+import {
+  hasRuleAt,
+  matchRuleAt,
+  type Passage,
+  type PhraseMatch,
+  splitPassage,
+} from "../phrases/passage";
+import { isVerbAt, listContentWords, mapTokensToPhrases, skipRules } from "./words";
+
+/** How far ahead to look for the date or the verb of the next task. */
+const LOOKAHEAD_TOKEN_COUNT = 12;
+/** An opener this long starts a task by itself: "remind me to", but not "please". */
+const MIN_CLEAR_OPENER_LENGTH = 3;
+
+/** What the current task has so far. */
+type Clause = { hasVerb: boolean; hasObject: boolean; hasDate: boolean; hasTime: boolean };
+type Position = { sentence: Passage; phrases: (PhraseMatch | undefined)[]; index: number };
+
+function isJoiner(sentence: Passage, index: number): boolean {
+  const text = sentence.tokens[index]?.text;
+  return text === "," || text === ";" || hasRuleAt(sentence, "and", index);
+}
+
+/** The indexes from `index` up to the next joiner. */
+function listIndexesAhead({ sentence, phrases, index }: Position): number[] {
+  const indexes: number[] = [];
+  const endIndex = Math.min(sentence.tokens.length, index + LOOKAHEAD_TOKEN_COUNT);
+  for (let next = index; next < endIndex && (phrases[next] || !isJoiner(sentence, next)); next += 1)
+    indexes.push(next);
+  return indexes;
+}
+
+/** "and ring Mum" starts a task, while "and put it away" and "and Dad" continue one. */
+function startsTaskAfterJoiner(position: Position, clause: Clause): boolean {
+  const { sentence, phrases, index } = position;
+  const nextIndex = skipRules(sentence, ["filler"], index + 1);
+  if (hasRuleAt(sentence, "taskOpener", nextIndex)) return true;
+  const indexesAhead = listIndexesAhead({ ...position, index: nextIndex });
+  if (sentence.grammar.language.isVerbLast) {
+    const isVerb = (verbIndex: number): boolean =>
+      !phrases[verbIndex] && isVerbAt(sentence, verbIndex);
+    if (clause.hasVerb && indexesAhead.slice(1).some(isVerb)) return true;
+  } else if (!phrases[nextIndex] && isVerbAt(sentence, nextIndex)) {
+    return !hasRuleAt(sentence, "pronoun", nextIndex + 1);
+  }
+  const kindsAhead = indexesAhead.map((aheadIndex) => phrases[aheadIndex]?.kind);
+  if (!kindsAhead.includes(undefined)) return false;
+  if (kindsAhead[0] === "date" && sentence.tokens[index]?.kind === "word") return true;
+  return (
+    (clause.hasDate && kindsAhead.includes("date")) ||
+    (clause.hasTime && kindsAhead.includes("time"))
+  );
+}
+
+/** Dictation often has nothing between two tasks: "call Mum tomorrow buy milk". */
+function startsTaskWithoutJoiner(position: Position, clause: Clause): boolean {
+  const { sentence, phrases, index } = position;
+  if (
+    hasRuleAt(sentence, "subordinator", index - 1) ||
+    hasRuleAt(sentence, "functionWord", index - 1)
+  )
+    return false;
+  const followsPhrase = phrases[index - 1] !== undefined;
+  const openerLength = (matchRuleAt(sentence, "taskOpener", index) ?? index) - index;
+  if (openerLength >= (followsPhrase ? 2 : MIN_CLEAR_OPENER_LENGTH)) return true;
+  if (sentence.grammar.language.isVerbLast) {
+    const isListedVerb = (verbIndex: number): boolean =>
+      hasRuleAt(sentence, "actionVerb", verbIndex);
+    const startsNewPart = phrases[index] !== undefined || !hasRuleAt(sentence, "linkWord", index);
+    return (
+      isListedVerb(index - 1) &&
+      startsNewPart &&
+      listIndexesAhead(position).slice(1).some(isListedVerb)
+    );
+  }
+  if (!clause.hasVerb || hasRuleAt(sentence, "actionVerb", index - 1)) return false;
+  return (
+    hasRuleAt(sentence, followsPhrase ? "actionVerb" : "clearVerb", index) &&
+    !hasRuleAt(sentence, "pronoun", index + 1)
+  );
+}
+
+function startsTask(position: Position, clause: Clause): boolean {
+  const { sentence, phrases, index } = position;
+  if (phrases[index] && phrases[index] === phrases[index - 1]) return false;
+  const separatorEnd = phrases[index] ? undefined : matchRuleAt(sentence, "taskSeparator", index);
+  // In "buy also bread" the one word separates nothing.
+  if (separatorEnd !== undefined)
+    return clause.hasObject || (clause.hasVerb && separatorEnd > index + 1);
+  if (!clause.hasObject) return false;
+  return isJoiner(sentence, index)
+    ? startsTaskAfterJoiner(position, clause)
+    : startsTaskWithoutJoiner(position, clause);
+}
+
+function createClause(): Clause {
+  return { hasVerb: false, hasObject: false, hasDate: false, hasTime: false };
+}
+
+/** Splits a sentence such as "call the dentist tomorrow and then buy stamps" into its tasks. */
+export function splitSpokenList(sentence: Passage): Passage[] {
+  const phrases = mapTokensToPhrases(sentence);
+  const contentWords = new Set(listContentWords(sentence, ["taskSeparator"]));
+  const indexes: number[] = [];
+  let clause = createClause();
+  sentence.tokens.forEach((token, index) => {
+    if (startsTask({ sentence, phrases, index }, clause)) {
+      indexes.push(index);
+      clause = createClause();
+    }
+    clause.hasDate ||= phrases[index]?.kind === "date" || phrases[index]?.kind === "recurrence";
+    clause.hasTime ||= phrases[index]?.kind === "time";
+    if (!contentWords.has(token)) return;
+    // After the first verb, a word such as "book" or "order" is its object.
+    if (!clause.hasVerb && isVerbAt(sentence, index)) clause.hasVerb = true;
+    else clause.hasObject = true;
+  });
+  return splitPassage(sentence, indexes);
+}
