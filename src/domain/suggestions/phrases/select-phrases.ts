@@ -43,11 +43,11 @@ function findOpeningHours(sentence: Passage, isDocument: boolean): number {
   return findRule(sentence, "openingHoursCue", lastDateEnd)?.startIndex ?? Infinity;
 }
 
-function hasLabel(
+function findLabel(
   sentence: Passage,
   name: "referenceLabel" | "deadlineCue",
   match: PhraseMatch,
-): boolean {
+): TokenRange | undefined {
   const previousDate = sentence.matches.findLast(
     (other) => other.kind === "date" && other.start < match.start,
   );
