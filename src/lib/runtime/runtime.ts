@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { loadEntitlementCache, type EntitlementCache } from "@/lib/billing/entitlement-cache";
+import { AllowanceCounters } from "@/lib/capture/allowance-counters";
 import type { Services } from "@/lib/services/services";
 import { loadSettings, type Settings } from "@/lib/settings/settings";
 import { loadInstallation, type Installation } from "@/lib/storage/installation";
@@ -15,6 +17,8 @@ export type Runtime = {
   /** The server's clock minus this device's, added to the timestamp of each edit. */
   clockOffsetMs: StoredValue<number>;
   tasks: TaskRepository;
+  allowance: AllowanceCounters;
+  entitlement: EntitlementCache;
 };
 
 export async function loadRuntime(services: Services): Promise<Runtime> {
@@ -31,7 +35,9 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     instant: new Date(getNow().getTime() + clockOffsetMs.getSnapshot()).toISOString(),
     deviceId: installation.deviceId,
   }));
-  return { services, installation, settings, clockOffsetMs, tasks };
+  const allowance = await AllowanceCounters.load(storage, tasks.getTask);
+  const entitlement = await loadEntitlementCache(services.secureStore);
+  return { services, allowance, entitlement, installation, settings, clockOffsetMs, tasks };
 }
 
 /** Returns a function that loads the runtime on its first call, and again after a failure. */
