@@ -24,7 +24,10 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/adaptive-icon.png",
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_CALENDAR",
+    ],
   },
   plugins: [
     ["expo-router", { sitemap: false }],
@@ -40,6 +43,14 @@ const config: ExpoConfig = {
     ["expo-localization", { supportedLocales: ["en", "de", "fr", "es"] }],
     ["expo-secure-store", { faceIDPermission: false }],
     "@react-native-community/datetimepicker",
+    [
+      "expo-calendar",
+      {
+        calendarPermission:
+          "Fernday shows your events beside your tasks and plans around them. It never changes or uploads them.",
+        remindersPermission: false,
+      },
+    ],
     "./plugins/with-storage-limit",
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

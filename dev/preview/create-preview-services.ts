@@ -6,8 +6,10 @@ import type { SecureStore } from "@/lib/services/secure-store";
 import type { Services } from "@/lib/services/services";
 import { getDeviceLocale } from "@/platform/device-locale";
 
+import { FakeCalendarReader } from "../../test/fakes/FakeCalendarReader";
 import { showPreviewDialog } from "./preview-dialog";
 import { PreviewDateTimePicker } from "./PreviewDateTimePicker";
+import { PreviewStyledTextInput } from "./PreviewStyledTextInput";
 
 const previewSecureStore: SecureStore = {
   getItem: (key) => AsyncStorage.getItem(`secure:${key}`),
@@ -26,6 +28,7 @@ export function createPreviewServices(): Services {
     secureStore: previewSecureStore,
     getNow: () => new Date(),
     createId: randomUUID,
+    calendarReader: new FakeCalendarReader(),
     getDeviceLocale,
     showDialog: showPreviewDialog,
     playHaptic: () => undefined,
@@ -33,5 +36,6 @@ export function createPreviewServices(): Services {
       showPreviewNotice("System settings", "A phone opens its settings here."),
     openUrl: (url) => showPreviewNotice("Link", `A phone opens ${url} here.`),
     DateTimePicker: PreviewDateTimePicker,
+    StyledTextInput: PreviewStyledTextInput,
   };
 }

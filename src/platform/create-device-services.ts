@@ -5,10 +5,12 @@ import { openSettings, openURL } from "expo-linking";
 
 import type { Services } from "@/lib/services/services";
 
+import { deviceCalendarReader } from "./calendar-reader";
 import { getDeviceLocale } from "./device-locale";
 import { showDialog } from "./dialogs";
 import { playHaptic } from "./haptics";
 import { deviceSecureStore } from "./secure-store";
+import { SheetTextInput } from "./SheetTextInput";
 import { SystemDateTimePicker } from "./SystemDateTimePicker";
 
 export function createDeviceServices(): Services {
@@ -18,6 +20,7 @@ export function createDeviceServices(): Services {
     secureStore: deviceSecureStore,
     getNow: () => new Date(),
     createId: randomUUID,
+    calendarReader: deviceCalendarReader,
     getDeviceLocale,
     showDialog,
     playHaptic,
@@ -26,5 +29,6 @@ export function createDeviceServices(): Services {
       await openURL(url);
     },
     DateTimePicker: SystemDateTimePicker,
+    StyledTextInput: SheetTextInput,
   };
 }

@@ -3,9 +3,11 @@ import { randomUUID } from "node:crypto";
 import type { DeviceLocale } from "@/lib/services/device-locale";
 import type { Services } from "@/lib/services/services";
 
+import { FakeCalendarReader } from "../fakes/FakeCalendarReader";
 import { FakeDateTimePicker } from "../fakes/FakeDateTimePicker";
 import { FakeDialogs } from "../fakes/FakeDialogs";
 import { InMemoryKeyValueStore } from "../fakes/InMemoryKeyValueStore";
+import { FakeStyledTextInput } from "../fakes/FakeStyledTextInput";
 
 /** Every service as a fake. The type keeps each fake's switches visible to tests. */
 export function createFakeServices() {
@@ -23,10 +25,12 @@ export function createFakeServices() {
       firstWeekday: 1,
     }),
     showDialog: dialogs.show,
+    calendarReader: new FakeCalendarReader(),
     playHaptic: (): void => undefined,
     openSystemSettings: async (): Promise<void> => void openedTargets.push("system-settings"),
     openUrl: async (url: string): Promise<void> => void openedTargets.push(url),
     DateTimePicker: FakeDateTimePicker,
+    StyledTextInput: FakeStyledTextInput,
   } satisfies Services;
   return { ...services, dialogs, openedTargets };
 }

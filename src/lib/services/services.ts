@@ -1,11 +1,13 @@
 import type { ComponentType } from "react";
 
+import type { CalendarReader } from "./calendar-reader";
 import type { DateTimePickerProps } from "./date-time-picker";
 import type { DeviceLocale } from "./device-locale";
 import type { ShowDialog } from "./dialogs";
 import type { PlayHaptic } from "./haptics";
 import type { KeyValueStore } from "./key-value-store";
 import type { SecureStore } from "./secure-store";
+import type { StyledTextInputProps } from "./styled-text-input";
 
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
 export type Services = {
@@ -17,7 +19,9 @@ export type Services = {
   getDeviceLocale: () => DeviceLocale;
   showDialog: ShowDialog;
   playHaptic: PlayHaptic;
+  calendarReader: CalendarReader;
   openSystemSettings: () => Promise<void>;
   openUrl: (url: string) => Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  StyledTextInput: ComponentType<StyledTextInputProps>;
 };

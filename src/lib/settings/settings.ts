@@ -8,7 +8,9 @@ const clockTimeSchema = z.iso.time({ precision: -1 });
 // Every field has a default, so stored settings from before a field existed still load.
 const settingsSchema = z.object({
   calendarEnabled: z.boolean().default(false),
+  /** Empty reads every calendar. */
   calendarIds: z.array(z.string()).default([]),
+  isCalendarHintDismissed: z.boolean().default(false),
   workStart: clockTimeSchema.default("09:00"),
   workEnd: clockTimeSchema.default("18:00"),
   /** 0 is Sunday. */
