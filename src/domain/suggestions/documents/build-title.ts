@@ -38,7 +38,8 @@ function markDroppedTokens(passage: Passage, phrases: readonly TaskPhrase[]): bo
     isDropped.fill(true, index, endIndex);
     index = endIndex;
   }
-  let isBeforeGap = false;
+  // German ends a sentence with the particle of its verb: "Geben Sie das Geld mit".
+  let isBeforeGap = !passage.grammar.language.isVerbLast;
   for (let index = tokens.length - 1; index >= 0; index -= 1) {
     isBeforeGap ||= isDropped[index] === true;
     const isDangling = isBeforeGap && hasRuleAt(passage, "functionWord", index);
@@ -55,9 +56,13 @@ function markDroppedTokens(passage: Passage, phrases: readonly TaskPhrase[]): bo
 function formatPassage(text: string, passage: Passage, phrases: readonly TaskPhrase[]): string {
   const { start, end } = getOffsets(passage);
   const isDropped = markDroppedTokens(passage, phrases);
+  // A span reaches to the next token, since the apostrophe in "don't" is no token of its own.
   const droppedSpans = passage.tokens
-    .filter((_, index) => isDropped[index])
-    .map((token) => ({ start: token.start - start, end: token.end - start }));
+    .map((token, index) => ({
+      start: token.start - start,
+      end: (passage.tokens[index + 1]?.start ?? end) - start,
+    }))
+    .filter((_, index) => isDropped[index]);
   return removeSpans(text.slice(start, end), droppedSpans);
 }
 

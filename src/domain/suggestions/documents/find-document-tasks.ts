@@ -34,7 +34,12 @@ function isDatedTask(statement: Statement, capture: Capture): boolean {
   if (hasRule(passage, "noActionCue") && !hasRule(passage, "taskOpener")) return false;
   if (date.fields.month !== undefined) return true;
   // Letters mention weekdays in passing, so "Friday" needs another sign of being a task.
-  if (hasRule(passage, "openingHoursCue") || hasRule(passage, "pastTense")) return false;
+  if (
+    hasRule(passage, "openingHoursCue") ||
+    hasRule(passage, "pastTense") ||
+    hasRule(passage, "closing")
+  )
+    return false;
   return (
     date.isDeadline ||
     findTimePhrase(phrases) !== undefined ||
@@ -54,7 +59,10 @@ function findFollowingTime(statements: readonly Statement[], index: number): Tas
       break;
     const time = findTimePhrase(phrases);
     const isRelated =
-      line === statements[index]?.line || hasRule(passage, "fieldLabel") || !line.startsParagraph;
+      line === statements[index]?.line ||
+      time?.startIndex === 0 ||
+      hasRule(passage, "fieldLabel") ||
+      !line.startsParagraph;
     if (time && !time.fields.isFromNow && isRelated) return [time];
   }
   return [];

@@ -11,12 +11,13 @@ import type { Token } from "./tokenize";
 const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const MAX_DAY = 31;
 const MAX_PART_COUNT = 3;
+const SHORT_YEAR = /^\d\d$/;
 const YEAR = /^(19|20)\d\d$/;
 // Without a year chrono-node checks the day against one near its reference, so that is a leap year.
 const REFERENCE_DATE = new Date(2028, 5, 1);
 
 /** A day, month or year, with the index of the token after it. */
-type DatePart = { text: string; endIndex: number };
+type DatePart = { text: string; endIndex: number; followsSpace: boolean };
 
 const parsersByOrder = new Map<boolean, Chrono>();
 
@@ -45,8 +46,10 @@ function formatPart(token: Token, earlierParts: readonly DatePart[]): string | u
   if (earlierParts.length < 2 || earlierParts.some(({ text }) => YEAR.test(text))) {
     return token.number.value <= MAX_DAY ? String(token.number.value) : undefined;
   }
-  // After "5 March" and a space, two digits are more often an hour or an amount than a year.
-  const isShortYear = /^\d\d$/.test(token.text) && (token.gap === "none" || !hasMonthName);
+  // Two digits are a year in "5-Mar-27" and "5 3 27", but not in "Mar 5-27" or "5/3 10:30".
+  const isSpacedAlike = earlierParts[1]?.followsSpace === (token.gap === "space");
+  const isShortYear =
+    SHORT_YEAR.test(token.text) && isSpacedAlike && !(hasMonthName && token.gap === "space");
   return isShortYear ? token.text : undefined;
 }
 
@@ -56,9 +59,9 @@ function readParts(input: MatchInput, index: number, separator: Matcher): DatePa
   while (parts.length < MAX_PART_COUNT) {
     const token = input.tokens[partIndex];
     const text = token && formatPart(token, parts);
-    if (!text) break;
+    if (!token || !text) break;
     const endIndex = partIndex + 1;
-    parts.push({ text, endIndex });
+    parts.push({ text, endIndex, followsSpace: token.gap === "space" });
     const separators = separator.findMatches(input, endIndex);
     partIndex = Math.max(endIndex, ...separators.map((match) => match.endIndex));
   }

@@ -4,7 +4,7 @@ export const ENGLISH: Language = {
   code: "en",
   months: `january|jan, february|feb|febuary, march|mar, april|apr, may, june|jun, july|jul,
     august|aug, september|sep|sept, october|oct, november|nov, december|dec`,
-  weekdays: `sunday, monday, tuesday|tues|tue|tusday, wednesday|weds|wensday|wendsday|wednsday,
+  weekdays: `sunday, monday, tuesday|tues|tue|tusday, wednesday|wed|weds|wensday|wendsday|wednsday,
     thursday|thurs|thur|thu|thurday, friday|fri, saturday|saterday|satuday`,
   shortWeekdays: "sun, mon, tue|tues, wed|weds, thu|thur|thurs, fri, sat",
   habitualWeekdays: "sundays, mondays, tuesdays, wednesdays, thursdays, fridays, saturdays",
@@ -75,14 +75,19 @@ export const ENGLISH: Language = {
       "next {anyWeekday}": { weekOffset: 1 },
       "{count} {habitualWeekday} {later}": { unitDays: 7, countsBase: true },
       "[this] (coming | upcoming) {anyWeekday}": {},
-      "{anyWeekday} after next | ({weekday} | {relativeDay}) week | a week on {weekday}": {
-        count: 1,
-        unitDays: 7,
-      },
+      "{anyWeekday} after next | ({weekday} | {relativeDay}) week | a week (on {weekday} | {relativeDay})":
+        {
+          count: 1,
+          unitDays: 7,
+        },
+      "{in} the (next | coming) {dateSpan}": {},
       "week after next": { weekOffset: 2 },
       "in {count} (fortnight | fortnights) [{later}]": { unitDays: 14 },
       "in {dateSpan} ['] {later}": {},
       "{count} (fortnight | fortnights) {later}": { unitDays: 14 },
+      "&(mon | sat | &{capitalized} sun) !{upperCase} {shortWeekday} &({boundary} | {linkWord})":
+        {},
+      "at the {weekend}": { weekday: 6, includesToday: true },
       eow: { weekday: 5, includesToday: true },
       eom: { monthOffset: 0, nth: -1 },
       "(on | by) christmas [day] &{phraseEnd} | christmas day": { month: 12, day: 25 },
@@ -174,7 +179,8 @@ export const ENGLISH: Language = {
       | priority [:] high | immediately | right away | straight away | time (sensitive | critical)`,
     important: "[it's | its | it is | this is] [very | really | super] (important | critical)",
     negation:
-      "not | non | no [need | longer] | isn't | isnt | nothing | never | instead of | (doesn't | don't) (need | have)",
+      "not | non | no [need | longer] | isn't | isnt | nothing | never | (doesn't | don't) (need | have)",
+    dateNegation: "not | instead of | rather than | except",
     negationFiller: `that | so | too | very | really | super | at all | to (do | be [done]) | it | this
       | needed | required | a | especially | particularly | exactly`,
     numberLabel: `chapter | chapters | ch | page | pages | p | pp | pg | section | sections | problem
@@ -196,34 +202,36 @@ export const ENGLISH: Language = {
         [,] [{the}] [{calendarDate}]) [{clockTime}]
       | (since | dated | past | previous) [{the}] {singleDay} | day before yesterday
       | (notes | minutes | receipt | receipts | photos | pictures | email | invoice | letter | leftovers
-        | recording | feedback) from [{the}] {singleDay} !{rangeTo}`,
+        | recording | feedback | referral) (from | of) [{the}] {singleDay} !{rangeTo}`,
     ago: "ago | late | overdue",
     falsePhrase: `urgent care | good (morning | afternoon | evening | night) | sunday (times | paper | roast | school | best)
       | (friday night lights | saturday night (live | fever)) | the today show | tonight show | 60 &{capitalized} minutes
       | midnight (blue | snack | oil) | high noon | {number} may (be | have | not | need) | 7 - 11 | 9 / 11
       | (read | study | memorize) &{capitalized} {word} {digits} ~ : ~ {numberCluster} !{meridiem}
-      | daily (mail | show | telegraph) | {number} a side | 1 ~ : ~ 1`,
+      | some sun | {digits} ~ (a | p) !(~ m) | daily (mail | show | telegraph) | {number} a side | 1 ~ : ~ 1`,
     correction: `[no | oh] wait [no] | no | sorry | i mean | actually | make (that | it) | or rather
       | scratch that | (moved | rescheduled | postponed | changed) to`,
+    moveVerb:
+      "move | moved | reschedule | rescheduled | postpone | postponed | push | change | changed | shift",
   },
   documentRules: {
     referenceLabel: `(statement | invoice | bill | billing | issue | order | letter | notice | print | document
         | purchase | transaction | effective | reading | tax | report) date | date of (birth | issue | invoice
         | letter | service | notice | purchase) | dob | born | dated | issued | printed | published | posted | updated
       | revised | received | generated | period | valid from | as of | as at | effective [from] | founded | established
-      | next (statement | bill | meter reading) | term dates | cover (starts | runs)`,
+      | term dates | cover (starts | runs)`,
     deadlineCue: `due | deadline | by | before | no later than | expires | expire | expiry | expiration | closes
       | closing date | last day | payable | within | rsvp | renew | return | submit`,
     openingHoursCue: `(opening | office | business | store | shop | surgery | clinic | library | visiting | lobby)
         (hours | times) | hours : | open !(house | day | evening | mic | morning | the | a | an) | closed | customer (care | service)
-      | helpline | hotline | reception`,
+      | m [-] f | helpline | hotline | reception`,
     pastTense: `was | were | had | held !(on | in | at) | took | came | went | raised | won | joined | attended | placed
       | finished | ended | began | started | opened | received | sent | made | paid | thank | thanks | last | ago | since`,
     noActionCue: `no (further action | action | payment) | (do not | don't) need to | nothing (further | to pay | to do)
-      | ingredients | for (your records | information only) | (takes | take | comes into) effect | paid in full | (has been | is) (cancelled | canceled)
+      | ingredients | next (statement | bill | [meter] reading) | for (your records | information only) | (takes | take | comes into) effect | paid in full | (has been | is) (cancelled | canceled)
       | (runs | valid | covered) (from | until | through) | (will | to) (increase | rise | change)`,
     greeting: "dear | to whom it may concern | (hi | hello) [{word}] [{word}] [,] &{end}",
-    closing: `yours (sincerely | faithfully | truly) | sincerely | [kind | warm | best] regards | [with] best wishes
+    closing: `yours (sincerely | faithfully | truly) | sincerely | see you | [kind | warm | best] regards | [with] best wishes
       | thank you for (shopping | your (purchase | order | business | payment | visit))`,
     actionHeading: `to do | todo | to dos | todos | tasks | task list | action | actions | action (items | points) | next steps
       | checklist | check list | follow ups | follow up | reminders | errands | chores | homework | jobs | shopping | groceries
@@ -249,12 +257,12 @@ export const ENGLISH: Language = {
     assignment: "(to | will | should | : | -) {actionVerb}",
     subordinator: "if | that | because | when | whether | so | say | says | said | what",
     taskOpener: `remind me (to | about | that) | (don't | dont | do not) (let me forget | forget) [to | about] | remember to | be sure to
-      | [i | we | i'll | you | you'll | you will] [also | still | really] (need | have | want) to | (i | we | you) [also] (must | should)
+      | [i | we | i'll | you | you'll | you will] [also | still | really] (need | have | want) to | (i | we | you) [also] (must | should) [really | probably]
       | [i've | we've | i | we] (got to | gotta) | make sure (to | i | you) | [can you | could you] please | kindly
-      | we (ask | request) that you | (i | we) [also] (have | need) | (i've | we've) got | there's | i'd like to`,
+      | we (ask | request) that you | (i | we) [also] (have | need) | (i've | we've) got | there's | there will be | i'd like to`,
     filler:
       "uh | um | er | erm | oh | ok | okay | right | so | well | yeah | first | hey | alright | and | also | then | finally",
-    taskSeparator: `[and] then | [and] also | oh and | and oh | [and] after that | [and] (finally | lastly) | and plus
+    taskSeparator: `[and] then | [and] also | oh and | and oh | [and] after that | [and] (finally | lastly) | [and] plus
       | one more thing | another thing | and afterwards`,
     functionWord: `the | a | an | of | to | for | by | on | at | in | and | or | with | from | your | our | is | are | be | will
       | than | before | until | that | which | has | been | must | between | its | their | i | we | my`,

@@ -4,7 +4,7 @@ export const FRENCH: Language = {
   code: "fr",
   months: `janvier|janv|jan, février|févr|fév, mars, avril|avr, mai, juin, juillet|juil|juill|jui,
     août|aou, septembre|sept, octobre|oct, novembre|nov, décembre|déc`,
-  weekdays: "dimanche, lundi, mardi, mercredi, jeudi, vendredi, samedi",
+  weekdays: "dimanche, lundi|lun, mardi, mercredi, jeudi, vendredi|ven, samedi",
   shortWeekdays: "dim, lun, mar, mer, jeu, ven, sam",
   habitualWeekdays: "dimanches, lundis, mardis, mercredis, jeudis, vendredis, samedis",
   abbreviations: "mme mlle av bd env tél réf chap ex",
@@ -121,7 +121,8 @@ export const FRENCH: Language = {
       | au plus (vite | tôt) | dès que possible | le plus (vite | tôt | rapidement) possible | tout de suite | immédiatement
       | sans (délai | tarder) | haute priorité | priorité [:] haute | en priorité`,
     important: "[c'est] [très] (important | importante)",
-    negation: "pas | rien | sans | plus | au lieu de",
+    negation: "pas | rien | sans | plus",
+    dateNegation: "pas | sauf | au lieu de",
     negationFiller: "très | si | trop | vraiment | du tout | d | de | forcément",
     numberLabel: `chapitre | chapitres | chap | exercice | exercices | exos | leçon | salle | chambre | porte | quai | voie | ligne
       | bus | taille | pointure | n ° | no | numéro | article | tome | épisode | saison | étage | note`,
@@ -133,15 +134,17 @@ export const FRENCH: Language = {
     pastPhrase: `[d | de] (hier | avant-hier) [{dayPart}] [{clockTime}] | [de | du] [{the}] ({weekday} | semaine) ({last} | passé | passée)
       | (depuis | daté du | datée du | en date du) [{the}] {singleDay} | il y a ({dateSpan} | {timeSpan})
       | (compte rendu | notes | photos | facture | courrier | lettre | mail | relevé | ticket) {of} {singleDay} !{rangeTo}`,
-    falsePhrase: `mardi gras | (de | du) midi | midi libre | (trousse | sortie | numéro | contact | kit | fonds) d'urgence | 20 &{capitalized} minutes
+    falsePhrase: `mardi gras | un mars | (prendre | composer | appeler) le {digits} &({end} | pour | jusqu'à | à {word}) | (de | du) midi | midi libre | (trousse | sortie | numéro | contact | kit | fonds) d'urgence | 20 &{capitalized} minutes
       | [{leadIn}] [{the}] (mer | jeu) !{number} !{at} !(&{dotted}) | &{capitalized} sam !{number} | (repas | pause) de midi`,
     correction:
       "[ah | euh] non [attends | plutôt | pardon] | pardon | plutôt | enfin | je veux dire | (reporté | reportée | déplacé) (à | au)",
+    moveVerb:
+      "déplacer | déplacé | décaler | décalé | reporter | reporté | reportée | avancer | repousser",
   },
   documentRules: {
     referenceLabel: `date (de | d | du) [la] (facture | facturation | émission | naissance | commande | achat | édition | relevé | effet)
       | (né | née | émis | émise | édité | éditée | établi | établie | fait | reçu | reçue | remis | remise | publié | imprimé | délivré) le
-      | (mis | mise) à jour | période | (prochain | prochaine) (relevé | facture) | fondée`,
+      | (mis | mise) à jour | période | fondée`,
     deadlineCue:
       "avant | au plus tard | date limite | échéance | jusqu'au | d'ici | expire | dernier délai | pour le | sous",
     openingHoursCue:
@@ -149,10 +152,10 @@ export const FRENCH: Language = {
     pastTense: `(a | ont | avez | avons | avait) (été | eu | reçu | participé | permis | réuni | fait) | était | étaient | s'est
       | merci (pour | à | d'avoir) | remercions | depuis | dernier | dernière | lors`,
     noActionCue: `aucune (action | démarche) | rien à (faire | payer | régler) | (entre | entrera | entreront) en vigueur | à conserver
-      | pour information | ingrédients | acquittée | (prend | prendra) effet`,
+      | pour information | (prochain | prochaine) (relevé | facture) | ingrédients | acquittée | (prend | prendra) effet`,
     greeting: "cher | chère | chers | chères | (madame | monsieur | bonjour) [{word}] [{word}] ,",
     closing:
-      "cordialement | veuillez agréer | [meilleures | sincères] salutations | bien à vous | merci de votre (visite | achat)",
+      "cordialement | merci et à | veuillez agréer | [meilleures | sincères] salutations | bien à vous | merci de votre (visite | achat)",
     actionHeading: `à faire | tâches | actions | liste | courses | prochaines étapes | devoirs | à prévoir | pense-bête
       | à ne pas oublier | plan d'action`,
     fieldLabel:
@@ -173,7 +176,7 @@ export const FRENCH: Language = {
     subordinator: "si | que | qu | quand",
     taskOpener: `[il] (faut | faudra | faudrait) [aussi] [que | qu] | (je | on) (dois | doit | devrais | vais) [aussi] | rappelle-moi [de | d]
       | (penser | pense | pensez) [aussi] à | (ne pas oublier | n'oublie pas | n'oubliez pas) [de | d] | merci (de | d) [bien vouloir] [nous]
-      | veuillez [nous] | prière de | nous vous (prions | demandons | remercions) (de | d) [bien vouloir] [nous] | j'ai | vous devez`,
+      | veuillez [nous] | de &{actionVerb} | prière de | nous vous (prions | demandons | remercions) (de | d) [bien vouloir] [nous] | j'ai | vous devez`,
     filler: "euh | alors | bon | ben | donc | ah | et | puis | aussi | d'abord | voilà",
     taskSeparator:
       "[et] (puis | ensuite | enfin) [aussi] | et (aussi | après !demain) | ah [oui] et | après ça | aussi",

@@ -1,7 +1,8 @@
 import type { DayPart, Fields } from "../grammar/fields";
 import type { Language } from "./language";
 
-const WEEKDAYS = "sonntag, montag, dienstag, mittwoch, donnerstag, freitag, samstag|sonnabend";
+const WEEKDAYS =
+  "sonntag, montag|mo, dienstag|di, mittwoch|mi, donnerstag, freitag, samstag|sonnabend|sa";
 const DAY_PART_SUFFIXES: Record<DayPart, string[]> = {
   morning: ["morgen", "morgens", "früh", "frühmorgens", "vormittag", "vormittags"],
   afternoon: ["mittag", "mittags", "nachmittag", "nachmittags"],
@@ -15,6 +16,7 @@ function listCompoundDays(): [string, Fields][] {
     Object.entries(DAY_PART_SUFFIXES).map(([dayPart, suffixes]): [string, Fields] => [
       names
         .split("|")
+        .filter((name) => name.length > 2)
         .flatMap((name) => suffixes.map((suffix) => name + suffix))
         .join(" | "),
       { weekday, dayPart: dayPart as DayPart },
@@ -70,7 +72,7 @@ export const GERMAN: Language = {
     weekend: "wochenende",
     calendarDate: "{ordinal day 1-31} {ordinal month 1-12} [{year}]",
     next: "[in der] (nächste | nächsten | nächster | nächstes | kommende | kommenden | kommender | kommendes)",
-    last: "letzte | letzten | letzter",
+    last: "letzte | letzten | letzter | letztem",
     endOf: "ende",
     startOf: "anfang",
     later: "später | ab jetzt",
@@ -95,6 +97,7 @@ export const GERMAN: Language = {
     clockWord: "uhr",
     notMeridiem: "!~ am ({capitalized} | {weekday} | {number} | {dayPart} | {next})",
     notHour: "ein",
+    clockTime: "{expectedClock} &(!{capitalized} {word})",
     digitalClock: "ein uhr [{spokenMinute}]",
     noon: "mittag !(essen | machen | kochen) | 12 uhr mittags",
     midnight: "mitternacht | mitternachts",
@@ -123,7 +126,7 @@ export const GERMAN: Language = {
     morningActivity: "frühstück | aufstehen | wecker | wecken",
     eveningActivity: "abendessen | kino | konzert | feier | elternabend",
     rangeFrom: "von | vom | zwischen | ab",
-    rangeTo: "bis [zum] | (aber | und) vor",
+    rangeTo: "bis [zum] | auf | (aber | und) vor",
     for: "für | dauer [:] | dauert",
     hourUnit: "stunde | stunden | std | stündchen",
     minuteUnit: "minuten",
@@ -168,7 +171,8 @@ export const GERMAN: Language = {
     urgent: `[(es | das) ist | ist] [sehr | ganz] (dringend | eilig | wichtig) | dringende | dringender | dringendes
       | dringenden | [es] eilt | sofort | umgehend | unverzüglich | schnellstens | schnellstmöglich | baldmöglichst
       | so (schnell | bald) wie möglich | (hohe | höchste) (priorität | prio)`,
-    negation: "nicht | nichts | kein | keine | statt",
+    negation: "nicht | nichts | kein | keine",
+    dateNegation: "nicht | statt | außer",
     negationFiller: "so | sehr | ganz | mehr | besonders | wirklich | allzu",
     numberLabel: `kapitel | kap | seite | seiten | s | aufgabe | aufgaben | übung | übungen | abschnitt | lektion
       | folie | folien | raum | zimmer | gleis | nr | nummer | größe | klasse | band | folge | staffel | § | note | kw`,
@@ -182,10 +186,11 @@ export const GERMAN: Language = {
       | ({last} | vergangenen | vergangene | vorigen | vorige) ({weekday} | woche) [{clockTime}]
       | vom [{anyWeekday} [,]] ({calendarDate} | {looseDate} | {weekday}) !{rangeTo}
       | (protokoll | notizen | fotos | mail | reste) von {singleDay} | vor ({dateSpan} | {timeSpan})`,
-    falsePhrase: `(guten | gute | schönen | einen | den [ganzen]) {dayPart} | heute (show | journal) | (zu | zum) mittag
+    falsePhrase: `(guten | gute | schönen | einen | den [ganzen]) {dayPart} | ein {month} | heute (show | journal) | (zu | zum) mittag
       | {number} ~ : ~ {number} (gewonnen | verloren) | (die | mit | so | son) &{end} | (am | für) (die | mit | so)`,
     correction:
       "[ach] nein [warte | doch] | nee | äh | ich meine | quatsch | sondern | [doch] lieber | besser | verschoben auf",
+    moveVerb: "verschieben | verschoben | verlegen | verlegt | umbuchen",
   },
   documentRules: {
     referenceLabel: `rechnungsdatum | belegdatum | bestelldatum | lieferdatum | leistungsdatum | ausstellungsdatum | geburtsdatum
@@ -198,7 +203,7 @@ export const GERMAN: Language = {
       | servicezeiten | geöffnet | geschlossen | erreichbar | erreichen | sekretariat`,
     pastTense: `war | waren | wurde | wurden | hatte | hatten | fand | fanden | kam | kamen | dank | danke | danken | seit
       | erhalten | eingegangen | gefunden | teilgenommen | stattgefunden | gewonnen`,
-    noActionCue: `nichts [weiter] (zu tun | tun | unternehmen | veranlassen) | (für ihre | zu ihren) unterlagen | in kraft | zutaten
+    noActionCue: `nichts [weiter] (zu tun | tun | unternehmen | veranlassen) | (für ihre | zu ihren) unterlagen | in kraft | nächste (rechnung | abrechnung) | zutaten
       | (gilt | gelten) ab | (erhöht | ändert | ändern) sich | (dankend | bereits) (erhalten | bezahlt)`,
     greeting: "(liebe | lieber | liebes) &{capitalized} | sehr (geehrte | geehrter) | guten tag",
     closing: `[mit] (freundlichen | herzlichen | besten | sportlichen) grüßen | (viele | herzliche | freundliche | liebe | beste) grüße

@@ -77,6 +77,8 @@ type PhraseRuleName =
   | "important"
   | "negation"
   | "negationFiller"
+  /** Rules out the date after it: "instead of". */
+  | "dateNegation"
   // Look-alikes
   /** Labels a number as something other than a date: "chapter". */
   | "numberLabel"
@@ -90,7 +92,9 @@ type PhraseRuleName =
   /** Any other words that hold a date, time, duration or priority word and mean none of them. */
   | "falsePhrase"
   /** Stands between a date or time and the one that replaces it: "no wait". */
-  | "correction";
+  | "correction"
+  /** With it, "from Monday to Friday" means Friday: "reschedule". */
+  | "moveVerb";
 
 /** Words that tell the parts of a document or of a spoken list apart. */
 type DocumentRuleName =

@@ -74,8 +74,8 @@ const DATE_RULES = {
     "{endOf} [{the} | {this}] {dayUnit}": { dayOffset: 0 },
   },
   /** "Sat" and "Do" are weekdays only where the words around them say so. */
-  supportedShortWeekday: `{shortWeekday} [,] &({clearTime} | {dayPartPhrase} | {at} {number})
-    | !{upperCase} {shortWeekday} &{end} | &{start} &{dotted} {shortWeekday}`,
+  supportedShortWeekday: `{shortWeekday} [,] &({clearTime} | {timeAfterDate} | {dayPartPhrase} | {dayPart} | {at} {number})
+    | !{upperCase} {shortWeekday} &({end} | {duration} | {urgent}) | &{start} &{dotted} {shortWeekday}`,
   leadIn: {
     "{deadlineLeadIn} [:] [{dateLeadIn}]": { role: "deadline" },
     "{dateLeadIn}": {},
@@ -83,7 +83,8 @@ const DATE_RULES = {
   },
   dateCore: {
     "[{leadIn}] [{the}] ({day} | {supportedShortWeekday}) | [{leadIn}] [{the}] {dayOfMonth}": {},
-    "{leadIn} !{upperCase} {shortWeekday} &{phraseEnd} | &{start} [{the}] {looseDate} &{end}": {},
+    "!{of} {leadIn} !{upperCase} {shortWeekday} &{phraseEnd} | &{start} [{the}] {looseDate} &{end}":
+      {},
     "{leadIn} [{the}] {weekend}": { weekday: 6, includesToday: true },
     "[{leadIn}] ({relativeDay} | {weekday}) s": { role: "possessive" },
   },
@@ -140,9 +141,13 @@ const TIME_RULES = {
   timeRange: `{markedClock} {rangeTo} ({markedClock as end} | {bareClock as end} &{numberEnd})
     | {bareClock} {rangeTo} ({clearTime as end} | {hourMarkClock as end} !{of})
     | {rangeFrom} {anyClock} ({rangeTo} | {and}) ({markedClock as end} | {bareClock as end} &{numberEnd})`,
+  /** A time where one is likely, whatever word follows: "Friday at eight cinema". */
+  expectedClock:
+    "{at} [{about}] {bareClock} !({quantityUnit} | {timeUnit} | {address} | {month} | ~ (/ | -))",
   clockTime: `[{at} | {timeLeadIn}] [{about}] ({clearTime} | {timeRange})
     | {at} [{about}] ({hourMarkClock} | ({bareClock} | {compactClock}) &{hourEnd})
     | !{for} {timeLeadIn} [{about}] {bareClock} &({relativeDay} | [{dateLeadIn}] {weekday})
+    | &{start} {expectedClock} | {at} [{about}] {clockIdiom}
     | {rangeFrom} {hour} &({end} | {for} {timeSpan})
     | {timeLeadIn} [{about}] ({clockIdiom} | {hour} ~ . ~ {minute}) &{numberEnd}`,
   time: {
@@ -155,13 +160,15 @@ const TIME_RULES = {
       {
         kind: "time",
       },
-    "[{timeLeadIn}] {hour 1-12} [{spokenMinute}] &{end}": { kind: "time" },
+    "[{timeLeadIn}] {hour 1-12} [{spokenMinute}] &{end} | {expectedClock} | {clearTime}": {
+      kind: "time",
+    },
   },
 } satisfies Record<string, RuleDefinition>;
 
 const DURATION_RULES = {
   hours: `{hours 0-999} | {hours 0-99} ~ (. | ,) ~ (&{twoDigits} {hundredths 0-99} | {tenths 0-9})
-    | [{hours 1-99} [{and}]] {fraction} [{of}]`,
+    | [{hours 1-99} {and} | &{digits} {hours 1-99}] {fraction} [{of}]`,
   anyHourUnit: "h | {hourUnit}",
   timeSpan: `{durationIdiom} | {minutes 1-9999} {minuteUnit}
     | {hours} {anyHourUnit} [[{and}] {fraction} | [{and} | ,] {minutes 1-59} ({minuteUnit} | ~ m)]
@@ -202,15 +209,19 @@ const CONTEXT_RULES = {
   numberRange: "{numberCluster} [({rangeTo} | {and}) {numberCluster}]",
   urgentWord: "{urgent} | {important}",
   context: {
-    "{falsePhrase} | {pastPhrase} | ({dateSpan} | {timeSpan}) {ago} | {every} {timeSpan}": {},
+    "[{the}] {falsePhrase} | {pastPhrase} | ({dateSpan} | {timeSpan}) {ago} | {every} {timeSpan}":
+      {},
     "{numberLabel} [. | : | #] !{clearTime} {numberRange} !{timeUnit} !({month} !{number})": {},
     "!{clearTime} {numberRange} {quantityUnit} | {digits} {digits} {digits} {digits} [{digits}]":
       {},
-    "!{start} {count 1-3} ~ / ~ {count 2-8} {of} | !{start} 1 ~ / ~ (2 | 4) !{phraseEnd}": {},
-    "24 ~ / ~ 7 | (24 | 48 | 72) {anyHourUnit} !{phraseEnd}": {},
+    "!{start} {count 1-3} ~ / ~ {count 2-8} {of} | 1 ~ / ~ (2 | 4) !{capitalized} !{phraseEnd}": {},
+    "{actionVerb} {count 1-3} ~ / ~ {count 2-8} &{word} !{phraseEnd}": {},
+    "({the} | {of}) !{dotted} !{weekday} {shortWeekday} &{end}": {},
+    "24 ~ / ~ 7 | (24 | 48 | 72) {anyHourUnit} [/ {digits}] !{later}": {},
     "{namePrefix} ({singleDay} | {shortWeekday} | {month}) | {timeSpan} {before} &{boundary}": {},
     "{for} {dateSpan} !({later} | {after} {relativeDay})": {},
-    "{negation} [{dateLeadIn}] [{the}] {singleDay}": {},
+    "{urgentWord} {negation} &{boundary}": { isNotUrgent: true },
+    "{dateNegation} [{dateLeadIn}] [{the}] {singleDay}": {},
     "{negation} [{negationFiller}] [{negationFiller}] [{negationFiller}] {urgentWord}": {
       isNotUrgent: true,
     },

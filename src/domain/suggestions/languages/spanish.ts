@@ -4,7 +4,7 @@ export const SPANISH: Language = {
   code: "es",
   months: `enero|ene, febrero|feb, marzo|mar, abril|abr, mayo|may, junio|jun, julio|jul, agosto|ago,
     septiembre|setiembre|sep|sept|set, octubre|oct, noviembre|nov, diciembre|dic`,
-  weekdays: "domingo, lunes, martes, miércoles, jueves, viernes, sábado",
+  weekdays: "domingo, lunes|lun, martes, miércoles|mié, jueves|jue, viernes|vie, sábado|sáb",
   shortWeekdays: "dom|do, lun|lu, mar|ma, mié|miér|mi, jue|ju, vie|vi, sáb|sa",
   habitualWeekdays: "domingos, lunes, martes, miércoles, jueves, viernes, sábados",
   abbreviations: "sr sra srta dra dña avda núm pág págs aprox cap tfno ud uds",
@@ -23,7 +23,7 @@ export const SPANISH: Language = {
   isVerbLast: false,
   infinitiveEndings: ["ar", "er", "ir", "arle", "erle", "irle", "arme", "arse"],
   phraseRules: {
-    the: "el [día] | la",
+    the: "el [día] | la | día &{number}",
     of: "de | del",
     and: "y",
     in: "en | dentro de | de aquí a | en (un | el) plazo de",
@@ -125,7 +125,8 @@ export const SPANISH: Language = {
       | lo (antes | más pronto | más rápido) posible | inmediatamente | de inmediato | ahora mismo | ya mismo | alta prioridad
       | prioridad [:] (alta | máxima) | corre prisa`,
     important: "[es] [muy] importante",
-    negation: "nada | sin | en (vez | lugar) de",
+    negation: "nada | sin",
+    dateNegation: "en (vez | lugar) de | excepto | salvo",
     negationFiller: "es | muy | tan | nada | hace falta | hacerlo",
     numberLabel: `capítulo | capítulos | cap | página | páginas | pág | págs | ejercicio | ejercicios | tema | temas | lección | aula
       | sala | habitación | puerta | piso | planta | talla | línea | autobús | número | núm | nº | n º | apartado | versión | temporada`,
@@ -138,23 +139,24 @@ export const SPANISH: Language = {
     pastPhrase: `[de] (ayer | anteayer | antier | anoche) [{dayPartPhrase}] [{clockTime}] | hace ({dateSpan} | {timeSpan})
       | [{of}] [{the}] (({weekday} | semana) (pasado !mañana | pasada) | (pasado | pasada) ({weekday} | {calendarDate} | semana))
       | (acta | apuntes | notas | fotos | factura | carta | correo | recibo | ticket) {of} {singleDay} !{rangeTo} | con fecha [de] {singleDay}`,
-    falsePhrase: `(turno | horario) de mañana | media mañana | (a | con) &{capitalized} domingo | hoy en día | viernes santo
+    falsePhrase: `(turno | horario) de mañana | media mañana | (a | con) &{capitalized} domingo | un {month} | (coger | tomar) el {digits} !{of} | hoy en día | viernes santo
       | [{leadIn}] (el | la | del | al) mar !{number} | (mi | vi) &{end} | {leadIn} mi`,
     correction:
       "no [espera | mejor | perdón] | perdón | mejor [dicho] | digo | sino | quiero decir | (aplazado | aplazada | se traslada) (a | al)",
+    moveVerb: "mover | cambiar | aplazar | posponer | retrasar | adelantar | traslada | aplaza",
   },
   documentRules: {
     referenceLabel: `fecha de [la] (factura | emisión | nacimiento | expedición | compra | pedido | lectura | efecto | alta) | fecha factura
       | emitido | emitida | publicado | publicada | actualizado | impreso | expedido | recibido | periodo | vigencia | fundado
-      | próxima (lectura | factura)`,
+      `,
     deadlineCue:
       "antes | hasta | plazo | fecha límite | vence | vencimiento | último día | a más tardar | caduca | finaliza",
     openingHoursCue:
-      "horario | horarios | abierto | abierta | abrimos | cerrado | atención al (cliente | público) | atendemos",
+      "horario | horarios | abierto | abierta | abrimos | cerrado | atención al (cliente | público) | atendemos | l [a] v",
     pastTense: `fue | fueron | tuvo | hubo | celebró | celebrada | celebrado | realizó | terminó | asistieron | participaron | recibimos
       | (hemos | ha | han) (recibido | sido) | gracias | agradecemos | pasado | pasada`,
     noActionCue: `no (tiene que | necesita | es necesario) (hacer | realizar) | (entra | entrará | entrarán) en vigor
-      | a título informativo | ingredientes | pagado | pagada`,
+      | próxima (lectura | factura) | a título informativo | ingredientes | pagado | pagada`,
     greeting:
       "estimado | estimada | estimados | estimadas | querido | querida | queridos | queridas | muy (señor | señores)",
     closing:

@@ -37,14 +37,16 @@ function canEndPhrase(passage: Passage, { endIndex, fields }: Match): boolean {
 }
 
 /**
- * A capitalized day word in mid-sentence before another capitalized word is a name: "write to
- * Domingo Pérez". Title Case and languages that capitalize every noun give no such sign.
+ * A capitalized day or unit in mid-sentence before another capitalized word is a name: "write to
+ * Domingo Pérez", "buy 5 Hour Energy". Title Case and languages that capitalize every noun give no such sign.
  */
 function isName(passage: Passage, { kind, fields, startIndex, endIndex }: PhraseMatch): boolean {
   const { tokens, grammar } = passage;
-  const [first, next] = [tokens[startIndex], tokens[endIndex]];
-  if (kind !== "date" || fields.day || grammar.language.capitalizesNouns) return false;
-  if (startIndex === 0 || !first || !isCapitalized(first) || first.hasDot) return false;
+  const [last, next] = [tokens[endIndex - 1], tokens[endIndex]];
+  const hasNameForm = kind === "duration" || (kind === "date" && fields.day === undefined);
+  if (!hasNameForm || grammar.language.capitalizesNouns || startIndex === 0) return false;
+  if (!last || !isCapitalized(last) || last.hasDot || hasRuleAt(passage, "leadIn", startIndex))
+    return false;
   const isNextName =
     next?.kind === "word" &&
     isCapitalized(next) &&

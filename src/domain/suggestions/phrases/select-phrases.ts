@@ -15,6 +15,7 @@ import { resolveDate } from "./resolve-date";
 const MAX_LABEL_DISTANCE = 5;
 const MAX_CORRECTION_LENGTH = 6;
 const RECENT_DAY_COUNT = 75;
+const DISTANT_DAY_COUNT = 240;
 
 /** A phrase that can give the task a value. `date` is set for a date. */
 export type TaskPhrase = PhraseMatch & { date?: Dayjs; isDeadline?: boolean };
@@ -39,7 +40,15 @@ function findOpeningHours(sentence: Passage, isDocument: boolean): number {
   const lastDateEnd = matches.findLast(
     ({ kind, fields }) => kind === "date" && fields.day,
   )?.endIndex;
-  if (isDocument && hasWeekdayRange && lastDateEnd === undefined) return 0;
+  const weekdayCount = matches.filter(({ fields }) => fields.weekday !== undefined).length;
+  const isRepeated =
+    matches.some(({ kind }) => kind === "recurrence") && !hasRuleAt(sentence, "actionVerb", 0);
+  if (
+    isDocument &&
+    (hasWeekdayRange || weekdayCount > 1 || isRepeated) &&
+    lastDateEnd === undefined
+  )
+    return 0;
   return findRule(sentence, "openingHoursCue", lastDateEnd)?.startIndex ?? Infinity;
 }
 
@@ -69,13 +78,23 @@ function isReferenceDate(sentence: Passage, match: PhraseMatch): boolean {
   );
 }
 
-/** "Monday, no wait, Tuesday" and "from Monday to Tuesday" after "move" mean the second. */
+/** "Move it from Monday to Friday" is no range. */
+function applyMove(sentence: Passage, match: PhraseMatch): PhraseMatch {
+  const { end } = match.fields;
+  const isMove =
+    end && hasRuleAt(sentence, "rangeFrom", match.startIndex) && hasRule(sentence, "moveVerb");
+  return isMove ? { ...match, fields: end } : match;
+}
+
+/** "Monday, no wait, Tuesday" and "move the Monday call to Tuesday" both mean the second. */
 function isCorrected(
   sentence: Passage,
   match: PhraseMatch,
   next: PhraseMatch | undefined,
 ): boolean {
   if (!next || next.startIndex - match.endIndex > MAX_CORRECTION_LENGTH) return false;
+  if (hasRuleAt(sentence, "rangeTo", next.startIndex - 1) && hasRule(sentence, "moveVerb"))
+    return true;
   let index = match.endIndex;
   let hasCorrection = false;
   while (index < next.startIndex) {
@@ -101,8 +120,11 @@ function isPastMention(
   if (fields.weekday !== undefined)
     return previousDate.day() === fields.weekday && previousDate.isBefore(today);
   if (today.diff(previousDate, "day") <= RECENT_DAY_COUNT) return true;
-  const isFarAhead = date.diff(today, "day") > RECENT_DAY_COUNT;
-  return isFarAhead && fields.role !== "deadline" && hasRule(sentence, "pastTense");
+  if (fields.role === "deadline") return false;
+  const dayCount = date.diff(today, "day");
+  // A table may plan a whole year ahead, but a sentence would state the year.
+  if (dayCount > DISTANT_DAY_COUNT && sentence.tokens.at(-1)?.text === ".") return true;
+  return dayCount > RECENT_DAY_COUNT && hasRule(sentence, "pastTense");
 }
 
 /** Drops opening hours, corrected phrases, past dates and dates that describe a document. */
@@ -111,7 +133,7 @@ export function selectTaskPhrases(
   today: Dayjs,
   isDocument: boolean,
 ): TaskPhrase[] {
-  const { matches } = sentence;
+  const matches = sentence.matches.map((match) => applyMove(sentence, match));
   const openingHoursIndex = findOpeningHours(sentence, isDocument);
   return matches.flatMap((match, position): TaskPhrase[] => {
     if (match.startIndex >= openingHoursIndex && isWeeklyHours(match)) return [];
