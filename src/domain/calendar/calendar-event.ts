@@ -46,3 +46,17 @@ export function selectCalendars(
 ): DeviceCalendar[] {
   return calendars.filter(({ id }) => calendarIds.length === 0 || calendarIds.includes(id));
 }
+
+/** The `calendarIds` setting after toggling one calendar, or null when none would be left. */
+export function toggleCalendarId(
+  calendars: readonly DeviceCalendar[],
+  calendarIds: readonly string[],
+  toggledId: string,
+): string[] | null {
+  const selectedIds = selectCalendars(calendars, calendarIds).map(({ id }) => id);
+  const nextIds = selectedIds.includes(toggledId)
+    ? selectedIds.filter((id) => id !== toggledId)
+    : [...selectedIds, toggledId];
+  if (nextIds.length === 0) return null;
+  return nextIds.length === calendars.length ? [] : nextIds;
+}

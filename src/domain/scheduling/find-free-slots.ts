@@ -5,7 +5,7 @@ import { MS_PER_MINUTE, type Interval } from "@/domain/time/interval";
 import { findFreeGaps, type FreeGapOptions } from "./free-gaps";
 
 export const SLOT_STEP_MIN = 5;
-const SEARCH_DAY_COUNT = 7;
+export const SEARCH_DAY_COUNT = 7;
 const MAX_SLOT_COUNT = 3;
 
 export type FindFreeSlotsOptions = Omit<FreeGapOptions, "searchRange"> & {
@@ -36,4 +36,9 @@ export function findFreeSlots(options: FindFreeSlotsOptions): Interval[] {
     if (slots.length === MAX_SLOT_COUNT) break;
   }
   return slots;
+}
+
+/** Screens search from the minute that the clock shows, so 11:40 is offered until 11:41. */
+export function getStartOfMinute(instant: Date): Date {
+  return new Date(Math.floor(instant.getTime() / MS_PER_MINUTE) * MS_PER_MINUTE);
 }

@@ -1,0 +1,1 @@
+export { CalendarListScreen as default } from "@/screens/settings/CalendarListScreen";
