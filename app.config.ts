@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 const APP_ID = "app.fernday.planner";
+const LANGUAGES = ["en", "de", "fr", "es"];
 const BRAND_COLOR = "#2A5A46";
 
 const config: ExpoConfig = {
@@ -11,6 +12,8 @@ const config: ExpoConfig = {
   platforms: ["ios", "android"],
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
+  // The permission texts of the iOS system dialogs.
+  locales: Object.fromEntries(LANGUAGES.map((code) => [code, `./assets/locales/${code}.json`])),
   primaryColor: BRAND_COLOR,
   ios: {
     bundleIdentifier: APP_ID,
@@ -40,7 +43,7 @@ const config: ExpoConfig = {
         dark: { image: "./assets/splash-dark.png", backgroundColor: "#0F1411" },
       },
     ],
-    ["expo-localization", { supportedLocales: ["en", "de", "fr", "es"] }],
+    ["expo-localization", { supportedLocales: LANGUAGES }],
     ["expo-secure-store", { faceIDPermission: false }],
     "@react-native-community/datetimepicker",
     [
@@ -51,6 +54,15 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
+    [
+      "expo-speech-recognition",
+      {
+        microphonePermission:
+          "Fernday listens while you speak a task. The audio stays on this device.",
+        speechRecognitionPermission: "Fernday turns what you say into a task, on this device only.",
+      },
+    ],
+    "./plugins/with-data-transport-disabled",
     "./plugins/with-storage-limit",
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -3,9 +3,11 @@ import { registerApp } from "@/register-app";
 
 import type { Scenario } from "./scenario";
 import { taskScenarios } from "./scenarios/task-scenarios";
+import { voiceScenarios } from "./scenarios/voice-scenarios";
 
 const SCENARIOS: Record<string, Scenario> = {
   ...taskScenarios,
+  ...voiceScenarios,
 };
 
 export const SCENARIO_NAMES = Object.keys(SCENARIOS);

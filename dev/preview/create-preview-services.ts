@@ -7,8 +7,10 @@ import type { Services } from "@/lib/services/services";
 import { getDeviceLocale } from "@/platform/device-locale";
 
 import { FakeCalendarReader } from "../../test/fakes/FakeCalendarReader";
+import { FakeBillingService } from "../FakeBillingService";
 import { showPreviewDialog } from "./preview-dialog";
 import { PreviewDateTimePicker } from "./PreviewDateTimePicker";
+import { ScriptedSpeechRecognizer } from "./ScriptedSpeechRecognizer";
 import { PreviewStyledTextInput } from "./PreviewStyledTextInput";
 
 const previewSecureStore: SecureStore = {
@@ -25,6 +27,8 @@ export function createPreviewServices(): Services {
   return {
     appVersion: Constants.expoConfig?.version ?? "",
     storage: AsyncStorage,
+    billing: new FakeBillingService({ delayMs: 400 }),
+    speechRecognizer: new ScriptedSpeechRecognizer(),
     secureStore: previewSecureStore,
     getNow: () => new Date(),
     createId: randomUUID,

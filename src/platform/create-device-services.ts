@@ -6,10 +6,12 @@ import { openSettings, openURL } from "expo-linking";
 import type { Services } from "@/lib/services/services";
 
 import { deviceCalendarReader } from "./calendar-reader";
+import { storeBillingService } from "./billing-service";
 import { getDeviceLocale } from "./device-locale";
 import { showDialog } from "./dialogs";
 import { playHaptic } from "./haptics";
 import { deviceSecureStore } from "./secure-store";
+import { deviceSpeechRecognizer } from "./speech-recognizer";
 import { SheetTextInput } from "./SheetTextInput";
 import { SystemDateTimePicker } from "./SystemDateTimePicker";
 
@@ -17,6 +19,8 @@ export function createDeviceServices(): Services {
   return {
     appVersion: Constants.expoConfig?.version ?? "",
     storage: AsyncStorage,
+    billing: storeBillingService,
+    speechRecognizer: deviceSpeechRecognizer,
     secureStore: deviceSecureStore,
     getNow: () => new Date(),
     createId: randomUUID,

@@ -4,8 +4,10 @@ import type { DeviceLocale } from "@/lib/services/device-locale";
 import type { Services } from "@/lib/services/services";
 
 import { FakeCalendarReader } from "../fakes/FakeCalendarReader";
+import { FakeBillingService } from "../../dev/FakeBillingService";
 import { FakeDateTimePicker } from "../fakes/FakeDateTimePicker";
 import { FakeDialogs } from "../fakes/FakeDialogs";
+import { FakeSpeechRecognizer } from "../fakes/FakeSpeechRecognizer";
 import { InMemoryKeyValueStore } from "../fakes/InMemoryKeyValueStore";
 import { FakeStyledTextInput } from "../fakes/FakeStyledTextInput";
 
@@ -15,6 +17,8 @@ export function createFakeServices() {
   const openedTargets: string[] = [];
   const services = {
     appVersion: "1.2.3",
+    billing: new FakeBillingService(),
+    speechRecognizer: new FakeSpeechRecognizer(),
     storage: new InMemoryKeyValueStore(),
     secureStore: new InMemoryKeyValueStore(),
     getNow: () => new Date(),

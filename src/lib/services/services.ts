@@ -2,16 +2,20 @@ import type { ComponentType } from "react";
 
 import type { CalendarReader } from "./calendar-reader";
 import type { DateTimePickerProps } from "./date-time-picker";
+import type { BillingService } from "./billing-service";
 import type { DeviceLocale } from "./device-locale";
 import type { ShowDialog } from "./dialogs";
 import type { PlayHaptic } from "./haptics";
 import type { KeyValueStore } from "./key-value-store";
 import type { SecureStore } from "./secure-store";
+import type { SpeechRecognizer } from "./speech-recognizer";
 import type { StyledTextInputProps } from "./styled-text-input";
 
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
 export type Services = {
   appVersion: string;
+  billing: BillingService;
+  speechRecognizer: SpeechRecognizer;
   storage: KeyValueStore;
   secureStore: SecureStore;
   getNow: () => Date;

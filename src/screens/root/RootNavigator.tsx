@@ -6,12 +6,14 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { layoutStyles } from "@/components/layout-styles";
 import { useSheetStore } from "@/hooks/sheet-store";
+import { useEntitlementRefresh } from "@/hooks/use-entitlement";
 import { useColors } from "@/hooks/use-theme";
 
 import { SheetHost } from "./SheetHost";
 
 export function RootNavigator(): ReactNode {
   const { background } = useColors();
+  useEntitlementRefresh();
   const isMotionReduced = useReducedMotion();
   const isBehindSheet = useSheetStore((state) => state.mountedSheetCount > 0);
 
