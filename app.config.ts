@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -63,6 +64,7 @@ const config: ExpoConfig = {
       },
     ],
     "./plugins/with-data-transport-disabled",
+    "expo-apple-authentication",
     "./plugins/with-storage-limit",
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

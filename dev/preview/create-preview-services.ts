@@ -9,6 +9,7 @@ import { getDeviceLocale } from "@/platform/device-locale";
 import { FakeCalendarReader } from "../../test/fakes/FakeCalendarReader";
 import { FakeBillingService } from "../FakeBillingService";
 import { showPreviewDialog } from "./preview-dialog";
+import { createPreviewSyncServices } from "./preview-sync-services";
 import { PreviewDateTimePicker } from "./PreviewDateTimePicker";
 import { ScriptedSpeechRecognizer } from "./ScriptedSpeechRecognizer";
 import { PreviewStyledTextInput } from "./PreviewStyledTextInput";
@@ -32,6 +33,7 @@ export function createPreviewServices(): Services {
     secureStore: previewSecureStore,
     getNow: () => new Date(),
     createId: randomUUID,
+    ...createPreviewSyncServices(),
     calendarReader: new FakeCalendarReader(),
     getDeviceLocale,
     showDialog: showPreviewDialog,

@@ -3,13 +3,16 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { openSettings, openURL } from "expo-linking";
 
+import { parseServerUrl } from "@/lib/api/parse-server-url";
 import type { Services } from "@/lib/services/services";
 
 import { deviceCalendarReader } from "./calendar-reader";
 import { storeBillingService } from "./billing-service";
+import { createDeviceConnectivity } from "./connectivity";
 import { getDeviceLocale } from "./device-locale";
 import { showDialog } from "./dialogs";
 import { playHaptic } from "./haptics";
+import { deviceIdentityProvider } from "./identity/identity-provider";
 import { deviceSecureStore } from "./secure-store";
 import { deviceSpeechRecognizer } from "./speech-recognizer";
 import { SheetTextInput } from "./SheetTextInput";
@@ -24,6 +27,9 @@ export function createDeviceServices(): Services {
     secureStore: deviceSecureStore,
     getNow: () => new Date(),
     createId: randomUUID,
+    syncServer: parseServerUrl(process.env.EXPO_PUBLIC_SYNC_URL),
+    identityProvider: deviceIdentityProvider,
+    connectivity: createDeviceConnectivity(),
     calendarReader: deviceCalendarReader,
     getDeviceLocale,
     showDialog,

@@ -5,10 +5,13 @@ import type { Services } from "@/lib/services/services";
 
 import { FakeCalendarReader } from "../fakes/FakeCalendarReader";
 import { FakeBillingService } from "../../dev/FakeBillingService";
+import { FakeConnectivity } from "../fakes/FakeConnectivity";
 import { FakeDateTimePicker } from "../fakes/FakeDateTimePicker";
 import { FakeDialogs } from "../fakes/FakeDialogs";
 import { FakeSpeechRecognizer } from "../fakes/FakeSpeechRecognizer";
+import { FakeIdentityProvider } from "../fakes/FakeIdentityProvider";
 import { InMemoryKeyValueStore } from "../fakes/InMemoryKeyValueStore";
+import { InMemorySyncServer } from "../InMemorySyncServer";
 import { FakeStyledTextInput } from "../fakes/FakeStyledTextInput";
 
 /** Every service as a fake. The type keeps each fake's switches visible to tests. */
@@ -28,6 +31,9 @@ export function createFakeServices() {
       uses24HourClock: true,
       firstWeekday: 1,
     }),
+    syncServer: new InMemorySyncServer() as InMemorySyncServer | null,
+    identityProvider: new FakeIdentityProvider(),
+    connectivity: new FakeConnectivity(),
     showDialog: dialogs.show,
     calendarReader: new FakeCalendarReader(),
     playHaptic: (): void => undefined,

@@ -1,12 +1,17 @@
 import { z } from "zod";
 
-import { loadEntitlementCache, type EntitlementCache } from "@/lib/billing/entitlement-cache";
+import {
+  ENTITLEMENT_KEY,
+  loadEntitlementCache,
+  type EntitlementCache,
+} from "@/lib/billing/entitlement-cache";
 import { AllowanceCounters } from "@/lib/capture/allowance-counters";
 import type { Services } from "@/lib/services/services";
 import { loadSettings, type Settings } from "@/lib/settings/settings";
 import { loadInstallation, type Installation } from "@/lib/storage/installation";
 import { ensureStorageVersion } from "@/lib/storage/storage-version";
 import { loadStoredValue, type StoredValue } from "@/lib/storage/stored-value";
+import { SyncEngine } from "@/lib/sync/sync-engine";
 import { TaskRepository } from "@/lib/tasks/task-repository";
 
 /** The services and the loaded state. Screens and headless handlers share one instance. */
@@ -17,6 +22,7 @@ export type Runtime = {
   /** The server's clock minus this device's, added to the timestamp of each edit. */
   clockOffsetMs: StoredValue<number>;
   tasks: TaskRepository;
+  sync: SyncEngine;
   allowance: AllowanceCounters;
   entitlement: EntitlementCache;
 };
@@ -24,7 +30,14 @@ export type Runtime = {
 export async function loadRuntime(services: Services): Promise<Runtime> {
   const { storage, createId, getNow } = services;
   await ensureStorageVersion(storage);
-  const installation = await loadInstallation({ storage, createId });
+  const installation = await loadInstallation({
+    storage,
+    createId,
+    // The iOS keychain outlives a reinstall, and would hand the new installation old secrets.
+    onFirstLaunch: async () => {
+      await services.secureStore.removeItem(ENTITLEMENT_KEY);
+    },
+  });
   const settings = await loadSettings(storage);
   const clockOffsetMs = await loadStoredValue(storage, {
     key: "clockOffsetMs",
@@ -37,7 +50,8 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   }));
   const allowance = await AllowanceCounters.load(storage, tasks.getTask);
   const entitlement = await loadEntitlementCache(services.secureStore);
-  return { services, allowance, entitlement, installation, settings, clockOffsetMs, tasks };
+  const sync = await SyncEngine.load({ services, tasks, clockOffsetMs });
+  return { services, sync, allowance, entitlement, installation, settings, clockOffsetMs, tasks };
 }
 
 /** Returns a function that loads the runtime on its first call, and again after a failure. */

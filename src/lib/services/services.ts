@@ -1,13 +1,16 @@
 import type { ComponentType } from "react";
 
 import type { CalendarReader } from "./calendar-reader";
+import type { Connectivity } from "./connectivity";
 import type { DateTimePickerProps } from "./date-time-picker";
 import type { BillingService } from "./billing-service";
 import type { DeviceLocale } from "./device-locale";
 import type { ShowDialog } from "./dialogs";
 import type { PlayHaptic } from "./haptics";
+import type { IdentityProvider } from "./identity-provider";
 import type { KeyValueStore } from "./key-value-store";
 import type { SecureStore } from "./secure-store";
+import type { SyncServer } from "./sync-server";
 import type { SpeechRecognizer } from "./speech-recognizer";
 import type { StyledTextInputProps } from "./styled-text-input";
 
@@ -21,6 +24,10 @@ export type Services = {
   getNow: () => Date;
   createId: () => string;
   getDeviceLocale: () => DeviceLocale;
+  /** Null when the build has no server address. */
+  syncServer: SyncServer | null;
+  identityProvider: IdentityProvider;
+  connectivity: Connectivity;
   showDialog: ShowDialog;
   playHaptic: PlayHaptic;
   calendarReader: CalendarReader;

@@ -8,6 +8,7 @@ import { LocaleProvider } from "@/hooks/use-locale";
 import { ClockProvider } from "@/hooks/use-now";
 import type { Runtime } from "@/lib/runtime/runtime";
 import type { Services } from "@/lib/services/services";
+import { SyncProvider } from "@/screens/sync/SyncProvider";
 
 import { RuntimeProvider } from "./RuntimeProvider";
 
@@ -24,7 +25,9 @@ export function AppProviders({ services, getRuntime, children }: AppProvidersPro
       <KeyboardProvider>
         <LocaleProvider getDeviceLocale={services.getDeviceLocale}>
           <RuntimeProvider getRuntime={getRuntime}>
-            <ClockProvider>{children}</ClockProvider>
+            <SyncProvider>
+              <ClockProvider>{children}</ClockProvider>
+            </SyncProvider>
           </RuntimeProvider>
         </LocaleProvider>
       </KeyboardProvider>
