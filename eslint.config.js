@@ -52,7 +52,7 @@ module.exports = defineConfig([
     rules: {
       ...typescriptEslint.configs.strict.at(-1).rules,
       "@typescript-eslint/consistent-type-imports": "error",
-      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(png|ttf)$"] }],
+      "@typescript-eslint/no-require-imports": ["error", { allow: ["^chrono-node/"] }],
       "max-lines": ["error", 300],
     },
   },

@@ -5,6 +5,8 @@ import { DevSettings } from "react-native";
 
 import { createDeviceServices } from "@/platform/create-device-services";
 
+import { FakeBillingService } from "./FakeBillingService";
+import { createPhoneSyncServices } from "./phone-sync-services";
 import { registerDevApp, SCENARIO_NAMES } from "./register-dev-app";
 
 // Kept in the secure store because it can be read synchronously, before the app registers.
@@ -21,6 +23,10 @@ void registerDevMenuItems(
 );
 
 registerDevApp(
-  createDeviceServices(),
+  {
+    ...createDeviceServices(),
+    ...createPhoneSyncServices(),
+    billing: new FakeBillingService({ delayMs: 400 }),
+  },
   SCENARIO_NAMES.filter((name) => name === getItem(SCENARIO_KEY)),
 );

@@ -1,9 +1,9 @@
 // The entry of the browser preview: a fake for every service that only a phone has.
 import { createPreviewServices } from "./preview/create-preview-services";
-import { installTextInputState } from "./preview/text-input-state";
+import { installPhoneBehavior } from "./preview/install-phone-behavior";
 import { registerDevApp } from "./register-dev-app";
 
 const scenarioNames = new URLSearchParams(location.search).get("scenario")?.split(",") ?? [];
 
-installTextInputState();
+installPhoneBehavior();
 registerDevApp(createPreviewServices(), scenarioNames);

@@ -19,11 +19,13 @@ type DateSheetProps = {
   title: string;
   date: LocalDate | null;
   onChange: (date: LocalDate) => void;
+  /** Offers "No due date". */
+  onClear?: () => void;
   onClose: () => void;
 };
 
 /** Reports each choice at once, and stays open until a shortcut or Done is pressed. */
-export function DateSheet({ title, date, onChange, onClose }: DateSheetProps): ReactNode {
+export function DateSheet({ title, date, onChange, onClear, onClose }: DateSheetProps): ReactNode {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const today = useToday();
@@ -49,6 +51,16 @@ export function DateSheet({ title, date, onChange, onClose }: DateSheetProps): R
             onPress={() => confirmDate(shortcut.date)}
           />
         ))}
+        {onClear && date !== null && (
+          <Chip
+            label={t("task.form.noDueDate")}
+            icon="close"
+            onPress={() => {
+              onClear();
+              onClose();
+            }}
+          />
+        )}
       </ChipGroup>
       <DateTimePicker
         mode="date"

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing, type ColorName } from "@/theme";
+import { spacing, type ColorName, type Tone } from "@/theme";
 
 import { AppText } from "./AppText";
+import { Chip } from "./Chip";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -15,6 +16,8 @@ export type ListRowProps = {
   detail?: string;
   /** The current setting, shown at the trailing edge. A pressable row with one gets a chevron. */
   value?: string;
+  /** Shows the value as a tinted badge, without the chevron. */
+  valueTone?: Tone;
   /** A control of its own at the trailing edge. */
   accessory?: ReactNode;
   /** Shows a chevron without a value. */
@@ -22,6 +25,8 @@ export type ListRowProps = {
   /** Makes the row one of several choices, with a tick when chosen. */
   isSelected?: boolean;
   isDestructive?: boolean;
+  /** A smaller, secondary label. */
+  isQuiet?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
 };
@@ -33,27 +38,37 @@ export function ListRow({
   iconColor = "primary",
   detail,
   value,
+  valueTone,
   accessory,
   isLink = false,
   isSelected,
   isDestructive = false,
+  isQuiet = false,
   isDisabled,
   onPress,
 }: ListRowProps): ReactNode {
-  const hasChevron = isLink || (onPress !== undefined && value !== undefined && !accessory);
+  const hasChevron =
+    isLink || (onPress !== undefined && value !== undefined && !accessory && !valueTone);
+  const textColor = isQuiet ? "textSecondary" : "textPrimary";
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? "error" : iconColor} />}
       <View style={styles.texts}>
         <View style={styles.labels}>
-          <AppText color={isDestructive ? "error" : "textPrimary"}>{label}</AppText>
+          <AppText
+            variant={isQuiet ? "callout" : "body"}
+            color={isDestructive ? "error" : textColor}
+          >
+            {label}
+          </AppText>
           {detail !== undefined && (
             <AppText variant="caption" color="textSecondary">
               {detail}
             </AppText>
           )}
         </View>
-        {value !== undefined && (
+        {value !== undefined && valueTone && <Chip label={value} tone={valueTone} />}
+        {value !== undefined && !valueTone && (
           <AppText color="textSecondary" style={styles.value}>
             {value}
           </AppText>

@@ -6,7 +6,7 @@ import { lightColors } from "@/theme";
 
 import { ListRow, type ListRowProps } from "./ListRow";
 
-type SwitchRowProps = Pick<ListRowProps, "label" | "icon" | "iconColor" | "detail"> & {
+type SwitchRowProps = Pick<ListRowProps, "label" | "icon" | "iconColor" | "detail" | "isQuiet"> & {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 };

@@ -2,23 +2,11 @@ import { router } from "expo-router";
 import { create } from "zustand";
 
 import type { PhraseKind } from "@/domain/suggestions/suggestion";
-import type { TaskSource } from "@/domain/task/task";
+import type { Capture } from "@/lib/capture/build-review";
 
 import { closeSheet, openSheet } from "./sheet-store";
 
 export type CaptureTab = "type" | "speak" | "scan";
-
-/** Text on its way to Review. */
-export type Capture = {
-  source: TaskSource;
-  text: string;
-  /** The number of scanned pages. */
-  pageCount?: number;
-  /** Values that were given apart from the text, by a tap on the timeline or by the assistant. */
-  presetFields?: { dueDate?: string; scheduledStart?: string; durationMin?: number };
-  /** The kinds of phrase whose chip the user dismissed. */
-  ignoredKinds?: readonly PhraseKind[];
-};
 
 type CaptureState = Pick<Capture, "presetFields"> & {
   tab: CaptureTab;
@@ -50,6 +38,14 @@ export function reviewCapture(capture: Capture): void {
   useCaptureStore.setState({ reviewedCapture: { presetFields, ...capture } });
   closeSheet();
   router.navigate("/review");
+}
+
+/** Called when Review has closed. Unless `capture` was saved or discarded, its sheet opens again. */
+export function returnToCapture(capture: Capture): void {
+  if (useCaptureStore.getState().reviewedCapture !== capture) return;
+  useCaptureStore.setState({ reviewedCapture: null });
+  // A scan's editor is the screen behind Review, and the assistant has no draft to go back to.
+  if (capture.source === "typed" || capture.source === "voice") openSheet({ kind: "capture" });
 }
 
 export function resetCapture(): void {

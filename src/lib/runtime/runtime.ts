@@ -11,6 +11,7 @@ import { loadSettings, type Settings } from "@/lib/settings/settings";
 import { loadInstallation, type Installation } from "@/lib/storage/installation";
 import { ensureStorageVersion } from "@/lib/storage/storage-version";
 import { loadStoredValue, type StoredValue } from "@/lib/storage/stored-value";
+import { SESSION_TOKEN_KEY } from "@/lib/sync/session";
 import { SyncEngine } from "@/lib/sync/sync-engine";
 import { TaskRepository } from "@/lib/tasks/task-repository";
 
@@ -36,6 +37,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     // The iOS keychain outlives a reinstall, and would hand the new installation old secrets.
     onFirstLaunch: async () => {
       await services.secureStore.removeItem(ENTITLEMENT_KEY);
+      await services.secureStore.removeItem(SESSION_TOKEN_KEY);
     },
   });
   const settings = await loadSettings(storage);

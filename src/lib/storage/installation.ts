@@ -19,7 +19,7 @@ type InstallationOptions = {
   storage: KeyValueStore;
   createId: () => string;
   /** Runs before the ids are stored, so an interrupted first launch runs it again. */
-  onFirstLaunch?: () => Promise<void>;
+  onFirstLaunch: () => Promise<void>;
 };
 
 export async function loadInstallation({
@@ -30,7 +30,7 @@ export async function loadInstallation({
   const storedInstallation = parseJson(await storage.getItem(INSTALLATION_KEY), installationSchema);
   if (storedInstallation !== undefined) return storedInstallation;
 
-  await onFirstLaunch?.();
+  await onFirstLaunch();
   const installation = { installId: createId(), deviceId: createId() };
   await storage.setItem(INSTALLATION_KEY, JSON.stringify(installation));
   return installation;

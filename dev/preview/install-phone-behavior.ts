@@ -1,0 +1,23 @@
+import { TextInput } from "react-native";
+
+// On a phone, inputs grow with their text and have no focus ring, and a switch has a white thumb.
+const PHONE_CONTROL_CSS = `
+  textarea { field-sizing: content; }
+  input, textarea { outline: none; }
+  div:has(> input[role="switch"]) { width: 51px !important; height: 31px !important; }
+  div:has(> input[role="switch"]) > :nth-child(1) { height: 100%; border-radius: 16px !important; }
+  div:has(> input[role="switch"]) > :nth-child(2) {
+    width: 27px !important; height: 27px !important; margin-left: 2px; background: white !important;
+  }
+  div:has(> input[role="switch"]:checked) > :nth-child(2) { margin-left: -29px !important; }
+`;
+
+/** Makes the browser's controls behave as a phone's do. */
+export function installPhoneBehavior(): void {
+  const styleElement = document.createElement("style");
+  styleElement.textContent = PHONE_CONTROL_CSS;
+  document.head.append(styleElement);
+
+  // BottomSheetTextInput calls this function on blur, and react-native-web lacks it.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Chip, ChipGroup } from "@/components/Chip";
+import { phraseTones } from "@/components/HighlightedPhrases";
+import type { IconName } from "@/components/Icon";
+import type { PhraseKind, TaskSuggestion } from "@/domain/suggestions/suggestion";
+import { useCaptureStore } from "@/hooks/capture-store";
+import { useFormatters } from "@/hooks/use-locale";
+import { useToday } from "@/hooks/use-now";
+import { sizes } from "@/theme";
+
+type SuggestionChipsProps = { suggestion: TaskSuggestion; isHintShown: boolean };
+
+type ChipContent = { kind: PhraseKind; icon: IconName; label: string | null };
+
+/** One chip for each kind of phrase that was recognized. Pressing a chip ignores that kind. */
+export function SuggestionChips({ suggestion, isHintShown }: SuggestionChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatClockTime, formatDate, formatDuration, formatRelativeTime } = useFormatters();
+  const today = useToday();
+  const presetFields = useCaptureStore((state) => state.presetFields);
+  const { dueDate, startTime, durationMin, priority, phrases } = suggestion;
+
+  const contents: ChipContent[] = [
+    { kind: "date", icon: "calendar-outline", label: dueDate && formatDate(dueDate, "medium") },
+    { kind: "time", icon: "time-outline", label: startTime && formatClockTime(startTime) },
+    { kind: "duration", icon: "timer-outline", label: formatDuration(durationMin) },
+    { kind: "recurrence", icon: "repeat", label: t("task.repeats") },
+    { kind: "priority", icon: "flag", label: t(`task.priority.${priority}`) },
+  ];
+  const recognizedContents = contents.filter(({ kind }) =>
+    phrases.some((phrase) => phrase.kind === kind),
+  );
+
+  const presetStart = startTime === null ? presetFields?.scheduledStart : undefined;
+  const presetDate = dueDate === null ? presetFields?.dueDate : undefined;
+  const presetLabel = presetStart
+    ? formatRelativeTime(new Date(presetStart), today)
+    : presetDate && formatDate(presetDate, "medium");
+
+  return (
+    <View style={styles.row}>
+      <ChipGroup>
+        {presetLabel !== undefined && (
+          <Chip
+            label={presetLabel}
+            icon={presetStart ? "time-outline" : "calendar-outline"}
+            tone="primary"
+            isRemovable
+            onPress={() => useCaptureStore.setState({ presetFields: undefined })}
+          />
+        )}
+        {recognizedContents.map(
+          ({ kind, icon, label }) =>
+            label !== null && (
+              <Chip
+                key={kind}
+                label={label}
+                icon={icon}
+                tone={phraseTones[kind]}
+                isRemovable
+                onPress={() => ignoreKind(kind)}
+              />
+            ),
+        )}
+      </ChipGroup>
+      {isHintShown && presetLabel === undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {t("capture.hint")}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function ignoreKind(kind: PhraseKind): void {
+  useCaptureStore.setState(({ ignoredKinds }) => ({ ignoredKinds: [...ignoredKinds, kind] }));
+}
+
+// The row keeps its height without chips, so that the sheet does not jump while the user types.
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, justifyContent: "center" },
+});
