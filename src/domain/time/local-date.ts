@@ -38,3 +38,8 @@ export function getWeekDates(date: LocalDate, firstWeekday: number): LocalDate[]
   const firstDate = addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
   return Array.from({ length: 7 }, (_, dayIndex) => addDays(firstDate, dayIndex));
 }
+
+/** The weekday numbers in the order of a week that starts on `firstWeekday`. */
+export function getOrderedWeekdays(firstWeekday: number): number[] {
+  return Array.from({ length: 7 }, (_, dayIndex) => (firstWeekday + dayIndex) % 7);
+}

@@ -1,13 +1,42 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
 
-import { FloatingBar } from "@/components/FloatingBar";
+import { AppText } from "@/components/AppText";
+import { FLOATING_BAR_CLEARANCE, FloatingBar } from "@/components/FloatingBar";
+import { layoutStyles } from "@/components/layout-styles";
+import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
-import { startCapture } from "@/hooks/capture-store";
+import { Section } from "@/components/Section";
+import { useServices } from "@/hooks/use-runtime";
+import { SyncSection } from "@/screens/sync/SyncSection";
+import { spacing } from "@/theme";
+
+import { CalendarSection } from "./CalendarSection";
+import { PlanningSection } from "./PlanningSection";
 
 export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { appVersion } = useServices();
   return (
     <Screen>
-      <FloatingBar onCapture={() => startCapture({})} />
+      <ScrollView contentContainerStyle={[layoutStyles.column, styles.content]}>
+        <AppText role="heading" variant="title" style={styles.title}>
+          {t("common.tabs.settings")}
+        </AppText>
+        <PlanningSection />
+        <CalendarSection />
+        <SyncSection />
+        <Section title={t("settings.about")}>
+          <ListRow icon="leaf-outline" label={t("settings.version")} value={appVersion} />
+        </Section>
+      </ScrollView>
+      <FloatingBar />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingBottom: FLOATING_BAR_CLEARANCE },
+  title: { paddingHorizontal: spacing.xs },
+});
