@@ -2,11 +2,13 @@ import type { Services } from "@/lib/services/services";
 import { registerApp } from "@/register-app";
 
 import type { Scenario } from "./scenario";
+import { syncScenarios } from "./scenarios/sync-scenarios";
 import { taskScenarios } from "./scenarios/task-scenarios";
 import { voiceScenarios } from "./scenarios/voice-scenarios";
 
 const SCENARIOS: Record<string, Scenario> = {
   ...taskScenarios,
+  ...syncScenarios,
   ...voiceScenarios,
 };
 
