@@ -1,3 +1,5 @@
+import { updateNextOccurrence } from "@/domain/recurrence/next-occurrence";
+
 import type { EditStamp } from "./create-task";
 import { editTask, pickChangedFields } from "./edit-task";
 import type { Task, TaskFields } from "./task";
@@ -5,6 +7,7 @@ import type { Task, TaskFields } from "./task";
 export type TaskEdit = { id: string; changes: Partial<TaskFields> };
 
 type EditResult = {
+  /** The edited tasks, and the next occurrences that their completion or reopening changed. */
   changedTasks: Task[];
   /** The edits that restore the previous values. */
   undoEdits: TaskEdit[];
@@ -16,14 +19,19 @@ export function applyTaskEdits(
   edits: readonly TaskEdit[],
   stamp: EditStamp,
 ): EditResult {
-  const result: EditResult = { changedTasks: [], undoEdits: [] };
+  const changedTasksById = new Map<string, Task>();
+  const undoEdits: TaskEdit[] = [];
+  const getCurrentTask = (id: string): Task | undefined => changedTasksById.get(id) ?? getTask(id);
+
   for (const { id, changes } of edits) {
-    const task = getTask(id);
+    const task = getCurrentTask(id);
     if (task === undefined) continue;
     const editedTask = editTask(task, changes, stamp);
     if (editedTask === task) continue;
-    result.changedTasks.push(editedTask);
-    result.undoEdits.push({ id, changes: pickChangedFields(editedTask, task) });
+    changedTasksById.set(id, editedTask);
+    undoEdits.push({ id, changes: pickChangedFields(editedTask, task) });
+    const nextTask = updateNextOccurrence(getCurrentTask, { task, editedTask }, stamp);
+    if (nextTask !== undefined) changedTasksById.set(nextTask.id, nextTask);
   }
-  return result;
+  return { changedTasks: [...changedTasksById.values()], undoEdits };
 }

@@ -1,0 +1,73 @@
+import { v5 as createUuidV5 } from "uuid";
+
+import type { EditStamp } from "@/domain/task/create-task";
+import {
+  createDerivedTask,
+  hasUserEdits,
+  isUserTimestamp,
+  withdrawDerivedTask,
+} from "@/domain/task/derived-task";
+import { taskFieldsSchema, type Recurrence, type Task } from "@/domain/task/task";
+import { toClockTime, toInstant, toLocalDate, type LocalDate } from "@/domain/time/local-date";
+
+import { getNextDueDate } from "./get-next-due-date";
+
+type GetTask = (id: string) => Task | undefined;
+
+/** Every device must derive the same id, so this function can never change. */
+export function getNextOccurrenceId(taskId: string): string {
+  return createUuidV5("next-occurrence", taskId);
+}
+
+/** Later than both the task's own date and its completion, so a late completion adds no backlog. */
+function getNextOccurrenceDate(task: Task, rule: Recurrence, completedAt: string): LocalDate {
+  const taskDate = task.dueDate ?? toLocalDate(task.scheduledStart ?? rule.anchorDate);
+  const completionDate = toLocalDate(completedAt);
+  return getNextDueDate(rule, taskDate > completionDate ? taskDate : completionDate);
+}
+
+/** A tombstone stays one when the series went on from it, or the user deleted it afterwards. */
+function canRevive({ deletedAt, completedAt }: Task, previousCompletedAt: string): boolean {
+  return deletedAt !== null && completedAt === null && deletedAt <= previousCompletedAt;
+}
+
+function createNextOccurrence(getTask: GetTask, task: Task, stamp: EditStamp): Task | undefined {
+  const { recurrence, completedAt, scheduledStart } = task;
+  if (recurrence === null || completedAt === null || task.deletedAt !== null) return undefined;
+  const id = getNextOccurrenceId(task.id);
+  const storedTask = getTask(id);
+  if (storedTask !== undefined && !canRevive(storedTask, completedAt)) return undefined;
+  const dueDate = getNextOccurrenceDate(task, recurrence, completedAt);
+  // A series ends with the year 9999.
+  if (!taskFieldsSchema.shape.dueDate.safeParse(dueDate).success) return undefined;
+
+  const { source, title, notes, priority, durationMin } = task;
+  const nextStart = scheduledStart && toInstant(dueDate, toClockTime(scheduledStart)).toISOString();
+  const draft = { id, source, title, notes, priority, durationMin, recurrence, dueDate };
+  return createDerivedTask({ ...draft, scheduledStart: nextStart }, storedTask, stamp);
+}
+
+function wasReopened({ fieldUpdatedAt, createdAt }: Task): boolean {
+  return isUserTimestamp(fieldUpdatedAt.completedAt) && fieldUpdatedAt.completedAt !== createdAt;
+}
+
+/**
+ * What the edit from `task` to `editedTask` does to the next occurrence. Completing creates it.
+ * Reopening, by Undo or later, withdraws it unless the user has edited or completed it.
+ */
+export function updateNextOccurrence(
+  getTask: GetTask,
+  { task, editedTask }: { task: Task; editedTask: Task },
+  stamp: EditStamp,
+): Task | undefined {
+  if (task.completedAt === null) {
+    const nextTask = createNextOccurrence(getTask, editedTask, stamp);
+    // The server may have purged the occurrence that the reopening withdrew.
+    return nextTask && wasReopened(task) ? { ...nextTask, isRestored: true } : nextTask;
+  }
+  if (editedTask.completedAt !== null) return undefined;
+  const nextTask = getTask(getNextOccurrenceId(task.id));
+  if (nextTask?.deletedAt !== null || hasUserEdits(nextTask)) return undefined;
+  // Dated at the completion that it takes back, so that undoing the reopening revives it.
+  return withdrawDerivedTask(nextTask, task.completedAt, stamp);
+}
