@@ -1,0 +1,54 @@
+import { getExpectedReminders, getTaskReminder } from "@/domain/reminders/get-expected-reminders";
+import type { Runtime } from "@/lib/runtime/runtime";
+
+import { getNotificationId, getNotificationTaskId } from "./notification-id";
+
+async function applyExpectedReminders({ services, tasks, reminders }: Runtime): Promise<void> {
+  const { notifications } = services;
+  const listedIds = new Set(await notifications.listIds());
+  const settings = reminders.settings.getSnapshot();
+  const isEnabled = settings.isEnabled && (await notifications.getPermission()) === "granted";
+  const options = { ...settings, isEnabled };
+  const now = services.getNow();
+  const locale = services.getDeviceLocale();
+  const expectedById = new Map(
+    getExpectedReminders(tasks.getSnapshot(), options, now).map((reminder) => [
+      getNotificationId(reminder, locale),
+      reminder,
+    ]),
+  );
+
+  // Such a notification is on display, or Android is delivering it late.
+  const isElapsedAndCurrent = (id: string): boolean => {
+    const task = tasks.getTask(getNotificationTaskId(id));
+    const reminder = task ? getTaskReminder(task, options) : null;
+    return (
+      reminder !== null && reminder.fireAt <= now && getNotificationId(reminder, locale) === id
+    );
+  };
+
+  for (const id of listedIds) {
+    if (expectedById.has(id) || isElapsedAndCurrent(id)) continue;
+    await notifications.remove(id);
+    reminders.scheduledIds.delete(id);
+  }
+  for (const [id, reminder] of expectedById) {
+    if (listedIds.has(id) && reminders.scheduledIds.has(id)) continue;
+    await notifications.schedule(id, reminder);
+    reminders.scheduledIds.add(id);
+  }
+}
+
+/**
+ * Makes the system's notifications match the tasks. It never rejects: a failure is recorded in
+ * `hasFailed`, and the next call tries again.
+ */
+export function reconcileReminders(runtime: Runtime): Promise<void> {
+  const { queue, hasFailed } = runtime.reminders;
+  return queue
+    .run(() => applyExpectedReminders(runtime))
+    .then(
+      () => hasFailed.set(false),
+      () => hasFailed.set(true),
+    );
+}
