@@ -65,6 +65,8 @@ const config: ExpoConfig = {
     ],
     "./plugins/with-data-transport-disabled",
     "expo-apple-authentication",
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
+    "./plugins/with-local-notifications",
     "./plugins/with-storage-limit",
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

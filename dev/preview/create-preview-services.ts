@@ -8,7 +8,9 @@ import { getDeviceLocale } from "@/platform/device-locale";
 
 import { FakeCalendarReader } from "../../test/fakes/FakeCalendarReader";
 import { FakeBillingService } from "../FakeBillingService";
+import { FakeNotifications } from "../../test/fakes/FakeNotifications";
 import { showPreviewDialog } from "./preview-dialog";
+import { previewTextFiles } from "./preview-text-files";
 import { createPreviewSyncServices } from "./preview-sync-services";
 import { PreviewDateTimePicker } from "./PreviewDateTimePicker";
 import { ScriptedSpeechRecognizer } from "./ScriptedSpeechRecognizer";
@@ -38,6 +40,8 @@ export function createPreviewServices(): Services {
     getDeviceLocale,
     showDialog: showPreviewDialog,
     playHaptic: () => undefined,
+    notifications: Object.assign(new FakeNotifications(), { permission: "granted" as const }),
+    textFiles: previewTextFiles,
     openSystemSettings: () =>
       showPreviewNotice("System settings", "A phone opens its settings here."),
     openUrl: (url) => showPreviewNotice("Link", `A phone opens ${url} here.`),

@@ -12,6 +12,8 @@ import { createDeviceConnectivity } from "./connectivity";
 import { getDeviceLocale } from "./device-locale";
 import { showDialog } from "./dialogs";
 import { playHaptic } from "./haptics";
+import { createDeviceNotifications } from "./notifications";
+import { deviceTextFiles } from "./text-files";
 import { deviceIdentityProvider } from "./identity/identity-provider";
 import { deviceSecureStore } from "./secure-store";
 import { deviceSpeechRecognizer } from "./speech-recognizer";
@@ -34,6 +36,8 @@ export function createDeviceServices(): Services {
     getDeviceLocale,
     showDialog,
     playHaptic,
+    notifications: createDeviceNotifications(getDeviceLocale),
+    textFiles: deviceTextFiles,
     openSystemSettings: openSettings,
     openUrl: async (url) => {
       await openURL(url);

@@ -8,6 +8,8 @@ import { FakeBillingService } from "../../dev/FakeBillingService";
 import { FakeConnectivity } from "../fakes/FakeConnectivity";
 import { FakeDateTimePicker } from "../fakes/FakeDateTimePicker";
 import { FakeDialogs } from "../fakes/FakeDialogs";
+import { FakeNotifications } from "../fakes/FakeNotifications";
+import { FakeTextFiles } from "../fakes/FakeTextFiles";
 import { FakeSpeechRecognizer } from "../fakes/FakeSpeechRecognizer";
 import { FakeIdentityProvider } from "../fakes/FakeIdentityProvider";
 import { InMemoryKeyValueStore } from "../fakes/InMemoryKeyValueStore";
@@ -35,6 +37,8 @@ export function createFakeServices() {
     identityProvider: new FakeIdentityProvider(),
     connectivity: new FakeConnectivity(),
     showDialog: dialogs.show,
+    notifications: new FakeNotifications(),
+    textFiles: new FakeTextFiles(),
     calendarReader: new FakeCalendarReader(),
     playHaptic: (): void => undefined,
     openSystemSettings: async (): Promise<void> => void openedTargets.push("system-settings"),

@@ -6,6 +6,7 @@ import {
   type EntitlementCache,
 } from "@/lib/billing/entitlement-cache";
 import { AllowanceCounters } from "@/lib/capture/allowance-counters";
+import { loadReminderState, type ReminderState } from "@/lib/reminders/reminder-state";
 import type { Services } from "@/lib/services/services";
 import { loadSettings, type Settings } from "@/lib/settings/settings";
 import { loadInstallation, type Installation } from "@/lib/storage/installation";
@@ -23,6 +24,7 @@ export type Runtime = {
   /** The server's clock minus this device's, added to the timestamp of each edit. */
   clockOffsetMs: StoredValue<number>;
   tasks: TaskRepository;
+  reminders: ReminderState;
   sync: SyncEngine;
   allowance: AllowanceCounters;
   entitlement: EntitlementCache;
@@ -41,6 +43,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     },
   });
   const settings = await loadSettings(storage);
+  const reminders = await loadReminderState(storage);
   const clockOffsetMs = await loadStoredValue(storage, {
     key: "clockOffsetMs",
     schema: z.number(),
@@ -53,7 +56,17 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   const allowance = await AllowanceCounters.load(storage, tasks.getTask);
   const entitlement = await loadEntitlementCache(services.secureStore);
   const sync = await SyncEngine.load({ services, tasks, clockOffsetMs });
-  return { services, sync, allowance, entitlement, installation, settings, clockOffsetMs, tasks };
+  return {
+    services,
+    sync,
+    allowance,
+    entitlement,
+    reminders,
+    installation,
+    settings,
+    clockOffsetMs,
+    tasks,
+  };
 }
 
 /** Returns a function that loads the runtime on its first call, and again after a failure. */

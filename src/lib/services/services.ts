@@ -9,7 +9,9 @@ import type { ShowDialog } from "./dialogs";
 import type { PlayHaptic } from "./haptics";
 import type { IdentityProvider } from "./identity-provider";
 import type { KeyValueStore } from "./key-value-store";
+import type { Notifications } from "./notifications";
 import type { SecureStore } from "./secure-store";
+import type { TextFiles } from "./text-files";
 import type { SyncServer } from "./sync-server";
 import type { SpeechRecognizer } from "./speech-recognizer";
 import type { StyledTextInputProps } from "./styled-text-input";
@@ -30,6 +32,8 @@ export type Services = {
   connectivity: Connectivity;
   showDialog: ShowDialog;
   playHaptic: PlayHaptic;
+  notifications: Notifications;
+  textFiles: TextFiles;
   calendarReader: CalendarReader;
   openSystemSettings: () => Promise<void>;
   openUrl: (url: string) => Promise<void>;

@@ -7,6 +7,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { layoutStyles } from "@/components/layout-styles";
 import { useSheetStore } from "@/hooks/sheet-store";
 import { useEntitlementRefresh } from "@/hooks/use-entitlement";
+import { useReminderEffects } from "@/hooks/use-reminders";
 import { useColors } from "@/hooks/use-theme";
 
 import { SheetHost } from "./SheetHost";
@@ -14,6 +15,7 @@ import { SheetHost } from "./SheetHost";
 export function RootNavigator(): ReactNode {
   const { background } = useColors();
   useEntitlementRefresh();
+  useReminderEffects();
   const isMotionReduced = useReducedMotion();
   const isBehindSheet = useSheetStore((state) => state.mountedSheetCount > 0);
 
