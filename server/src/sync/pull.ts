@@ -3,30 +3,37 @@ import { unionAll } from "drizzle-orm/pg-core";
 
 import type { Database } from "../db/database.js";
 import { purgedTasks, tasks } from "../db/schema.js";
-import { MAX_BATCH_SIZE, type PullResponse, type SyncTask } from "./schemas.js";
+import { MAX_BATCH_SIZE, type PullResponse } from "./schemas.js";
 import { purgedTaskJson, taskJson } from "./task-json.js";
 
-type Change = { id: string; changedAt: Date; task: SyncTask | null };
-type Page = Omit<PullResponse, "epoch" | "serverTime">;
-type PageReader = (accountId: number, since: string | undefined) => Promise<Page>;
+type Change = { id: string; changedAt: Date; json: string | null };
+type PageRequest = { accountId: number; epoch: string; since: string | undefined; now: Date };
+
+/** Resolves to the JSON text of a PullResponse. */
+type PageReader = (request: PageRequest) => Promise<string>;
 
 const INITIAL_CURSOR = new Date(0).toISOString();
 
 // 500 tasks with the longest notes would not arrive within the app's timeout on a slow network.
-const MAX_PAGE_NOTES_LENGTH = 500_000;
+const MAX_PAGE_JSON_LENGTH = 750_000;
 
 function takePage(changes: Change[]): Change[] {
-  let notesLength = 0;
-  return changes.slice(0, MAX_BATCH_SIZE).filter(({ task }) => {
-    notesLength += task?.notes.length ?? 0;
-    return notesLength <= MAX_PAGE_NOTES_LENGTH;
+  let jsonLength = 0;
+  return changes.slice(0, MAX_BATCH_SIZE).filter(({ json }) => {
+    jsonLength += json?.length ?? 0;
+    return jsonLength <= MAX_PAGE_JSON_LENGTH;
   });
 }
 
+/** Inserts PostgreSQL's JSON as it is; parsing and serializing it was most of a pull's CPU time. */
+function serializePage(members: Omit<PullResponse, "tasks">, taskJsons: string[]): string {
+  return `{"tasks":[${taskJsons.join(",")}],${JSON.stringify(members).slice(1)}`;
+}
+
 export function createPageReader(database: Database): PageReader {
-  const selectChangesIn = (table: typeof tasks | typeof purgedTasks, task: typeof taskJson) =>
+  const selectChangesIn = (table: typeof tasks | typeof purgedTasks, json: typeof taskJson) =>
     database
-      .select({ id: table.id, changedAt: table.changedAt, task })
+      .select({ id: table.id, changedAt: table.changedAt, json })
       .from(table)
       .where(
         and(
@@ -46,14 +53,18 @@ export function createPageReader(database: Database): PageReader {
     .orderBy(tasks.changedAt)
     .prepare("select_changes");
 
-  return async (accountId, since = INITIAL_CURSOR) => {
+  return async ({ accountId, epoch, since = INITIAL_CURSOR, now }) => {
     const changes = await selectChanges.execute({ accountId, since });
     const page = takePage(changes);
-    return {
-      tasks: page.map(({ task }) => task).filter((task) => task !== null),
-      purgedIds: page.filter(({ task }) => task === null).map(({ id }) => id),
-      nextSince: page.at(-1)?.changedAt.toISOString() ?? since,
-      hasMore: page.length < changes.length,
-    };
+    return serializePage(
+      {
+        epoch,
+        serverTime: now.toISOString(),
+        purgedIds: page.filter(({ json }) => json === null).map(({ id }) => id),
+        nextSince: page.at(-1)?.changedAt.toISOString() ?? since,
+        hasMore: page.length < changes.length,
+      },
+      page.map(({ json }) => json).filter((json) => json !== null),
+    );
   };
 }

@@ -30,9 +30,9 @@ const incomingValues = Object.fromEntries(
 );
 
 function prepareStatements(connection: Executor) {
-  const selectTasksIn = (table: typeof tasks | typeof purgedTasks, task: typeof taskJson) =>
+  const selectTasksIn = (table: typeof tasks | typeof purgedTasks, json: typeof taskJson) =>
     connection
-      .select({ id: table.id, task })
+      .select({ id: table.id, json })
       .from(table)
       .where(
         and(eq(table.accountId, accountId), sql`${table.id} = any(${sql.placeholder("ids")})`),

@@ -36,7 +36,12 @@ export async function pushTasks(database: Database, push: Push): Promise<PushRes
     const storedRows = await statements.selectStoredTasks.execute({ accountId, ids });
     const { results, changedTasks, activeTaskCount } = planPush(items, {
       activeTaskCount: account.activeTaskCount,
-      storedTasks: new Map(storedRows.map(({ id, task }) => [id, task])),
+      storedTasks: new Map(
+        storedRows.map(({ id, json }) => [
+          id,
+          json === null ? null : (JSON.parse(json) as SyncTask),
+        ]),
+      ),
     });
     if (changedTasks.length === 0) return results;
 

@@ -7,12 +7,7 @@ import type { Clock } from "../time.js";
 import { parseRequest } from "../validation.js";
 import { createPageReader } from "./pull.js";
 import { pushTasks } from "./push.js";
-import {
-  type PullResponse,
-  pullQuerySchema,
-  pushEnvelopeSchema,
-  type PushResponse,
-} from "./schemas.js";
+import { pullQuerySchema, pushEnvelopeSchema, type PushResponse } from "./schemas.js";
 
 type SyncRouterOptions = { database: Database; getTime: Clock; accountGuards: RequestHandler[] };
 
@@ -34,8 +29,8 @@ export function createSyncRouter({ database, getTime, accountGuards }: SyncRoute
   router.get("/sync/pull", ...accountGuards, async (request, response) => {
     const { since } = parseRequest(pullQuerySchema, request.query);
     const { accountId, epoch } = getSession(response);
-    const page = await readPage(accountId, since);
-    response.json({ epoch, serverTime: getTime().toISOString(), ...page } satisfies PullResponse);
+    const pageJson = await readPage({ accountId, epoch, since, now: getTime() });
+    response.type("json").send(pageJson);
   });
 
   return router;
