@@ -4,6 +4,11 @@ process.env.TZ = "Europe/Berlin";
 const ROOTS = ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev"];
 const LOGIC_TESTS = "/(src/(domain|lib|i18n|imaging)|test/integration|dev)/.*\\.test\\.ts$";
 const SOURCE_FILES = "\\.[jt]sx?$";
+const MODULE_NAMES = {
+  "^@/(.*)$": "<rootDir>/src/$1",
+  // Jest 29 misreads the two wildcard patterns in chrono-node's export map.
+  "^chrono-node/(\\w+)$": "<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1",
+};
 
 function createNativeProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -11,6 +16,7 @@ function createNativeProject(platform) {
   return {
     ...preset,
     displayName: platform,
+    moduleNameMapper: { ...preset.moduleNameMapper, ...MODULE_NAMES },
     roots: ROOTS,
     testMatch: ["**/*.test.ts?(x)"],
     testPathIgnorePatterns: [LOGIC_TESTS, "/test/native-project/"],
@@ -39,7 +45,7 @@ module.exports = {
       roots: ROOTS,
       testRegex: LOGIC_TESTS,
       testEnvironment: "<rootDir>/test/support/logic-environment.js",
-      moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+      moduleNameMapper: MODULE_NAMES,
     },
     createNativeProject("ios"),
     createNativeProject("android"),

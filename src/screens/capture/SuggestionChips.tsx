@@ -10,6 +10,7 @@ import type { PhraseKind, TaskSuggestion } from "@/domain/suggestions/suggestion
 import { useCaptureStore } from "@/hooks/capture-store";
 import { useFormatters } from "@/hooks/use-locale";
 import { useToday } from "@/hooks/use-now";
+import { formatRecurrence } from "@/i18n/format-recurrence";
 import { sizes } from "@/theme";
 
 type SuggestionChipsProps = { suggestion: TaskSuggestion; isHintShown: boolean };
@@ -19,16 +20,21 @@ type ChipContent = { kind: PhraseKind; icon: IconName; label: string | null };
 /** One chip for each kind of phrase that was recognized. Pressing a chip ignores that kind. */
 export function SuggestionChips({ suggestion, isHintShown }: SuggestionChipsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatClockTime, formatDate, formatDuration, formatRelativeTime } = useFormatters();
+  const formatters = useFormatters();
+  const { formatClockTime, formatDate, formatDuration, formatRelativeTime } = formatters;
   const today = useToday();
   const presetFields = useCaptureStore((state) => state.presetFields);
-  const { dueDate, startTime, durationMin, priority, phrases } = suggestion;
+  const { dueDate, startTime, durationMin, priority, recurrence, phrases } = suggestion;
 
   const contents: ChipContent[] = [
     { kind: "date", icon: "calendar-outline", label: dueDate && formatDate(dueDate, "medium") },
     { kind: "time", icon: "time-outline", label: startTime && formatClockTime(startTime) },
     { kind: "duration", icon: "timer-outline", label: formatDuration(durationMin) },
-    { kind: "recurrence", icon: "repeat", label: t("task.repeats") },
+    {
+      kind: "recurrence",
+      icon: "repeat",
+      label: recurrence && formatRecurrence(recurrence, t, formatters),
+    },
     { kind: "priority", icon: "flag", label: t(`task.priority.${priority}`) },
   ];
   const recognizedContents = contents.filter(({ kind }) =>

@@ -14,6 +14,7 @@ import { spacing } from "@/theme";
 
 import { CalendarSection } from "./CalendarSection";
 import { PlanningSection } from "./PlanningSection";
+import { RemindersSection } from "./RemindersSection";
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactNode {
         </AppText>
         <PlanningSection />
         <CalendarSection />
+        <RemindersSection />
         <SyncSection />
         <Section title={t("settings.about")}>
           <ListRow icon="leaf-outline" label={t("settings.version")} value={appVersion} />
