@@ -1,0 +1,83 @@
+import { pickChangedFields } from "@/domain/task/edit-task";
+import { getReplacementId } from "@/domain/task/replacement-id";
+import { sharedTaskSchema, TASK_FIELD_NAMES, type SharedTask, type Task } from "@/domain/task/task";
+
+import { findConflictText } from "./conflict";
+import { isPending } from "./pending-tasks";
+import type { PulledChanges, PushResult } from "./sync-messages";
+
+type GetTask = (id: string) => Task | undefined;
+
+type LocalChanges = { tasks: Task[]; removedIds: string[] };
+
+/** Leaves out the fields that belong to this device. */
+export function toSharedTask(task: Task): SharedTask {
+  return sharedTaskSchema.parse(task);
+}
+
+function adoptServerTask(localTask: Task | undefined, serverTask: SharedTask): Task {
+  const conflictText = localTask && findConflictText(localTask, serverTask);
+  const syncState = conflictText ? "conflict" : "synced";
+  return { ...serverTask, syncState, pendingFields: [], conflictText };
+}
+
+function isSameVersion(localTask: Task, serverTask: SharedTask): boolean {
+  return (
+    TASK_FIELD_NAMES.every(
+      (name) => localTask.fieldUpdatedAt[name] === serverTask.fieldUpdatedAt[name],
+    ) && Object.keys(pickChangedFields(localTask, serverTask)).length === 0
+  );
+}
+
+/** A pending task is left alone: the push that follows merges it on the server. */
+export function reconcilePull(getTask: GetTask, pulled: PulledChanges): LocalChanges {
+  return {
+    tasks: pulled.tasks.flatMap((serverTask) => {
+      const task = getTask(serverTask.id);
+      const isKept = task !== undefined && (isPending(task) || isSameVersion(task, serverTask));
+      return isKept ? [] : [adoptServerTask(task, serverTask)];
+    }),
+    removedIds: pulled.purgedIds.filter((id) => {
+      const task = getTask(id);
+      return task !== undefined && !isPending(task);
+    }),
+  };
+}
+
+/** A task that the user restored moves to its replacement id, where the server merges it. */
+function reconcilePurgedTask(getTask: GetTask, task: Task): LocalChanges {
+  if (!task.isRestored || task.deletedAt !== null) return { tasks: [], removedIds: [task.id] };
+
+  const id = getReplacementId(task.id);
+  const existingTask = getTask(id);
+  // Moving now would overwrite unsynced edits, so the task waits for the next sync.
+  if (existingTask !== undefined && isPending(existingTask)) return { tasks: [], removedIds: [] };
+  const conflictText = task.conflictText ?? existingTask?.conflictText;
+  return { tasks: [{ ...task, id, conflictText }], removedIds: [task.id] };
+}
+
+type Push = { sentTasks: readonly Task[]; results: readonly PushResult[] };
+
+/** `results` answers `sentTasks` by index. A task that changed after it was sent stays pending. */
+export function reconcilePush(getTask: GetTask, { sentTasks, results }: Push): LocalChanges {
+  const changes: LocalChanges = { tasks: [], removedIds: [] };
+  sentTasks.forEach((sentTask, taskIndex) => {
+    const result = results[taskIndex];
+    const task = getTask(sentTask.id);
+    if (task === undefined || result === undefined) return;
+
+    if (result.status === "purged") {
+      const { tasks, removedIds } = reconcilePurgedTask(getTask, task);
+      changes.tasks.push(...tasks);
+      changes.removedIds.push(...removedIds);
+    }
+    // Tasks are immutable, so any write since the push has replaced the object.
+    if (task !== sentTask) return;
+    if (result.status === "saved") changes.tasks.push(adoptServerTask(task, toSharedTask(task)));
+    if (result.status === "merged") changes.tasks.push(adoptServerTask(task, result.task));
+    if (result.status === "invalid") {
+      changes.tasks.push({ ...task, rejectionMessage: result.message });
+    }
+  });
+  return changes;
+}

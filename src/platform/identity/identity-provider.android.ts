@@ -1,0 +1,1 @@
+export { googleIdentityProvider as deviceIdentityProvider } from "./google-identity";
