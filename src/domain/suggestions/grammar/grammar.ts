@@ -2,11 +2,13 @@ import { ENGLISH } from "../languages/english";
 import type { Language, RuleName } from "../languages/language";
 import { LANGUAGES } from "../languages/languages";
 import { SHARED_RULES, type SharedRuleName } from "../languages/shared-rules";
+import { createAutomaton, type State } from "./automaton";
 import { buildLexicon, parseWordTable } from "./build-lexicon";
-import { createCalendarDateMatcher } from "./calendar-date";
+
 import type { Fields, RuleDefinition } from "./fields";
-import { createChoice, mapFields, type Matcher, memoizeMatcher } from "./matcher";
+
 import { parseTemplate } from "./parse-template";
+import { createCapture, createChoice, createSequence, type Pattern } from "./pattern";
 import { TERMINALS } from "./terminals";
 import type { Lexicon } from "./tokenize";
 
@@ -18,7 +20,7 @@ export type Grammar = {
   language: Language;
   lexicon: Lexicon;
   isMonthFirst: boolean;
-  getRule: (name: GrammarRuleName) => Matcher;
+  getRule: (name: GrammarRuleName) => State;
 };
 
 type RuleSet = Partial<Record<string, RuleDefinition>>;
@@ -42,42 +44,44 @@ function listRules(language: Language): RuleSet {
   };
 }
 
-/** A rule is compiled on first use, so typing a phrase never compiles the rules for documents. */
-function createRuleGetter(ruleSets: readonly RuleSet[], lexicon: Lexicon): Grammar["getRule"] {
-  const rules = new Map(Object.entries(TERMINALS));
+/** A rule is compiled on first use, so typing a phrase compiles few of the rules for documents. */
+function createRuleGetter(ruleSets: readonly RuleSet[]): Grammar["getRule"] {
+  const patterns = new Map(Object.entries(TERMINALS));
+  const automata = new Map<string, State>();
   const startedNames = new Set<string>();
+  const scope = { getPattern, vocabulary: new Set<string>() };
 
-  function compileDefinition(definition: RuleDefinition): Matcher[] {
-    if (typeof definition === "string") return [parseTemplate(definition, getRule)];
-    return Object.entries(definition).map(([template, constants]) =>
-      mapFields(parseTemplate(template, getRule), (fields) => ({ ...fields, ...constants })),
-    );
+  function parseDefinition(definition: RuleDefinition): Pattern[] {
+    if (typeof definition === "string") return [parseTemplate(definition, scope)];
+    return Object.entries(definition).map(([template, constants]) => {
+      const capture = createCapture(({ fields }) => Boolean(Object.assign(fields, constants)));
+      return createSequence([parseTemplate(template, scope), capture]);
+    });
   }
 
-  function compileRule(name: string): Matcher {
-    if (name === "dayAndMonth") {
-      return createCalendarDateMatcher(lexicon.months.keys(), getRule("dateSeparator"));
-    }
+  function getPattern(name: string): Pattern {
+    const knownPattern = patterns.get(name);
+    if (knownPattern) return knownPattern;
+    // Without recursion every match has a bounded length, so the time is linear in the text.
+    if (startedNames.has(name)) throw new RangeError(`rule "${name}" refers to itself`);
+    startedNames.add(name);
     const definitions = ruleSets
       .map((ruleSet) => ruleSet[name])
       .filter((rule) => rule !== undefined);
     if (definitions.length === 0) throw new ReferenceError(`rule "${name}" is not defined`);
-    return createChoice(definitions.flatMap(compileDefinition));
+    const pattern = createChoice(definitions.flatMap(parseDefinition));
+    patterns.set(name, pattern);
+    return pattern;
   }
 
-  function getRule(name: string): Matcher {
-    let rule = rules.get(name);
-    if (!rule) {
-      // Recursion would let repetitive text overflow the stack.
-      if (startedNames.has(name)) throw new RangeError(`rule "${name}" refers to itself`);
-      startedNames.add(name);
-      rule = memoizeMatcher(compileRule(name));
-      rules.set(name, rule);
+  return (name) => {
+    let automaton = automata.get(name);
+    if (!automaton) {
+      automaton = createAutomaton(getPattern(name), scope.vocabulary);
+      automata.set(name, automaton);
     }
-    return rule;
-  }
-
-  return getRule;
+    return automaton;
+  };
 }
 
 function isMonthFirstLocale(locale: string): boolean {
@@ -93,7 +97,7 @@ function buildGrammar(locale: string): Grammar {
   const lexicon = buildLexicon(languages);
   // Of two equally long matches the earlier wins, so the device's language precedes English.
   const ruleSets = [...languages.map(listRules).reverse(), SHARED_RULES];
-  const getRule = createRuleGetter(ruleSets, lexicon);
+  const getRule = createRuleGetter(ruleSets);
   return { languageCode, language, lexicon, isMonthFirst: isMonthFirstLocale(locale), getRule };
 }
 

@@ -1,14 +1,16 @@
+import { readCalendarDate } from "./calendar-date";
 import {
-  ANY_NUMBER,
-  createAssertion,
+  createCapture,
+  createCheck,
   createChoice,
+  createGroup,
+  createLookahead,
   createOptional,
   createSequence,
-  createTokenMatcher,
-  mapFields,
-  type Matcher,
-  NO_FIELDS,
-} from "./matcher";
+  createToken,
+  NUMBER_KEY,
+  type Pattern,
+} from "./pattern";
 import { foldText } from "./tokenize";
 
 /*
@@ -18,6 +20,7 @@ import { foldText } from "./tokenize";
  *   a | b              either one          ( )   a group          [ ]   an optional group
  *   {rule}             another rule or a terminal from terminals.ts
  *   {rule as end}      the same, with its fields stored under the field `end`
+ *   {rule via chrono}  the same, with the date in it read by chrono-node
  *   {hour 0-24}        a number in that range, stored in the field `hour`
  *   {ordinal day 1-31} the same for an ordinal number
  *   &x   !x            x follows, or does not follow; consumes nothing
@@ -30,58 +33,61 @@ const WORD_JOINER = /(?!^)['-]/;
 const CLOSING_BRACKETS: Record<string, string> = { "(": ")", "[": "]" };
 const SEQUENCE_ENDS = ["|", ")", "]"];
 
-type RuleGetter = (name: string) => Matcher;
+/** `vocabulary` collects the words that the templates name. */
+export type TemplateScope = { getPattern: (ruleName: string) => Pattern; vocabulary: Set<string> };
 
-function parseWords(lexeme: string): Matcher {
+function parseWords(lexeme: string, vocabulary: Set<string>): Pattern {
   const words = foldText(lexeme).split(WORD_JOINER);
-  return createSequence(
-    words.map((word) => createTokenMatcher(word, ({ text }) => (text === word ? NO_FIELDS : null))),
+  for (const word of words) vocabulary.add(word);
+  return createSequence(words.map(createToken));
+}
+
+function createNumberSlot(field: string, isOrdinal: boolean, min: number, max: number): Pattern {
+  const rangeCheck = createCheck(({ tokens }, index) => {
+    const number = tokens[index]?.number;
+    return number?.isOrdinal === isOrdinal && number.value >= min && number.value <= max;
+  });
+  const capture = createCapture(({ fields }, { tokens }, index) =>
+    Reflect.set(fields, field, tokens[index]?.number?.value),
   );
+  return createSequence([rangeCheck, capture, createToken(NUMBER_KEY)]);
 }
 
-function parseSlot(slot: string, getRule: RuleGetter): Matcher {
+function parseSlot(slot: string, { getPattern }: TemplateScope): Pattern {
   const [, ordinalFlag, field, min, max] = NUMBER_SLOT.exec(slot) ?? [];
-  if (field) {
-    const [isOrdinal, minValue, maxValue] = [Boolean(ordinalFlag), Number(min), Number(max)];
-    return createTokenMatcher(ANY_NUMBER, ({ number }) =>
-      number?.isOrdinal === isOrdinal && number.value >= minValue && number.value <= maxValue
-        ? { [field]: number.value }
-        : null,
-    );
-  }
-  const [name = "", parentField] = slot.split(" as ");
-  const rule = getRule(name);
-  return parentField ? mapFields(rule, (fields) => ({ [parentField]: fields })) : rule;
+  if (field) return createNumberSlot(field, Boolean(ordinalFlag), Number(min), Number(max));
+  const [name = "", modifier, parentField = ""] = slot.split(" ");
+  const pattern = getPattern(name);
+  if (modifier === undefined) return pattern;
+  return modifier === "as"
+    ? createGroup(pattern, (fields) => ({ [parentField]: fields }))
+    : createGroup(pattern, (_, tokens, input) => readCalendarDate(tokens, input.isMonthFirst));
 }
 
-export function parseTemplate(template: string, getRule: RuleGetter): Matcher {
+export function parseTemplate(template: string, scope: TemplateScope): Pattern {
   const lexemes = template.match(LEXEME) ?? [];
   let position = 0;
 
-  function parseElement(): Matcher {
+  function parseElement(): Pattern {
     const lexeme = lexemes[position++];
     if (lexeme === undefined) throw new SyntaxError(`template "${template}" ends too early`);
-    if (lexeme === "~") return getRule("joined");
-    if (lexeme.startsWith("{")) return parseSlot(lexeme.slice(1, -1), getRule);
+    if (lexeme === "~") return scope.getPattern("joined");
+    if (lexeme.startsWith("{")) return parseSlot(lexeme.slice(1, -1), scope);
     if (lexeme === "&" || lexeme === "!") {
-      const operand = parseElement();
-      const isMatchExpected = lexeme === "&";
-      return createAssertion(
-        (input, index) => operand.findMatches(input, index).length > 0 === isMatchExpected,
-      );
+      return createLookahead(parseElement(), lexeme === "!");
     }
-    if (lexeme !== "(" && lexeme !== "[") return parseWords(lexeme);
+    if (lexeme !== "(" && lexeme !== "[") return parseWords(lexeme, scope.vocabulary);
     const group = parseAlternatives(CLOSING_BRACKETS[lexeme]);
     return lexeme === "[" ? createOptional(group) : group;
   }
 
-  function parseSequence(): Matcher {
+  function parseSequence(): Pattern {
     const parts = [parseElement()];
     while (!SEQUENCE_ENDS.includes(lexemes[position] ?? "|")) parts.push(parseElement());
     return createSequence(parts);
   }
 
-  function parseAlternatives(closingBracket?: string): Matcher {
+  function parseAlternatives(closingBracket?: string): Pattern {
     const alternatives = [parseSequence()];
     while (lexemes[position] === "|") {
       position += 1;

@@ -1,74 +1,81 @@
 import {
-  ANY_NUMBER,
-  ANY_TOKEN,
-  createAssertion,
-  createTokenMatcher,
-  type Matcher,
-  NO_FIELDS,
-  NO_MATCHES,
-} from "./matcher";
-import { isCapitalized, type Token } from "./tokenize";
+  createCheck,
+  createChoice,
+  createSequence,
+  createToken,
+  END_KEY,
+  NUMBER_KEY,
+  type Pattern,
+  SYMBOL_KEY,
+  WORD_KEY,
+} from "./pattern";
+import { isCapitalized, isUpperCase, type Token } from "./tokenize";
 
-const MAX_CLUSTER_TOKEN_COUNT = 12;
 const DIGIT_SEPARATORS = [".", ",", "/", "-", ":"];
+/** Symbols that join the parts of an address or identifier: "monday.com", "report_friday". */
+const IDENTIFIER_SYMBOLS = [".", "_", "@", "/", "\\", "="];
 
-function createTokenClass(firstKey: string, isMember: (token: Token) => boolean): Matcher {
-  return createTokenMatcher(firstKey, (token) => (isMember(token) ? NO_FIELDS : null));
+const anyNumber = createToken(NUMBER_KEY);
+const anyWord = createChoice([createToken(WORD_KEY), anyNumber]);
+
+function restrictToken(pattern: Pattern, isMember: (token: Token) => boolean): Pattern {
+  const check = createCheck(
+    ({ tokens }, index) => tokens[index] !== undefined && isMember(tokens[index]),
+  );
+  return createSequence([check, pattern]);
 }
 
-/** Whether the token at `index` is a symbol with digits right before and after it, as in "3.4". */
-export function isDigitSeparator(tokens: readonly Token[], index: number): boolean {
-  const [symbol, next] = [tokens[index], tokens[index + 1]];
+/** Whether the token at `index` is a symbol between digits, as in "3.4", or within an identifier. */
+function isInnerSymbol(tokens: readonly Token[], index: number): boolean {
+  const symbol = tokens[index];
+  const next = tokens[index + 1];
+  if (symbol?.kind !== "symbol" || symbol.gap !== "none" || next?.gap !== "none") return false;
+  if (next.kind === "word") return IDENTIFIER_SYMBOLS.includes(symbol.text);
   return (
-    symbol?.gap === "none" &&
-    next?.gap === "none" &&
     next.kind === "digits" &&
     tokens[index - 1]?.kind === "digits" &&
     DIGIT_SEPARATORS.includes(symbol.text)
   );
 }
 
-/** A number with all the digits that symbols join to it: "12", "3.4", "10-12". */
-const numberCluster: Matcher = {
-  firstKeys: new Set([ANY_NUMBER]),
-  canBeEmpty: false,
-  findMatches({ tokens }, index) {
-    if (!tokens[index]?.number) return NO_MATCHES;
-    let endIndex = index + 1;
-    while (endIndex < index + MAX_CLUSTER_TOKEN_COUNT && isDigitSeparator(tokens, endIndex)) {
-      endIndex += 2;
-    }
-    return [{ endIndex, fields: NO_FIELDS }];
-  },
-};
+/** Whether `index` lies outside any word, number or identifier, unlike the "2" of "v2" or "3.2". */
+function isEdge(tokens: readonly Token[], index: number): boolean {
+  const token = tokens[index];
+  if (index === 0 || token?.gap !== "none") return true;
+  if (token.kind === "symbol") return !isInnerSymbol(tokens, index);
+  return tokens[index - 1]?.kind === "symbol" && !isInnerSymbol(tokens, index - 1);
+}
 
-/** The building blocks that templates use besides words. Assertions consume no token. */
-export const TERMINALS: Record<string, Matcher> = {
-  word: createTokenClass(ANY_TOKEN, ({ kind }) => kind === "word"),
-  capitalized: createTokenClass(ANY_TOKEN, isCapitalized),
-  upperCase: createTokenClass(
-    ANY_TOKEN,
-    (token) => isCapitalized(token) && token.sourceText === token.sourceText.toUpperCase(),
-  ),
-  dotted: createTokenClass(ANY_TOKEN, ({ hasDot }) => hasDot),
-  number: createTokenClass(ANY_NUMBER, ({ number }) => number !== undefined),
-  digits: createTokenClass(ANY_NUMBER, ({ kind }) => kind === "digits"),
-  twoDigits: createTokenClass(
-    ANY_NUMBER,
-    ({ kind, text }) => kind === "digits" && text.length === 2,
-  ),
-  leadingZero: createTokenClass(ANY_NUMBER, ({ text }) => text.length > 1 && text.startsWith("0")),
-  numberCluster,
-  start: createAssertion((_, index) => index === 0),
-  end: createAssertion(({ tokens }, index) => index >= tokens.length),
-  joined: createAssertion(({ tokens }, index) => tokens[index]?.gap === "none"),
-  hyphenated: createAssertion(({ tokens }, index) => tokens[index]?.gap === "hyphen"),
+/** The building blocks that templates use besides words. */
+export const TERMINALS: Record<string, Pattern> = {
+  // Each of these consumes one token.
+  word: createToken(WORD_KEY),
+  capitalized: restrictToken(anyWord, isCapitalized),
+  upperCase: restrictToken(anyWord, isUpperCase),
+  dotted: restrictToken(anyWord, ({ hasDot }) => hasDot),
+  number: anyNumber,
+  digits: restrictToken(anyNumber, ({ kind }) => kind === "digits"),
+  twoDigits: restrictToken(anyNumber, ({ kind, text }) => kind === "digits" && text.length === 2),
+  leadingZero: restrictToken(anyNumber, ({ text }) => text.length > 1 && text.startsWith("0")),
+  /** "1830", but not "1899". */
+  endsInMinutes: restrictToken(anyNumber, ({ text }) => Number(text.slice(-2)) < 60),
+
+  // These consume nothing.
+  start: createCheck((_, index) => index === 0),
+  end: createCheck(() => true, [END_KEY]),
   /** The end of the text, or punctuation. */
-  boundary: createAssertion(
-    ({ tokens }, index) =>
-      (tokens[index]?.kind ?? "symbol") === "symbol" && !isDigitSeparator(tokens, index),
+  boundary: createCheck(
+    ({ tokens }, index) => !isInnerSymbol(tokens, index),
+    [END_KEY, SYMBOL_KEY],
   ),
-  afterBoundary: createAssertion(
+  edge: createCheck(({ tokens }, index) => isEdge(tokens, index)),
+  joined: createCheck(({ tokens }, index) => tokens[index]?.gap === "none"),
+  hyphenated: createCheck(
+    ({ tokens }, index) => tokens[index]?.gap === "hyphen",
+    [WORD_KEY, NUMBER_KEY],
+  ),
+  afterBoundary: createCheck(
     ({ tokens }, index) => (tokens[index - 1]?.kind ?? "symbol") === "symbol",
   ),
+  afterDigits: createCheck(({ tokens }, index) => tokens[index - 1]?.kind === "digits"),
 };

@@ -55,6 +55,10 @@ export function isCapitalized({ sourceText }: Token): boolean {
   return sourceText.charAt(0) !== sourceText.charAt(0).toLowerCase();
 }
 
+export function isUpperCase(token: Token): boolean {
+  return isCapitalized(token) && token.sourceText === token.sourceText.toUpperCase();
+}
+
 function getWhitespaceGap(whitespace: string): Gap {
   if (whitespace === "") return "none";
   if (whitespace === " ") return "space";

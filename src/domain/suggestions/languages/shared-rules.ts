@@ -8,15 +8,22 @@ const DATE_RULES = {
   nth: { "{ordinal nth 1-31} | {nth 1-5} ~ .": {}, "{last}": { nth: -1 } },
   anyWeekday: "{weekday} | {shortWeekday}",
   dateSeparator: "/ | - | ~ . [º | °] [{of}] | , &({year} | {ordinal day 1-31}) | {of} | {the}",
+  monthDay: "{day 1-31} | {ordinal day 1-31}",
   /** Shapes that are a date wherever they stand. */
-  dateShape: `{number} [{dateSeparator}] {month} | {month} [{dateSeparator}] {number}
-    | {digits} / {digits} | {digits} ~ . {digits} ~ . {year} | {digits} - {digits} - {year}
-    | {digits} ~ (. | -) ~ {digits} ~ (. | -) ~ {twoDigits} | {year} ~ (. | -) ~ {digits}`,
+  dateShape: `({monthDay} [{dateSeparator}] {month} | {month} [{dateSeparator}] {monthDay}) [[{dateSeparator}] {year}]
+    | {digits} (~ [/ | .] | {hyphenated}) {month} [~ (/ | - | .)] ~ {twoDigits}
+    | {year} ({dateSeparator} | {hyphenated}) {month} {dateSeparator} {monthDay}
+    | {year} ~ (/ | - | .) {digits} (~ (/ | - | .) ~ {digits} | [/] {month})
+    | {month} ~ - {year} ~ - {digits} | {digits} ~ - {year} {hyphenated} {month}
+    | {digits} / {digits} [/ ({year} | {twoDigits})] | {digits} (~ . | -) {digits} (~ . | -) {year}
+    | {digits} ~ (. | -) ~ {digits} ~ (. | -) ~ {twoDigits}`,
   /** Shapes that are a date only after a lead-in or a weekday, or as the whole text. */
-  looseDate: "&({digits} [. | - | {of}] {digits}) {dayAndMonth} [~ .] !{timeUnit} !(~ :)",
+  looseDateShape: `{digits} (~ . | - | {of}) {digits} [[{of}] {year}] | {digits} {digits} [{year} | {twoDigits}]
+    | {digits} - {digits} - {twoDigits}`,
+  looseDate: "{looseDateShape via chrono} [~ .] !{timeUnit} !(~ :)",
   yearSuffix:
     "[' | {of}] &{twoDigits} {shortYear 13-99} &{end} | [, | {of}] {century} {shortYear 10-99}",
-  calendarDate: `&{dateShape} {dayAndMonth} [{yearSuffix}] | {dayNumber} {of} {relativeMonth}
+  calendarDate: `{dateShape via chrono} [{yearSuffix}] | {dayNumber} {of} {relativeMonth}
     | {nth} ({anyWeekday} [{dayPart}] | {dayUnit}) ({of} | {in}) {namedMonth}`,
   weekdayAndDate: `{anyWeekday} [,] [{dateLeadIn}] [{the}] {calendarDate}
     | {anyWeekday} [,] [{the}] &({digits} ~ . ~ {digits} ~ .) {looseDate}
@@ -115,8 +122,8 @@ const TIME_RULES = {
     "{hour} (h | {hourUnit}) [{spokenMinute} | {minuteSuffix}]": { isDigital: true },
   },
   compactClock: {
-    "&{leadingZero} {compactTime 0-959}": { isLiteralHour: true },
-    "!{leadingZero} {compactTime 600-2359} !{month}": {},
+    "&{leadingZero} &{endsInMinutes} {compactTime 0-959}": { isLiteralHour: true },
+    "!{leadingZero} &{endsInMinutes} {compactTime 600-2359} !{month}": {},
   },
   digitalClock: {
     "{hour} ~ : ~ {minute} [~ : ~ {twoDigits}] [{clockWord} | h | hrs | hs]": { isDigital: true },
@@ -132,7 +139,7 @@ const TIME_RULES = {
   },
   /** A time wherever it stands. */
   clearTime: `({digitalClock} | {namedClock} | {clockIdiom} {clockWord}) [{dayPartPhrase}]
-    | ({bareClock} | {digitalClock} | {hourMarkClock} | {compactTime 100-1259}) {clockMarker}
+    | ({bareClock} | {digitalClock} | {hourMarkClock} | &{endsInMinutes} {compactTime 100-1259}) {clockMarker}
     | {bareClock} &([,] {dayWithPart})`,
   clockMarker:
     "!{notMeridiem} [~ .] {meridiem} [{minuteSuffix}] [{dayPartPhrase}] | {dayPartPhrase}",
@@ -206,6 +213,8 @@ const CONTEXT_RULES = {
   numberEnd: "!{quantityUnit} !{timeUnit} !{month} !(~ (- | /) ~ {digits}) {phraseEnd}",
   hourEnd: "!(~ (/ | %)) !{address} {numberEnd}",
   address: "[{word}] [{word}] {streetWord}",
+  numberCluster: "{number} [{clusterPart} [{clusterPart} [{clusterPart}]]]",
+  clusterPart: "~ (. | , | / | - | :) ~ {digits}",
   numberRange: "{numberCluster} [({rangeTo} | {and}) {numberCluster}]",
   urgentWord: "{urgent} | {important}",
   context: {
@@ -229,8 +238,8 @@ const CONTEXT_RULES = {
     "{morningActivity}": { likelyMeridiem: "am" },
     "{eveningActivity}": { likelyMeridiem: "pm" },
   },
-  /** The entry rule. Of two equally long matches, the earlier alternative wins. */
-  phrase: {
+  /** Of two equally long matches, the earlier alternative wins. */
+  anyPhrase: {
     "{recurrence}": { kind: "recurrence" },
     "{context}": { kind: "context" },
     "{date}": { kind: "date" },
@@ -240,6 +249,10 @@ const CONTEXT_RULES = {
       kind: "priority",
     },
   },
+  phraseEdge: "{edge} !({afterDigits} {quantityUnit})",
+  /** The entry rules. */
+  phrase: "{edge} {anyPhrase} {phraseEdge}",
+  phraseAfterDate: "({timeAfterDate} | {anyPhrase}) {phraseEdge}",
 } satisfies Record<string, RuleDefinition>;
 
 export const SHARED_RULES = {

@@ -1,6 +1,7 @@
+import { findMatchEnd } from "../grammar/automaton";
 import type { Fields, MatchKind } from "../grammar/fields";
 import type { Grammar, GrammarRuleName } from "../grammar/grammar";
-import type { Match, MatchInput } from "../grammar/matcher";
+import type { MatchInput } from "../grammar/pattern";
 import type { Token } from "../grammar/tokenize";
 
 /** A half-open range of token indexes. */
@@ -22,7 +23,7 @@ export function createPassage(
   grammar: Grammar,
   matches: readonly PhraseMatch[] = [],
 ): Passage {
-  return { tokens, grammar, matches, isMonthFirst: grammar.isMonthFirst, cache: [] };
+  return { tokens, grammar, matches, isMonthFirst: grammar.isMonthFirst };
 }
 
 export function slicePassage(passage: Passage, startIndex: number, endIndex: number): Passage {
@@ -49,23 +50,17 @@ export function getOffsets({ tokens }: Passage): { start: number; end: number } 
   return { start: tokens[0]?.start ?? 0, end: tokens.at(-1)?.end ?? 0 };
 }
 
-export function findLongestMatch(matches: readonly Match[]): Match | undefined {
-  let longest: Match | undefined;
-  for (const match of matches) if (match.endIndex > (longest?.endIndex ?? -1)) longest = match;
-  return longest;
-}
-
 /** The index after the longest match of the rule at `index`. */
 export function matchRuleAt(
   passage: Passage,
   name: GrammarRuleName,
   index: number,
 ): number | undefined {
-  return findLongestMatch(passage.grammar.getRule(name).findMatches(passage, index))?.endIndex;
+  return findMatchEnd(passage.grammar.getRule(name), passage, index);
 }
 
 export function hasRuleAt(passage: Passage, name: GrammarRuleName, index: number): boolean {
-  return passage.grammar.getRule(name).findMatches(passage, index).length > 0;
+  return matchRuleAt(passage, name, index) !== undefined;
 }
 
 /** The first match of the rule that starts in the range of token indexes. */
@@ -77,8 +72,7 @@ export function findRule(
 ): TokenRange | undefined {
   const rule = passage.grammar.getRule(name);
   for (let startIndex = Math.max(0, fromIndex); startIndex < toIndex; startIndex += 1) {
-    const matches = rule.findMatches(passage, startIndex);
-    const endIndex = matches.length > 0 && findLongestMatch(matches)?.endIndex;
+    const endIndex = findMatchEnd(rule, passage, startIndex);
     if (endIndex) return { startIndex, endIndex };
   }
   return undefined;

@@ -19,11 +19,6 @@ export type ClockHints = {
 /** Both in minutes. `length` is set for a range. */
 export type ResolvedTime = { minuteOfDay: number; length: number | undefined };
 
-/** "At 1899" is no time. */
-export function isValidClock({ compactTime = 0 }: Fields): boolean {
-  return compactTime % 100 < 60;
-}
-
 function getHour({ hour, compactTime = 0 }: Fields): number {
   return hour ?? Math.floor(compactTime / 100);
 }
