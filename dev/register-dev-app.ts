@@ -3,11 +3,13 @@ import { registerApp } from "@/register-app";
 
 import type { Scenario } from "./scenario";
 import { syncScenarios } from "./scenarios/sync-scenarios";
+import { plannerScenarios } from "./scenarios/planner-scenarios";
 import { taskScenarios } from "./scenarios/task-scenarios";
 import { voiceScenarios } from "./scenarios/voice-scenarios";
 
 const SCENARIOS: Record<string, Scenario> = {
   ...taskScenarios,
+  ...plannerScenarios,
   ...syncScenarios,
   ...voiceScenarios,
 };
