@@ -68,8 +68,16 @@ const config: ExpoConfig = {
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
     "./plugins/with-local-notifications",
     "./plugins/with-storage-limit",
+    "./plugins/with-widgets",
+    "./plugins/with-app-intents",
+    "./plugins/with-shortcuts",
+    "expo-background-task",
   ],
-  experiments: { typedRoutes: true, reactCompiler: true },
+  experiments: {
+    typedRoutes: true,
+    reactCompiler: true,
+    inlineModules: { watchedDirectories: ["modules/app-intents"] },
+  },
 };
 
 export default config;

@@ -12,6 +12,7 @@ const ALLOWED_IMPORTS = {
   components: ["hooks", "lib", "domain", "i18n"],
   hooks: ["lib", "domain", "i18n"],
   widgets: ["lib", "domain", "i18n"],
+  intents: ["lib", "domain", "i18n"],
   imaging: ["lib", "domain", "i18n"],
   platform: ["components", "hooks", "widgets", "imaging", "lib", "domain", "i18n"],
   i18n: ["lib", "domain"],

@@ -1,4 +1,6 @@
 import { createDeviceServices } from "@/platform/create-device-services";
+import { registerHeadlessHandlers } from "@/platform/headless-handlers";
 import { registerApp } from "@/register-app";
 
-registerApp(createDeviceServices());
+const getRuntime = registerApp(createDeviceServices());
+registerHeadlessHandlers(getRuntime);

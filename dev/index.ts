@@ -4,6 +4,7 @@ import { getItem, setItem } from "expo-secure-store";
 import { DevSettings } from "react-native";
 
 import { createDeviceServices } from "@/platform/create-device-services";
+import { registerHeadlessHandlers } from "@/platform/headless-handlers";
 
 import { FakeBillingService } from "./FakeBillingService";
 import { createPhoneSyncServices } from "./phone-sync-services";
@@ -22,7 +23,7 @@ void registerDevMenuItems(
   })),
 );
 
-registerDevApp(
+const getRuntime = registerDevApp(
   {
     ...createDeviceServices(),
     ...createPhoneSyncServices(),
@@ -30,3 +31,4 @@ registerDevApp(
   },
   SCENARIO_NAMES.filter((name) => name === getItem(SCENARIO_KEY)),
 );
+registerHeadlessHandlers(getRuntime);

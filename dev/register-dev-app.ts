@@ -1,3 +1,4 @@
+import type { Runtime } from "@/lib/runtime/runtime";
 import type { Services } from "@/lib/services/services";
 import { registerApp } from "@/register-app";
 
@@ -22,7 +23,10 @@ function getScenario(name: string): Scenario {
   return scenario;
 }
 
-export function registerDevApp(baseServices: Services, scenarioNames: readonly string[]): void {
+export function registerDevApp(
+  baseServices: Services,
+  scenarioNames: readonly string[],
+): () => Promise<Runtime> {
   const scenarios = scenarioNames.map(getScenario);
   const services = scenarios.reduce(
     (current, scenario) => ({ ...current, ...scenario.replaceServices?.(current) }),
@@ -33,4 +37,5 @@ export function registerDevApp(baseServices: Services, scenarioNames: readonly s
   void (async () => {
     for (const { seed } of scenarios) await seed?.(await getRuntime());
   })();
+  return getRuntime;
 }

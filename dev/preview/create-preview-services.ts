@@ -7,6 +7,7 @@ import type { Services } from "@/lib/services/services";
 import { getDeviceLocale } from "@/platform/device-locale";
 
 import { FakeCalendarReader } from "../../test/fakes/FakeCalendarReader";
+import { FakeSharedStore } from "../../test/fakes/FakeSharedStore";
 import { FakeBillingService } from "../FakeBillingService";
 import { FakeNotifications } from "../../test/fakes/FakeNotifications";
 import { showPreviewDialog } from "./preview-dialog";
@@ -33,6 +34,7 @@ export function createPreviewServices(): Services {
     billing: new FakeBillingService({ delayMs: 400 }),
     speechRecognizer: new ScriptedSpeechRecognizer(),
     secureStore: previewSecureStore,
+    sharedStore: new FakeSharedStore(),
     getNow: () => new Date(),
     createId: randomUUID,
     ...createPreviewSyncServices(),

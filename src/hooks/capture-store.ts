@@ -33,11 +33,11 @@ export function startCapture(options: Partial<Pick<CaptureState, "tab" | "preset
 }
 
 /** Opens Review. The draft stays in the store, so that going back shows it again. */
-export function reviewCapture(capture: Capture): void {
+export function reviewCapture(capture: Capture, method: "navigate" | "replace" = "navigate"): void {
   const { presetFields } = useCaptureStore.getState();
   useCaptureStore.setState({ reviewedCapture: { presetFields, ...capture } });
   closeSheet();
-  router.navigate("/review");
+  router[method]("/review");
 }
 
 /** Called when Review has closed. Unless `capture` was saved or discarded, its sheet opens again. */

@@ -16,6 +16,7 @@ import { createDeviceNotifications } from "./notifications";
 import { deviceTextFiles } from "./text-files";
 import { deviceIdentityProvider } from "./identity/identity-provider";
 import { deviceSecureStore } from "./secure-store";
+import { createSharedStore } from "./shared-store";
 import { deviceSpeechRecognizer } from "./speech-recognizer";
 import { SheetTextInput } from "./SheetTextInput";
 import { SystemDateTimePicker } from "./SystemDateTimePicker";
@@ -27,6 +28,7 @@ export function createDeviceServices(): Services {
     billing: storeBillingService,
     speechRecognizer: deviceSpeechRecognizer,
     secureStore: deviceSecureStore,
+    sharedStore: createSharedStore(),
     getNow: () => new Date(),
     createId: randomUUID,
     syncServer: parseServerUrl(process.env.EXPO_PUBLIC_SYNC_URL),

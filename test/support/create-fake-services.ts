@@ -8,6 +8,7 @@ import { FakeBillingService } from "../../dev/FakeBillingService";
 import { FakeConnectivity } from "../fakes/FakeConnectivity";
 import { FakeDateTimePicker } from "../fakes/FakeDateTimePicker";
 import { FakeDialogs } from "../fakes/FakeDialogs";
+import { FakeSharedStore } from "../fakes/FakeSharedStore";
 import { FakeNotifications } from "../fakes/FakeNotifications";
 import { FakeTextFiles } from "../fakes/FakeTextFiles";
 import { FakeSpeechRecognizer } from "../fakes/FakeSpeechRecognizer";
@@ -26,6 +27,7 @@ export function createFakeServices() {
     speechRecognizer: new FakeSpeechRecognizer(),
     storage: new InMemoryKeyValueStore(),
     secureStore: new InMemoryKeyValueStore(),
+    sharedStore: new FakeSharedStore(),
     getNow: () => new Date(),
     createId: (): string => randomUUID(),
     getDeviceLocale: (): DeviceLocale => ({

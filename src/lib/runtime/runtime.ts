@@ -10,6 +10,7 @@ import { loadReminderState, type ReminderState } from "@/lib/reminders/reminder-
 import type { Services } from "@/lib/services/services";
 import { loadSettings, type Settings } from "@/lib/settings/settings";
 import { loadInstallation, type Installation } from "@/lib/storage/installation";
+import { SerialQueue } from "@/lib/storage/serial-queue";
 import { ensureStorageVersion } from "@/lib/storage/storage-version";
 import { loadStoredValue, type StoredValue } from "@/lib/storage/stored-value";
 import { SESSION_TOKEN_KEY } from "@/lib/sync/session";
@@ -24,6 +25,8 @@ export type Runtime = {
   /** The server's clock minus this device's, added to the timestamp of each edit. */
   clockOffsetMs: StoredValue<number>;
   tasks: TaskRepository;
+  /** Runs one refresh of the shared store at a time. */
+  sharedStoreQueue: SerialQueue;
   reminders: ReminderState;
   sync: SyncEngine;
   allowance: AllowanceCounters;
@@ -59,6 +62,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   return {
     services,
     sync,
+    sharedStoreQueue: new SerialQueue(),
     allowance,
     entitlement,
     reminders,

@@ -11,6 +11,7 @@ import type { IdentityProvider } from "./identity-provider";
 import type { KeyValueStore } from "./key-value-store";
 import type { Notifications } from "./notifications";
 import type { SecureStore } from "./secure-store";
+import type { SharedStore } from "./shared-store";
 import type { TextFiles } from "./text-files";
 import type { SyncServer } from "./sync-server";
 import type { SpeechRecognizer } from "./speech-recognizer";
@@ -23,6 +24,7 @@ export type Services = {
   speechRecognizer: SpeechRecognizer;
   storage: KeyValueStore;
   secureStore: SecureStore;
+  sharedStore: SharedStore;
   getNow: () => Date;
   createId: () => string;
   getDeviceLocale: () => DeviceLocale;

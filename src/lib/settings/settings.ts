@@ -6,7 +6,7 @@ import { loadStoredValue, type StoredValue } from "@/lib/storage/stored-value";
 const clockTimeSchema = z.iso.time({ precision: -1 });
 
 // Every field has a default, so stored settings from before a field existed still load.
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   calendarEnabled: z.boolean().default(false),
   /** Empty reads every calendar. */
   calendarIds: z.array(z.string()).default([]),

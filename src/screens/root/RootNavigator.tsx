@@ -8,6 +8,7 @@ import { layoutStyles } from "@/components/layout-styles";
 import { useSheetStore } from "@/hooks/sheet-store";
 import { useEntitlementRefresh } from "@/hooks/use-entitlement";
 import { useReminderEffects } from "@/hooks/use-reminders";
+import { useSharedStoreRefresh } from "@/hooks/use-shared-store-refresh";
 import { useColors } from "@/hooks/use-theme";
 
 import { SheetHost } from "./SheetHost";
@@ -15,6 +16,7 @@ import { SheetHost } from "./SheetHost";
 export function RootNavigator(): ReactNode {
   const { background } = useColors();
   useEntitlementRefresh();
+  useSharedStoreRefresh();
   useReminderEffects();
   const isMotionReduced = useReducedMotion();
   const isBehindSheet = useSheetStore((state) => state.mountedSheetCount > 0);
