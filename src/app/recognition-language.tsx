@@ -1,0 +1,1 @@
+export { RecognitionLanguageScreen as default } from "@/screens/settings/RecognitionLanguageScreen";
