@@ -1,6 +1,7 @@
 export type PickedTextFile =
   | { status: "read"; name: string; text: string }
-  | { status: "cancelled" | "tooLarge" | "unreadable" };
+  | { status: "cancelled" }
+  | { status: "tooLarge" | "unreadable" };
 
 /** UTF-8 files that the user brings to the app, or takes out of it. */
 export type TextFiles = {

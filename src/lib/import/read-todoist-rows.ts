@@ -1,0 +1,121 @@
+import type { Priority } from "@/domain/task/task";
+
+import { createRowReport, type RowReport, type SourceTask } from "./imported-row";
+import { createDateCellReader } from "./numeric-dates";
+import { parseTodoistDate, type TodoistDate } from "./parse-todoist-date";
+import type { TableRow } from "./read-table";
+import { createTimeZoneLookup } from "./time-zone";
+
+// 4 is Todoist's default, so it becomes Fernday's.
+const PRIORITIES_BY_LEVEL = new Map<number, Priority>([
+  [0, "medium"],
+  [1, "high"],
+  [2, "high"],
+  [3, "medium"],
+  [4, "medium"],
+]);
+const MINUTES_PER_DAY = 24 * 60;
+
+function getRowType(row: TableRow): string {
+  return row.getCell("type").toLowerCase();
+}
+
+/** Gives each task row the title of its section and the notes in the rows below it. */
+function groupRows(rows: readonly TableRow[]): {
+  groupsByTaskRow: Map<TableRow, { section: string; comments: string[] }>;
+  attachedRows: Set<TableRow>;
+} {
+  const groupsByTaskRow = new Map<TableRow, { section: string; comments: string[] }>();
+  const attachedRows = new Set<TableRow>();
+  let section = "";
+  let comments: string[] | null = null;
+  for (const row of rows) {
+    const type = getRowType(row);
+    if (type === "note") {
+      comments?.push(row.getCell("content"));
+      if (comments !== null) attachedRows.add(row);
+      continue;
+    }
+    if (type === "section") section = row.getCell("content");
+    comments = type === "task" ? [] : null;
+    if (comments !== null) groupsByTaskRow.set(row, { section, comments });
+  }
+  return { groupsByTaskRow, attachedRows };
+}
+
+function readDurationMin(row: TableRow): number | null {
+  const amount = Number(row.getCell("duration").replace(/,(?=\d\d?$)/, "."));
+  if (!(amount > 0)) return null;
+  const isInDays = row.getCell("duration unit").toLowerCase() === "day";
+  return Math.round(isInDays ? amount * MINUTES_PER_DAY : amount);
+}
+
+/** Returns the reader for the rows of one file. It gives null for a row that needs no report. */
+export function createTodoistReader(
+  rows: readonly TableRow[],
+  now: Date,
+): (row: TableRow) => SourceTask | RowReport | null {
+  const { groupsByTaskRow, attachedRows } = groupRows(rows);
+  const readDateCell = createDateCellReader(rows, ["date", "deadline"]);
+  const findTimeZone = createTimeZoneLookup();
+  const datesByText = new Map<string, TodoistDate | null>();
+
+  const readDate = (row: TableRow, columnName: string): TodoistDate | null => {
+    const text = readDateCell(row, columnName);
+    if (text === "") return null;
+    const language = row.getCell(`${columnName} lang`).toLowerCase().slice(0, 2);
+    const key = `${language} ${text}`;
+    if (!datesByText.has(key)) datesByText.set(key, parseTodoistDate(text, language, now));
+    return datesByText.get(key) ?? null;
+  };
+
+  const readStart = (row: TableRow, { date, time, instant }: TodoistDate): Date | null => {
+    // A spreadsheet writes a plain date with the time 00:00.
+    if (instant !== null || time === null || time === "00:00") return instant;
+    const timeZone = findTimeZone(row.getCell("timezone")) ?? findTimeZone("");
+    return timeZone?.toInstant({ date, time }) ?? null;
+  };
+
+  const readTask = (row: TableRow, section: string, comments: string[]): SourceTask => {
+    const dateText = row.getCell("date");
+    const deadlineText = row.getCell("deadline");
+    const date = readDate(row, "date");
+    const deadline = readDate(row, "deadline");
+    const isDateLost = dateText !== "" && date === null;
+    const isDeadlineLost = deadlineText !== "" && deadline === null;
+    const hasBothDates = date !== null && deadline !== null;
+    const title = row.getCell("content");
+    const description = row.getCell("description");
+    // A date such as "every Friday" resolves differently from week to week.
+    const isFixedDate = /\d{4}|\d[./]\d/.test(dateText) && date?.recurrence === null;
+    return {
+      rowNumber: row.rowNumber,
+      identity: ["todoist", section, title, description, isFixedDate ? date.date : dateText],
+      title,
+      noteParagraphs: [
+        description,
+        ...comments,
+        isDateLost ? `DATE: ${dateText}` : "",
+        isDeadlineLost || hasBothDates ? `DEADLINE: ${deadline?.date ?? deadlineText}` : "",
+      ],
+      priority: PRIORITIES_BY_LEVEL.get(Number(row.getCell("priority"))),
+      dueDate: (date ?? deadline)?.date ?? null,
+      scheduledStart: (date && readStart(row, date))?.toISOString() ?? null,
+      recurrence: date?.recurrence ?? null,
+      durationMin: readDurationMin(row),
+      completedAt: null,
+      changeReasons: isDateLost || isDeadlineLost ? ["date"] : [],
+    };
+  };
+
+  return (row) => {
+    const type = getRowType(row);
+    const group = groupsByTaskRow.get(row);
+    const content = row.getCell("content");
+    if (row.hasExtraCells) return createRowReport(row.rowNumber, content, "extraCells");
+    if (group) return readTask(row, group.section, group.comments);
+    if (type === "meta" || attachedRows.has(row)) return null;
+    if (type === "section") return createRowReport(row.rowNumber, content, "section");
+    return createRowReport(row.rowNumber, content, type === "note" ? "orphanNote" : "unknownType");
+  };
+}

@@ -1,0 +1,54 @@
+import type { ClockTime, LocalDate } from "@/domain/time/local-date";
+
+export type WallClock = { date: LocalDate; time: ClockTime };
+
+/** Converts between instants and the clock of one time zone. */
+export type TimeZone = {
+  toWallClock: (instant: Date) => WallClock;
+  toInstant: (wallClock: WallClock) => Date;
+};
+
+function createFormat(timeZone: string | undefined): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat("en-US", {
+    timeZone,
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+    hour: "2-digit",
+    minute: "2-digit",
+    hourCycle: "h23",
+  });
+}
+
+function createTimeZone(format: Intl.DateTimeFormat): TimeZone {
+  const toWallClock: TimeZone["toWallClock"] = (instant) => {
+    const [month, day, year, hour, minute] = format.format(instant).match(/\d+/g) ?? [];
+    return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  };
+  const readAsUtc = ({ date, time }: WallClock): number => Date.parse(`${date}T${time}:00Z`);
+  const getOffsetMs = (timeMs: number): number => readAsUtc(toWallClock(new Date(timeMs))) - timeMs;
+
+  return {
+    toWallClock,
+    toInstant: (wallClock) => {
+      const utcMs = readAsUtc(wallClock);
+      // The second pass corrects the offset near a change of daylight saving time.
+      return new Date(utcMs - getOffsetMs(utcMs - getOffsetMs(utcMs)));
+    },
+  };
+}
+
+/** Returns a cached look-up by IANA name. "" is the device's zone, and an unknown name is null. */
+export function createTimeZoneLookup(): (name: string) => TimeZone | null {
+  const zonesByName = new Map<string, TimeZone | null>();
+  return (name) => {
+    if (!zonesByName.has(name)) {
+      try {
+        zonesByName.set(name, createTimeZone(createFormat(name || undefined)));
+      } catch {
+        zonesByName.set(name, null);
+      }
+    }
+    return zonesByName.get(name) ?? null;
+  };
+}
