@@ -1,0 +1,47 @@
+import type { PDFiumDocument } from "@hyzyla/pdfium";
+
+import type { PdfRenderer } from "@/lib/services/pdf-renderer";
+
+import { encodeImage, fetchBlob } from "./browser-images";
+
+type Library = { loadDocument: (bytes: Uint8Array) => Promise<PDFiumDocument> };
+
+let library: Promise<Library> | undefined;
+
+async function loadLibrary(): Promise<Library> {
+  const { PDFiumLibrary } = await import("@hyzyla/pdfium");
+  return PDFiumLibrary.init({ wasmUrl: "/vendor/pdfium.wasm" });
+}
+
+async function readDocument<Result>(
+  uri: string,
+  read: (document: PDFiumDocument) => Promise<Result>,
+): Promise<Result> {
+  library ??= loadLibrary();
+  const bytes = new Uint8Array(await (await fetchBlob(uri)).arrayBuffer());
+  const document = await (await library).loadDocument(bytes);
+  try {
+    return await read(document);
+  } finally {
+    document.destroy();
+  }
+}
+
+export const pdfiumRenderer: PdfRenderer = {
+  async readInfo(uri) {
+    try {
+      const pageCount = await readDocument(uri, async (document) => document.getPageCount());
+      return { status: "readable", pageCount };
+    } catch (error) {
+      return { status: /password/i.test(String(error)) ? "locked" : "damaged" };
+    }
+  },
+  renderPage: (uri, pageIndex, longSide) =>
+    readDocument(uri, async (document) => {
+      const page = document.getPage(pageIndex);
+      const { originalWidth, originalHeight } = page.getOriginalSize();
+      const scale = longSide / Math.max(originalWidth, originalHeight);
+      const { data, width, height } = await page.render({ scale, render: "bitmap" });
+      return encodeImage(new ImageData(new Uint8ClampedArray(data), width, height), "jpeg");
+    }),
+};
