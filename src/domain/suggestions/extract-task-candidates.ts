@@ -2,16 +2,26 @@ import { findDocumentTasks } from "./documents/find-document-tasks";
 import { findSpokenTasks } from "./documents/find-spoken-tasks";
 import { shortenTitle } from "./documents/build-title";
 import { readLines } from "./documents/read-lines";
-import { createCapture, type TaskSource } from "./documents/task-source";
+import type { Capture, TaskSource } from "./documents/task-source";
 import { getGrammar } from "./grammar/grammar";
+import { createClock } from "./phrases/clock";
 import { resolveTask } from "./phrases/resolve-task";
 import type { ParseContext, TaskCandidate } from "./suggestion";
 
 const LINE_BREAK = /[\r\n]/;
 
-function buildCandidate(source: TaskSource, text: string, context: ParseContext): TaskCandidate {
-  const values = resolveTask(source.phrases, context, getGrammar(context.locale).language);
-  const sourceText = text.slice(source.start, source.end);
+function buildCandidate(
+  source: TaskSource,
+  capture: Capture,
+  context: ParseContext,
+): TaskCandidate {
+  const values = resolveTask(
+    source.phrases,
+    capture,
+    getGrammar(context.locale).language,
+    context.ignoredKinds,
+  );
+  const sourceText = capture.text.slice(source.start, source.end);
   // A date that comes from a heading lies outside the source text.
   const phrases = values.phrases
     .filter(({ start }) => start >= source.start)
@@ -27,10 +37,10 @@ function buildCandidate(source: TaskSource, text: string, context: ParseContext)
 /** Finds each task in a letter, bill, table, list or dictation, in the order of the text. */
 export function extractTaskCandidates(text: string, context: ParseContext): TaskCandidate[] {
   const lines = readLines(text, getGrammar(context.locale), context.now);
-  const capture = createCapture(text, context.now);
+  const capture = { ...createClock(context.now), text };
   const isRunningText = !LINE_BREAK.test(text.trim());
   const sources = isRunningText
     ? lines.flatMap((line) => findSpokenTasks(line, capture))
     : findDocumentTasks(lines, capture);
-  return sources.map((source) => buildCandidate(source, text, context));
+  return sources.map((source) => buildCandidate(source, capture, context));
 }

@@ -1,9 +1,8 @@
-import dayjs from "dayjs";
-
 import { readLines } from "./documents/read-lines";
 import { splitSentences } from "./documents/split-sentences";
 import { getGrammar } from "./grammar/grammar";
 import { buildSuggestion } from "./phrases/build-suggestion";
+import { createClock } from "./phrases/clock";
 import { addExclamation } from "./phrases/exclamation";
 import { resolveTask } from "./phrases/resolve-task";
 import { selectTaskPhrases } from "./phrases/select-phrases";
@@ -23,13 +22,13 @@ function getParsedPrefix(text: string): string {
 /** Reads the whole of `text` as one task. */
 export function parseTaskText(text: string, context: ParseContext): TaskSuggestion {
   const grammar = getGrammar(context.locale);
-  const today = dayjs(context.now).startOf("day");
+  const clock = createClock(context.now);
   const lines = readLines(getParsedPrefix(text), grammar, context.now);
   const phrases = lines
     .flatMap(splitSentences)
-    .flatMap((sentence) => selectTaskPhrases(sentence, today, lines.length > 1));
+    .flatMap((sentence) => selectTaskPhrases(sentence, clock.today, lines.length > 1));
   return buildSuggestion(
     text,
-    resolveTask(addExclamation(phrases, text), context, grammar.language),
+    resolveTask(addExclamation(phrases, text), clock, grammar.language, context.ignoredKinds),
   );
 }

@@ -1,11 +1,12 @@
 import { findDocumentTasks } from "./documents/find-document-tasks";
 import { isLetter, isTaskList } from "./documents/find-list-items";
 import { type Line, readLines } from "./documents/read-lines";
-import { createCapture, findDatePhrase, type TaskSource } from "./documents/task-source";
+import { findDatePhrase, type TaskSource } from "./documents/task-source";
 import { isInstruction } from "./documents/words";
 import { getGrammar } from "./grammar/grammar";
 import { parseTaskText } from "./parse-task-text";
 import { buildSuggestion } from "./phrases/build-suggestion";
+import { createClock } from "./phrases/clock";
 import { resolveTask } from "./phrases/resolve-task";
 import type { ParseContext, TaskSuggestion } from "./suggestion";
 
@@ -40,7 +41,7 @@ export function suggestSingleTask(text: string, context: ParseContext): TaskSugg
   const grammar = getGrammar(context.locale);
   const lines = readLines(text, grammar, context.now);
   if (!isDocument(text, lines)) return parseTaskText(text, context);
-  const capture = createCapture(text, context.now);
+  const capture = { ...createClock(context.now), text };
   const deadlinePhrases = findFirstDeadline(findDocumentTasks(lines, capture))?.phrases ?? [];
   const priorityPhrases = lines.flatMap((line) =>
     line.matches.filter(({ kind }) => kind === "priority"),
@@ -49,5 +50,8 @@ export function suggestSingleTask(text: string, context: ParseContext): TaskSugg
     ...deadlinePhrases.filter(({ kind }) => kind !== "priority"),
     ...priorityPhrases,
   ].sort((first, second) => first.start - second.start);
-  return buildSuggestion(text, resolveTask(phrases, context, grammar.language));
+  return buildSuggestion(
+    text,
+    resolveTask(phrases, capture, grammar.language, context.ignoredKinds),
+  );
 }

@@ -18,13 +18,13 @@ type Entry = { statement: Statement; index: number; phrases: TaskPhrase[] };
 function isIssueDate(
   date: TaskPhrase,
   { passage, phrases }: Statement,
-  { now, today }: Capture,
+  { today, currentMinute }: Capture,
 ): boolean {
   if (!date.date?.isSame(today) || date.isDeadline) return false;
   const time = findTimePhrase(phrases);
   if (!time) return date.fields.day !== undefined || !isInstruction(passage);
   const { minuteOfDay } = resolveTime(time.fields, { lastAfternoonHour: 0 });
-  return minuteOfDay <= now.diff(today, "minute");
+  return minuteOfDay <= currentMinute;
 }
 
 function isDatedTask(statement: Statement, capture: Capture): boolean {

@@ -64,7 +64,8 @@ function continuesLine(lines: readonly RawLine[], index: number, grammar: Gramma
   return isWrapped && (isProseLine || (startsInLowerCase && previous.tokens.some(isCapitalized)));
 }
 
-export function joinWrappedLines(lines: readonly RawLine[], grammar: Grammar): RawLine[] {
+export function joinWrappedLines(lines: RawLine[], grammar: Grammar): RawLine[] {
+  if (lines.length < 2) return lines;
   const joinedLines: RawLine[] = [];
   lines.forEach((line, index) => {
     const target = continuesLine(lines, index, grammar) ? joinedLines.at(-1) : undefined;

@@ -41,13 +41,14 @@ function createRawLine(tokens: Token[], text: string): RawLine {
 }
 
 function splitLines(tokens: readonly Token[], text: string): RawLine[] {
-  const tokenGroups: Token[][] = [];
-  for (const token of tokens) {
-    if (token.gap === "line" || token.gap === "paragraph") tokenGroups.push([token]);
-    else tokenGroups.at(-1)?.push(token);
-  }
-  return tokenGroups
-    .map((group) => createRawLine(group, text))
+  const startIndexes: number[] = [];
+  tokens.forEach(({ gap }, index) => {
+    if (gap === "line" || gap === "paragraph") startIndexes.push(index);
+  });
+  return startIndexes
+    .map((startIndex, position) =>
+      createRawLine(tokens.slice(startIndex, startIndexes[position + 1]), text),
+    )
     .filter((line) => line.tokens.length > 0);
 }
 
@@ -72,10 +73,10 @@ export function readLines(text: string, grammar: Grammar, now: Date): Line[] {
   const rawLines = splitLines(tokenize(text, grammar.lexicon), text);
   return joinWrappedLines(rawLines, grammar)
     .flatMap(cutLongLine)
-    .map(({ tokens, marker, startsParagraph }) => ({
-      ...addChronoPhrases(findPhrases(tokens, grammar), text, now),
-      isListItem: marker !== "",
-      isChecked: CHECKED_MARKER.test(marker),
-      startsParagraph,
-    }));
+    .map(({ tokens, marker, startsParagraph }) => {
+      const { matches, isMonthFirst } = addChronoPhrases(findPhrases(tokens, grammar), text, now);
+      const isListItem = marker !== "";
+      const isChecked = isListItem && CHECKED_MARKER.test(marker);
+      return { tokens, grammar, matches, isMonthFirst, isListItem, isChecked, startsParagraph };
+    });
 }

@@ -4,34 +4,26 @@ import { type Passage, splitPassage } from "../phrases/passage";
 const SENTENCE_ENDS = [".", "!", "?"];
 const SENTENCE_STARTS = ["¿", "¡"];
 
-function startsSentence(line: Passage, index: number, endsPhrase: boolean): boolean {
-  const [beforePrevious, previous, token] = [
-    line.tokens[index - 2],
-    line.tokens[index - 1],
-    line.tokens[index],
-  ];
-  if (!previous || !token || token.gap === "none") return false;
-  if (!isCapitalized(token) && !SENTENCE_STARTS.includes(token.text)) return false;
+/** Whether the full stop, "!" or "?" of the token at `index` ends a sentence. */
+function endsSentence({ tokens, matches, grammar }: Passage, index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (!token || !next || next.gap === "none") return false;
+  if (!isCapitalized(next) && !SENTENCE_STARTS.includes(next.text)) return false;
   // The dot of "p.m." or "20.11." may end the sentence too, and that of "Dr." never does.
-  if (endsPhrase) return previous.hasDot || previous.text === ".";
-  const isOrdinalDot =
-    line.grammar.language.capitalizesNouns &&
-    beforePrevious?.kind === "digits" &&
-    beforePrevious.text.length <= 2;
-  return SENTENCE_ENDS.includes(previous.text) && !isOrdinalDot;
+  const phrase = matches.find(
+    ({ startIndex, endIndex }) => startIndex <= index && index < endIndex,
+  );
+  if (phrase) return phrase.endIndex === index + 1 && (phrase.kind !== "context" || !token.hasDot);
+  const isOrdinal =
+    grammar.language.capitalizesNouns && previous?.kind === "digits" && previous.text.length <= 2;
+  return !token.hasDot && !isOrdinal;
 }
 
 export function splitSentences(line: Passage): Passage[] {
-  const phraseEnds = new Set<number>();
-  const phraseIndexes = new Set<number>();
-  for (const { startIndex, endIndex, kind } of line.matches) {
-    if (kind !== "context") phraseEnds.add(endIndex);
-    for (let index = startIndex + 1; index < endIndex; index += 1) phraseIndexes.add(index);
-  }
   const indexes: number[] = [];
-  for (let index = 1; index < line.tokens.length; index += 1) {
-    if (!phraseIndexes.has(index) && startsSentence(line, index, phraseEnds.has(index)))
-      indexes.push(index);
-  }
+  line.tokens.forEach(({ kind, text, hasDot }, index) => {
+    const isStop = hasDot || (kind === "symbol" && SENTENCE_ENDS.includes(text));
+    if (isStop && endsSentence(line, index)) indexes.push(index + 1);
+  });
   return splitPassage(line, indexes);
 }

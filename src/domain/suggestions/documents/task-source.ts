@@ -1,9 +1,8 @@
-import dayjs, { type Dayjs } from "dayjs";
-
+import type { Clock } from "../phrases/clock";
 import type { TaskPhrase } from "../phrases/select-phrases";
 
-/** What every step of the extraction needs. `today` is the start of the day of `now`. */
-export type Capture = { text: string; now: Dayjs; today: Dayjs };
+/** What every step of the extraction needs. */
+export type Capture = Clock & { text: string };
 
 /** One task as found in a capture. `start` and `end` are offsets into its text. */
 export type TaskSource = {
@@ -12,10 +11,6 @@ export type TaskSource = {
   start: number;
   end: number;
 };
-
-export function createCapture(text: string, now: Date): Capture {
-  return { text, now: dayjs(now), today: dayjs(now).startOf("day") };
-}
 
 export function findDatePhrase(phrases: readonly TaskPhrase[]): TaskPhrase | undefined {
   return phrases.find(({ kind }) => kind === "date");

@@ -35,9 +35,9 @@ export type Lexicon = {
 // A run of letters and digits, which a hyphen may break across lines, or one other character.
 const CHUNK = /[\p{L}\p{M}\d]+(?:-\r?\n\p{Ll}+)?|\S/gu;
 const PIECE = /\d+|\D+/g;
-const PLAIN_WORD = /^[a-z]+$/;
+
 const LETTER = /^\p{L}/u;
-const DIGIT = /\d/;
+const LETTER_BESIDE_DIGIT = /\d\D|\D\d/;
 const NON_ASCII = /[^ -~]/;
 const LINE_BREAK = /\r\n?|\n/g;
 const WRAP_HYPHEN = /-\r?\n/;
@@ -72,47 +72,43 @@ function repairDigits(chunk: string): string {
   return chunk.replace(MISREAD_ONE, "1").replace(MISREAD_ZERO, (match) => match.replace(/o/g, "0"));
 }
 
-function createToken(text: string, sourceText: string, start: number, gap: Gap): Token {
+function getKind(text: string): Token["kind"] {
+  const firstCharacter = text.charAt(0);
+  if (firstCharacter >= "a" && firstCharacter <= "z") return "word";
+  if (firstCharacter >= "0" && firstCharacter <= "9") return "digits";
+  return LETTER.test(text) ? "word" : "symbol";
+}
+
+function createToken(
+  text: string,
+  sourceText: string,
+  start: number,
+  gap: Gap,
+  lexicon: Lexicon,
+): Token {
+  const kind = getKind(text);
+  const number =
+    kind === "digits" ? { value: Number(text), isOrdinal: false } : lexicon.numbers.get(text);
   const end = start + sourceText.length;
-  const number = undefined;
-  return { text, sourceText, start, end, kind: "word", gap, number, month: number, hasDot: false };
+  return {
+    text,
+    sourceText,
+    start,
+    end,
+    kind,
+    gap,
+    number,
+    month: lexicon.months.get(text),
+    hasDot: false,
+  };
 }
 
-/** Splits "3pm" into "3" and "pm". */
-function splitChunk(chunk: string, start: number, gap: Gap, lexicon: Lexicon): Token[] {
-  const foldedChunk = foldText(chunk);
-  const text = lexicon.corrections.get(foldedChunk) ?? foldedChunk;
-  if (!DIGIT.test(text) || text.length !== chunk.length) {
-    return [createToken(text, chunk, start, gap)];
-  }
-  let offset = 0;
-  return (repairDigits(text).match(PIECE) ?? []).map((piece) => {
-    const sourceText = chunk.slice(offset, offset + piece.length);
-    const token = createToken(piece, sourceText, start + offset, offset === 0 ? gap : "none");
-    offset += piece.length;
-    return token;
-  });
-}
-
-function classifyToken(token: Token, lexicon: Lexicon): void {
-  const { text } = token;
-  if (PLAIN_WORD.test(text) || LETTER.test(text)) {
-    token.number = lexicon.numbers.get(text);
-    token.month = lexicon.months.get(text);
-  } else if (DIGIT.test(text)) {
-    token.kind = "digits";
-    token.number = { value: Number(text), isOrdinal: false };
-  } else {
-    token.kind = "symbol";
-  }
-}
-
-/** Adds `token` to the end of `tokens`, or folds it into the tokens that are there. */
+/** Adds `token` to the end of `tokens`, or folds it into the token that is there. */
 function appendToken(tokens: Token[], token: Token, lexicon: Lexicon): void {
-  const previous = tokens[tokens.length - 1];
-  if (!previous || token.gap !== "none") {
+  const previous = token.gap === "none" ? tokens[tokens.length - 1] : undefined;
+  if (!previous) {
     tokens.push(token);
-  } else if (previous.number && !previous.number.isOrdinal && isSuffix(previous, token, lexicon)) {
+  } else if (previous.number?.isOrdinal === false && isSuffix(previous, token, lexicon)) {
     previous.text += token.text;
     previous.number = { value: previous.number.value, isOrdinal: true };
     previous.end = token.end;
@@ -120,10 +116,38 @@ function appendToken(tokens: Token[], token: Token, lexicon: Lexicon): void {
     previous.hasDot = true;
     previous.end = token.end;
   } else if (token.kind === "word" && isWordJoiner(previous, tokens[tokens.length - 2])) {
-    const gap = previous.text === "-" ? "hyphen" : "apostrophe";
-    tokens[tokens.length - 1] = { ...token, gap };
+    tokens[tokens.length - 1] = { ...token, gap: previous.text === "-" ? "hyphen" : "apostrophe" };
   } else {
     tokens.push(token);
+  }
+}
+
+/** Appends "3pm" as "3" and "pm". */
+function appendChunk(
+  tokens: Token[],
+  chunk: string,
+  start: number,
+  gap: Gap,
+  lexicon: Lexicon,
+): void {
+  const foldedChunk = foldText(chunk);
+  const text = lexicon.corrections.get(foldedChunk) ?? foldedChunk;
+  if (!LETTER_BESIDE_DIGIT.test(text)) {
+    appendToken(tokens, createToken(text, chunk, start, gap, lexicon), lexicon);
+    return;
+  }
+  // Folding may change the length, and then only the source can be split by offset.
+  const pieces = (text.length === chunk.length ? repairDigits(text) : chunk).match(PIECE) ?? [];
+  let offset = 0;
+  for (const piece of pieces) {
+    const sourceText = chunk.slice(offset, offset + piece.length);
+    const pieceGap = offset === 0 ? gap : "none";
+    appendToken(
+      tokens,
+      createToken(foldText(piece), sourceText, start + offset, pieceGap, lexicon),
+      lexicon,
+    );
+    offset += piece.length;
   }
 }
 
@@ -165,14 +189,14 @@ function mergeNumberWords(tokens: readonly Token[], lexicon: Lexicon): Token[] {
 export function tokenize(text: string, lexicon: Lexicon): Token[] {
   const tokens: Token[] = [];
   let previousEnd = 0;
-  for (const { 0: chunk, index } of text.matchAll(CHUNK)) {
-    const gap =
-      tokens.length === 0 ? "paragraph" : getWhitespaceGap(text.slice(previousEnd, index));
-    for (const token of splitChunk(chunk, index, gap, lexicon)) {
-      classifyToken(token, lexicon);
-      appendToken(tokens, token, lexicon);
-    }
-    previousEnd = index + chunk.length;
+  for (const chunk of text.match(CHUNK) ?? []) {
+    const start = text.indexOf(chunk, previousEnd);
+    const gap = previousEnd === 0 ? "paragraph" : getWhitespaceGap(text.slice(previousEnd, start));
+    appendChunk(tokens, chunk, start, gap, lexicon);
+    previousEnd = start + chunk.length;
   }
-  return mergeNumberWords(tokens, lexicon);
+  const hasCompoundNumber = tokens.some(
+    (token) => token.number && lexicon.numberPrefixes.has(token.text),
+  );
+  return hasCompoundNumber ? mergeNumberWords(tokens, lexicon) : tokens;
 }

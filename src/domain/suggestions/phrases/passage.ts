@@ -27,7 +27,6 @@ export function createPassage(
 }
 
 export function slicePassage(passage: Passage, startIndex: number, endIndex: number): Passage {
-  if (startIndex === 0 && endIndex === passage.tokens.length) return passage;
   const matches = passage.matches
     .filter((match) => match.startIndex >= startIndex && match.endIndex <= endIndex)
     .map((match) => ({
@@ -40,6 +39,7 @@ export function slicePassage(passage: Passage, startIndex: number, endIndex: num
 
 /** Cuts `passage` before each of the ascending `indexes`. */
 export function splitPassage(passage: Passage, indexes: readonly number[]): Passage[] {
+  if (indexes.length === 0) return [passage];
   return [0, ...indexes].map((startIndex, position) =>
     slicePassage(passage, startIndex, indexes[position] ?? passage.tokens.length),
   );

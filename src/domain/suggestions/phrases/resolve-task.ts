@@ -1,10 +1,11 @@
-import dayjs, { type Dayjs } from "dayjs";
+import type { Dayjs } from "dayjs";
 
 import { DEFAULT_DURATION_MIN, MAX_DURATION_MIN, MIN_DURATION_MIN } from "@/domain/task/task";
 import { toLocalDate } from "@/domain/time/local-date";
 
 import type { Language } from "../languages/language";
-import type { ParseContext, Phrase, PhraseKind, TaskSuggestion } from "../suggestion";
+import type { Phrase, PhraseKind, TaskSuggestion } from "../suggestion";
+import { type Clock, createClock } from "./clock";
 import { hasDateFields, resolveDate } from "./resolve-date";
 import { resolveMinutes, resolveTime } from "./resolve-time";
 import type { TaskPhrase } from "./select-phrases";
@@ -14,6 +15,7 @@ export type TaskValues = Omit<TaskSuggestion, "title" | "notes" | "titleWithoutP
 type ChosenPhrases = Partial<Record<PhraseKind, TaskPhrase>>;
 type Schedule = { date: Dayjs | null; minuteOfDay?: number; length?: number };
 
+const MS_PER_MINUTE = 60_000;
 const SATURDAY = 6;
 const SUNDAY = 0;
 /** "Tonight at 1" is on the next calendar day. */
@@ -59,18 +61,19 @@ function resolveStatedDate({ date, time, recurrence }: ChosenPhrases, today: Day
 function resolveSchedule(
   chosen: ChosenPhrases,
   phrases: readonly TaskPhrase[],
-  now: Dayjs,
+  { now, today, currentMinute }: Clock,
   language: Language,
 ): Schedule {
-  const today = now.startOf("day");
   const date = resolveStatedDate(chosen, today);
   const { time } = chosen;
   if (!time) return { date: date ?? (chosen.recurrence ? today : null) };
   if (time.fields.isFromNow) {
-    const start = now.add(resolveMinutes(time.fields), "minute");
-    return { date: start.startOf("day"), minuteOfDay: start.hour() * 60 + start.minute() };
+    const start = createClock(
+      new Date(now.getTime() + resolveMinutes(time.fields) * MS_PER_MINUTE),
+    );
+    return { date: start.today, minuteOfDay: start.currentMinute };
   }
-  const currentMinute = now.hour() * 60 + now.minute();
+
   const isToday = !date || date.valueOf() === today.valueOf();
   const dayPart =
     chosen.date?.fields.dayPart ??
@@ -107,14 +110,15 @@ function listPhrases(chosen: ChosenPhrases, phrases: readonly TaskPhrase[]): Phr
 /** Turns the phrases of one task, in the order of the text, into its values. */
 export function resolveTask(
   allPhrases: readonly TaskPhrase[],
-  { now, ignoredKinds = [] }: ParseContext,
+  clock: Clock,
   language: Language,
+  ignoredKinds: readonly PhraseKind[] = [],
 ): TaskValues {
   const phrases = allPhrases.filter(
     ({ kind }) => kind === "context" || !ignoredKinds.includes(kind),
   );
   const chosen = choosePhrases(phrases);
-  const { date, minuteOfDay, length } = resolveSchedule(chosen, phrases, dayjs(now), language);
+  const { date, minuteOfDay, length } = resolveSchedule(chosen, phrases, clock, language);
   const { frequency, interval = 1 } = chosen.recurrence?.fields ?? {};
   const dueDate =
     date && toLocalDate((frequency === "weekdays" ? skipWeekend(date) : date).toDate());

@@ -13,7 +13,7 @@ import { resolveDate } from "./resolve-date";
 
 /** How many tokens may stand between a label and its date: "Statement date: ". */
 const MAX_LABEL_DISTANCE = 5;
-const MAX_CORRECTION_LENGTH = 6;
+const MAX_CORRECTION_LENGTH = 10;
 const RECENT_DAY_COUNT = 75;
 const DISTANT_DAY_COUNT = 240;
 
@@ -87,23 +87,20 @@ function applyMove(sentence: Passage, match: PhraseMatch): PhraseMatch {
 }
 
 /** "Monday, no wait, Tuesday" and "move the Monday call to Tuesday" both mean the second. */
-function isCorrected(
-  sentence: Passage,
-  match: PhraseMatch,
-  next: PhraseMatch | undefined,
-): boolean {
-  if (!next || next.startIndex - match.endIndex > MAX_CORRECTION_LENGTH) return false;
+function isCorrected(sentence: Passage, match: PhraseMatch, next: PhraseMatch): boolean {
+  if (next.startIndex - match.endIndex > MAX_CORRECTION_LENGTH) return false;
   if (hasRuleAt(sentence, "rangeTo", next.startIndex - 1) && hasRule(sentence, "moveVerb"))
     return true;
   let index = match.endIndex;
   let hasCorrection = false;
   while (index < next.startIndex) {
     const correctionEnd = matchRuleAt(sentence, "correction", index);
+    const phraseEnd = sentence.matches.find(({ startIndex }) => startIndex === index)?.endIndex;
     const isSkipped =
       sentence.tokens[index]?.kind === "symbol" || hasRuleAt(sentence, "filler", index);
-    if (correctionEnd === undefined && !isSkipped) return false;
+    if ((correctionEnd ?? phraseEnd) === undefined && !isSkipped) return false;
     hasCorrection ||= correctionEnd !== undefined;
-    index = correctionEnd ?? index + 1;
+    index = correctionEnd ?? phraseEnd ?? index + 1;
   }
   return hasCorrection;
 }
@@ -133,12 +130,16 @@ export function selectTaskPhrases(
   today: Dayjs,
   isDocument: boolean,
 ): TaskPhrase[] {
+  if (sentence.matches.length === 0) return [];
   const matches = sentence.matches.map((match) => applyMove(sentence, match));
   const openingHoursIndex = findOpeningHours(sentence, isDocument);
   return matches.flatMap((match, position): TaskPhrase[] => {
     if (match.startIndex >= openingHoursIndex && isWeeklyHours(match)) return [];
-    const next = matches.slice(position + 1, position + 3).find(({ kind }) => kind === match.kind);
-    if (match.kind !== "context" && isCorrected(sentence, match, next)) return [];
+    // In "Monday at 3, no, Tuesday at 4" the replacement is the next phrase but one.
+    const next =
+      matches[position + 1]?.kind === match.kind ? matches[position + 1] : matches[position + 2];
+    if (match.kind !== "context" && next?.kind === match.kind && isCorrected(sentence, match, next))
+      return [];
     if (match.kind !== "date") return [match];
     const date = resolveDate(match.fields, today);
     if (!date || date.valueOf() < today.valueOf()) return [];
