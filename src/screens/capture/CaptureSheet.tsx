@@ -6,14 +6,17 @@ import { useCaptureStore } from "@/hooks/capture-store";
 import { showMessage } from "@/hooks/message-store";
 import { closeSheet, openSheet } from "@/hooks/sheet-store";
 import { useEndCapture } from "@/hooks/use-end-capture";
+import { useIsSpeechUnsupported } from "@/hooks/use-speech-support";
 
 import { CaptureTabBar } from "./CaptureTabBar";
+import { SpeakTab } from "./SpeakTab";
 import { TypeTab } from "./TypeTab";
 
 export function CaptureSheet(): ReactNode {
   const { t } = useTranslation();
   const tab = useCaptureStore((state) => state.tab);
   const endCapture = useEndCapture();
+  const isSpeechUnsupported = useIsSpeechUnsupported();
 
   const cancelCapture = (): void => {
     const draft = useCaptureStore.getState();
@@ -34,8 +37,13 @@ export function CaptureSheet(): ReactNode {
 
   return (
     <Sheet title={t("capture.title")} isTitleHidden onClose={cancelCapture}>
-      <CaptureTabBar selectedTab={tab} onSelect={(tab) => useCaptureStore.setState({ tab })} />
+      <CaptureTabBar
+        selectedTab={tab}
+        unavailableTab={isSpeechUnsupported ? "speak" : undefined}
+        onSelect={(tab) => useCaptureStore.setState({ tab })}
+      />
       {tab === "type" && <TypeTab />}
+      {tab === "speak" && <SpeakTab />}
     </Sheet>
   );
 }

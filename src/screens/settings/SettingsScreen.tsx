@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
@@ -13,7 +14,11 @@ import { SyncSection } from "@/screens/sync/SyncSection";
 import { spacing } from "@/theme";
 
 import { CalendarSection } from "./CalendarSection";
+import { DataSection } from "./DataSection";
 import { PlanningSection } from "./PlanningSection";
+import { PlanSection } from "./PlanSection";
+import { RecognitionSection } from "./RecognitionSection";
+import { SubscriptionSection } from "./SubscriptionSection";
 import { RemindersSection } from "./RemindersSection";
 
 export function SettingsScreen(): ReactNode {
@@ -25,11 +30,21 @@ export function SettingsScreen(): ReactNode {
         <AppText role="heading" variant="title" style={styles.title}>
           {t("common.tabs.settings")}
         </AppText>
+        <PlanSection />
         <PlanningSection />
         <CalendarSection />
         <RemindersSection />
         <SyncSection />
+        <RecognitionSection />
+        <DataSection />
+        <SubscriptionSection />
         <Section title={t("settings.about")}>
+          <ListRow
+            icon="lock-closed-outline"
+            label={t("privacy.title")}
+            isLink
+            onPress={() => router.push("/privacy")}
+          />
           <ListRow icon="leaf-outline" label={t("settings.version")} value={appVersion} />
         </Section>
       </ScrollView>
