@@ -34,6 +34,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    "./plugins/without-push-capabilities",
     ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
