@@ -68,6 +68,16 @@ const config: ExpoConfig = {
     "expo-apple-authentication",
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
     "./plugins/with-local-notifications",
+    [
+      "expo-image-picker",
+      {
+        cameraPermission:
+          "Fernday photographs a page to read its tasks. The photo stays on this device and is deleted afterwards.",
+        photosPermission:
+          "Fernday reads tasks from the photos that you choose. They stay on this device.",
+      },
+    ],
+    "./plugins/with-tesseract-data",
     "./plugins/with-storage-limit",
     "./plugins/with-widgets",
     "./plugins/with-app-intents",

@@ -5,11 +5,13 @@ import { registerApp } from "@/register-app";
 import type { Scenario } from "./scenario";
 import { syncScenarios } from "./scenarios/sync-scenarios";
 import { plannerScenarios } from "./scenarios/planner-scenarios";
+import { scanScenarios } from "./scenarios/scan-scenarios";
 import { taskScenarios } from "./scenarios/task-scenarios";
 import { voiceScenarios } from "./scenarios/voice-scenarios";
 
 const SCENARIOS: Record<string, Scenario> = {
   ...taskScenarios,
+  ...scanScenarios,
   ...plannerScenarios,
   ...syncScenarios,
   ...voiceScenarios,

@@ -16,6 +16,7 @@ import { createPreviewSyncServices } from "./preview-sync-services";
 import { PreviewDateTimePicker } from "./PreviewDateTimePicker";
 import { ScriptedSpeechRecognizer } from "./ScriptedSpeechRecognizer";
 import { PreviewStyledTextInput } from "./PreviewStyledTextInput";
+import { createPreviewScanServices } from "./scan/create-preview-scan-services";
 
 const previewSecureStore: SecureStore = {
   getItem: (key) => AsyncStorage.getItem(`secure:${key}`),
@@ -42,6 +43,7 @@ export function createPreviewServices(): Services {
     getDeviceLocale,
     showDialog: showPreviewDialog,
     playHaptic: () => undefined,
+    scan: createPreviewScanServices(),
     notifications: Object.assign(new FakeNotifications(), { permission: "granted" as const }),
     textFiles: previewTextFiles,
     openSystemSettings: () =>

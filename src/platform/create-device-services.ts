@@ -15,6 +15,7 @@ import { playHaptic } from "./haptics";
 import { createDeviceNotifications } from "./notifications";
 import { deviceTextFiles } from "./text-files";
 import { deviceIdentityProvider } from "./identity/identity-provider";
+import { deviceScanServices } from "./scan/scan-services";
 import { deviceSecureStore } from "./secure-store";
 import { createSharedStore } from "./shared-store";
 import { deviceSpeechRecognizer } from "./speech-recognizer";
@@ -38,6 +39,7 @@ export function createDeviceServices(): Services {
     getDeviceLocale,
     showDialog,
     playHaptic,
+    scan: deviceScanServices,
     notifications: createDeviceNotifications(getDeviceLocale),
     textFiles: deviceTextFiles,
     openSystemSettings: openSettings,

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { DeviceLocale } from "@/lib/services/device-locale";
 import type { Services } from "@/lib/services/services";
 
+import { createFakeScanServices } from "../fakes/create-fake-scan-services";
 import { FakeCalendarReader } from "../fakes/FakeCalendarReader";
 import { FakeBillingService } from "../../dev/FakeBillingService";
 import { FakeConnectivity } from "../fakes/FakeConnectivity";
@@ -39,6 +40,7 @@ export function createFakeServices() {
     identityProvider: new FakeIdentityProvider(),
     connectivity: new FakeConnectivity(),
     showDialog: dialogs.show,
+    scan: createFakeScanServices(),
     notifications: new FakeNotifications(),
     textFiles: new FakeTextFiles(),
     calendarReader: new FakeCalendarReader(),

@@ -1,4 +1,5 @@
 require("react-native-gesture-handler/jestSetup");
+require("@shopify/react-native-skia/jestSetup");
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 // expo-router's test library installs this mock, which the bottom sheet cannot run on.
@@ -6,6 +7,10 @@ jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
+// The test renderer has no native views, and the bottom sheet warns when it finds no handle.
+jest
+  .spyOn(require("react-native/Libraries/ReactNative/RendererProxy"), "findNodeHandle")
+  .mockReturnValue(1);
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   useFonts: () => [true, null],

@@ -10,6 +10,7 @@ import type { PlayHaptic } from "./haptics";
 import type { IdentityProvider } from "./identity-provider";
 import type { KeyValueStore } from "./key-value-store";
 import type { Notifications } from "./notifications";
+import type { ScanServices } from "./scan-services";
 import type { SecureStore } from "./secure-store";
 import type { SharedStore } from "./shared-store";
 import type { TextFiles } from "./text-files";
@@ -34,6 +35,7 @@ export type Services = {
   connectivity: Connectivity;
   showDialog: ShowDialog;
   playHaptic: PlayHaptic;
+  scan: ScanServices;
   notifications: Notifications;
   textFiles: TextFiles;
   calendarReader: CalendarReader;

@@ -9,6 +9,7 @@ import { useSheetStore } from "@/hooks/sheet-store";
 import { useEntitlementRefresh } from "@/hooks/use-entitlement";
 import { useReminderEffects } from "@/hooks/use-reminders";
 import { useSharedStoreRefresh } from "@/hooks/use-shared-store-refresh";
+import { useScanPurge } from "@/hooks/use-scan-purge";
 import { useColors } from "@/hooks/use-theme";
 
 import { SheetHost } from "./SheetHost";
@@ -18,6 +19,7 @@ export function RootNavigator(): ReactNode {
   useEntitlementRefresh();
   useSharedStoreRefresh();
   useReminderEffects();
+  useScanPurge();
   const isMotionReduced = useReducedMotion();
   const isBehindSheet = useSheetStore((state) => state.mountedSheetCount > 0);
 
