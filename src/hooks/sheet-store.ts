@@ -3,7 +3,8 @@ import { create } from "zustand";
 /** The sheets that any screen can open. They are shown by SheetHost, one at a time. */
 type AppSheet =
   | { kind: "capture" }
-  | { kind: "findTime"; taskId: string }
+  /** With `isNewTask`, Today then turns to the chosen day, so that the saved task is visible. */
+  | { kind: "findTime"; taskId: string; isNewTask?: boolean }
   /** Places the missed tasks, or with `taskIds` those tasks. */
   | { kind: "reshuffle"; taskIds?: readonly string[] };
 

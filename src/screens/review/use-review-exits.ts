@@ -29,7 +29,8 @@ type ReviewExits = {
 function openFindTime(tasks: readonly Task[]): void {
   const [firstTask] = tasks;
   const taskIds = tasks.filter((task) => task.scheduledStart === null).map((task) => task.id);
-  if (firstTask && tasks.length === 1) openSheet({ kind: "findTime", taskId: firstTask.id });
+  if (firstTask && tasks.length === 1)
+    openSheet({ kind: "findTime", taskId: firstTask.id, isNewTask: true });
   else if (taskIds.length > 0) openSheet({ kind: "reshuffle", taskIds });
 }
 

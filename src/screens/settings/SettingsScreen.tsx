@@ -15,6 +15,7 @@ import { spacing } from "@/theme";
 
 import { CalendarSection } from "./CalendarSection";
 import { DataSection } from "./DataSection";
+import { CalendarSection } from "./CalendarSection";
 import { PlanningSection } from "./PlanningSection";
 import { PlanSection } from "./PlanSection";
 import { RecognitionSection } from "./RecognitionSection";
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactNode {
           {t("common.tabs.settings")}
         </AppText>
         <PlanSection />
+        <CalendarSection />
         <PlanningSection />
         <CalendarSection />
         <RemindersSection />
