@@ -6,11 +6,13 @@ import type { Scenario } from "./scenario";
 import { syncScenarios } from "./scenarios/sync-scenarios";
 import { plannerScenarios } from "./scenarios/planner-scenarios";
 import { scanScenarios } from "./scenarios/scan-scenarios";
+import { planningScenarios } from "./scenarios/planning-scenarios";
 import { taskScenarios } from "./scenarios/task-scenarios";
 import { voiceScenarios } from "./scenarios/voice-scenarios";
 
 const SCENARIOS: Record<string, Scenario> = {
   ...taskScenarios,
+  ...planningScenarios,
   ...scanScenarios,
   ...plannerScenarios,
   ...syncScenarios,
