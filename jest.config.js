@@ -8,6 +8,10 @@ const MODULE_NAMES = {
   "^@/(.*)$": "<rootDir>/src/$1",
   // Jest 29 misreads the two wildcard patterns in chrono-node's export map.
   "^chrono-node/(\\w+)$": "<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1",
+  // Metro reads the source of these two. Their worklets do not compile from the CommonJS builds.
+  "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
+  "^react-native-gesture-handler/(ReanimatedSwipeable)$":
+    "<rootDir>/node_modules/react-native-gesture-handler/src/components/$1",
 };
 
 function createNativeProject(platform) {

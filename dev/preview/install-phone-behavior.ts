@@ -7,7 +7,7 @@ const PHONE_CONTROL_CSS = `
   div:has(> input[role="switch"]) { width: 51px !important; height: 31px !important; }
   div:has(> input[role="switch"]) > :nth-child(1) { height: 100%; border-radius: 16px !important; }
   div:has(> input[role="switch"]) > :nth-child(2) {
-    width: 27px !important; height: 27px !important; margin-left: 2px; background: white !important;
+    width: 27px !important; height: 27px !important; margin: 2px 0 0 2px; background: white !important;
   }
   div:has(> input[role="switch"]:checked) > :nth-child(2) { margin-left: -29px !important; }
 `;

@@ -63,9 +63,12 @@ export function Sheet({
   });
 
   useEffect(() => {
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
     const unregisterSheet = registerMountedSheet();
     return () => {
+      // Without this, a sheet that is unmounted before its first layout stays on screen.
+      modal?.dismiss();
       unregisterSheet();
       Keyboard.dismiss();
     };

@@ -11,6 +11,9 @@ jest.mock("react-native-keyboard-controller", () =>
 jest
   .spyOn(require("react-native/Libraries/ReactNative/RendererProxy"), "findNodeHandle")
   .mockReturnValue(1);
+require("react-native").Dimensions.set({
+  window: { width: 390, height: 844, scale: 3, fontScale: 1 },
+});
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   useFonts: () => [true, null],

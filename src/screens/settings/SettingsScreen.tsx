@@ -13,7 +13,6 @@ import { useServices } from "@/hooks/use-runtime";
 import { SyncSection } from "@/screens/sync/SyncSection";
 import { spacing } from "@/theme";
 
-import { CalendarSection } from "./CalendarSection";
 import { DataSection } from "./DataSection";
 import { CalendarSection } from "./CalendarSection";
 import { PlanningSection } from "./PlanningSection";
@@ -32,7 +31,6 @@ export function SettingsScreen(): ReactNode {
           {t("common.tabs.settings")}
         </AppText>
         <PlanSection />
-        <CalendarSection />
         <PlanningSection />
         <CalendarSection />
         <RemindersSection />
