@@ -84,10 +84,6 @@ export function deletePage(pageIndex: number): () => void {
   };
 }
 
-export function dismissProblems(): void {
-  useScanStore.setState({ problems: [] });
-}
-
 /** Stops the current job. The pages that it has added stay. */
 export function cancelScanJob(): void {
   const { jobController, pdfChoice } = useScanStore.getState();

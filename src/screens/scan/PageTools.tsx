@@ -1,0 +1,134 @@
+import Slider from "@react-native-community/slider";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Chip, ChipGroup } from "@/components/Chip";
+import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { LIGHTING_RANGES, NO_EDITS, rotatePage } from "@/domain/scan/page-edits";
+import { showMessage } from "@/hooks/message-store";
+import { deletePage, editPage, updatePage } from "@/hooks/scan-store";
+import { useColors } from "@/hooks/use-theme";
+import type { ScanPage } from "@/lib/scan/scan-page";
+import { sizes, spacing } from "@/theme";
+
+const LIGHTING_STEP = 0.02;
+const LIGHTING_ICONS = { brightness: "sunny-outline", contrast: "contrast-outline" } as const;
+
+function LightingSlider({
+  page,
+  field,
+}: {
+  page: ScanPage;
+  field: "brightness" | "contrast";
+}): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { min, max } = LIGHTING_RANGES[field];
+  const value = page.edits[field];
+  return (
+    <View style={styles.sliderRow}>
+      <View aria-hidden style={styles.sliderLabel}>
+        <Icon name={LIGHTING_ICONS[field]} size={18} color="textSecondary" />
+        <AppText variant="callout" color="textSecondary">
+          {t(`scan.${field}`)}
+        </AppText>
+      </View>
+      <Slider
+        aria-label={t(`scan.${field}`)}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round((100 * (value - min)) / (max - min))}
+        minimumValue={min}
+        maximumValue={max}
+        step={LIGHTING_STEP}
+        value={value}
+        tapToSeek
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.borderStrong}
+        thumbTintColor={colors.primary}
+        onValueChange={(changedValue) => editPage(page.id, { [field]: changedValue })}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+type PageToolsProps = {
+  page: ScanPage;
+  pageIndex: number;
+  isCropping: boolean;
+  onToggleCrop: () => void;
+};
+
+export function PageTools({
+  page,
+  pageIndex,
+  isCropping,
+  onToggleCrop,
+}: PageToolsProps): ReactNode {
+  const { t } = useTranslation();
+  const offerUndo = (text: string, undo: () => void): void =>
+    showMessage({ text, action: { label: t("common.undo"), onPress: undo } });
+
+  const resetPage = (): void => {
+    if (page.edits === NO_EDITS) return;
+    updatePage(page.id, () => ({ edits: NO_EDITS }));
+    offerUndo(t("scan.pageReset"), () => editPage(page.id, page.edits));
+  };
+
+  return (
+    <View>
+      <View style={styles.toolRow}>
+        <View style={styles.chips}>
+          <ChipGroup>
+            <Chip
+              label={t("scan.crop")}
+              icon="crop"
+              isSelected={isCropping}
+              isMultiSelect
+              onPress={onToggleCrop}
+            />
+            <Chip
+              label={t("scan.rotate")}
+              icon="refresh"
+              onPress={() => editPage(page.id, rotatePage(page.edits))}
+            />
+            <Chip label={t("scan.reset")} icon="arrow-undo-outline" onPress={resetPage} />
+          </ChipGroup>
+        </View>
+        <IconButton
+          icon="trash-outline"
+          label={t("scan.deletePage")}
+          color="error"
+          onPress={() =>
+            offerUndo(t("scan.pageDeleted", { pageNumber: pageIndex + 1 }), deletePage(pageIndex))
+          }
+        />
+      </View>
+      <LightingSlider page={page} field="brightness" />
+      <LightingSlider page={page} field="contrast" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xs },
+  chips: { flex: 1 },
+  sliderRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  sliderLabel: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minWidth: 108,
+    paddingLeft: spacing.xs,
+  },
+  slider: { flexGrow: 1, flexBasis: 150, height: sizes.touchTarget },
+});
