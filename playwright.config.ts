@@ -41,7 +41,7 @@ export default defineConfig({
     locale: "en-GB",
     timezoneId: "Europe/London",
     actionTimeout: 30_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), env: { ...process.env, LANGUAGE: "en_GB" } },
   },
   projects: [
     { name: "e2e", testDir: "test/e2e" },

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { useColors } from "@/hooks/use-theme";
@@ -8,23 +8,13 @@ import type { StyledTextInputProps } from "@/lib/services/styled-text-input";
 /** A browser's text area cannot style parts of its text, so the styled copy lies behind it. */
 export function PreviewStyledTextInput({
   children,
-  autoFocus,
   style,
   ...inputProps
 }: StyledTextInputProps): ReactNode {
   const colors = useColors();
-  const containerRef = useRef<HTMLDivElement>(null);
-  // The browser's own autofocus scrolls the page to the sheet, which is still sliding in.
-  useEffect(() => {
-    if (autoFocus) containerRef.current?.querySelector("textarea")?.focus({ preventScroll: true });
-  }, [autoFocus]);
-
   const { maxHeight, ...textStyle } = StyleSheet.flatten(style);
   return (
-    <div
-      ref={containerRef}
-      style={{ maxHeight: Number(maxHeight), overflowY: "auto", caretColor: colors.primary }}
-    >
+    <div style={{ maxHeight: Number(maxHeight), overflowY: "auto", caretColor: colors.primary }}>
       <View>
         <Text aria-hidden style={textStyle}>
           {children}{" "}

@@ -12,11 +12,19 @@ const PHONE_CONTROL_CSS = `
   div:has(> input[role="switch"]:checked) > :nth-child(2) { margin-left: -29px !important; }
 `;
 
+/** To show a focused input, a browser also scrolls clipped views, such as the one around a sheet. */
+function resetClippedScroll({ target }: Event): void {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === "hidden") {
+    target.scrollTo(0, 0);
+  }
+}
+
 /** Makes the browser's controls behave as a phone's do. */
 export function installPhoneBehavior(): void {
   const styleElement = document.createElement("style");
   styleElement.textContent = PHONE_CONTROL_CSS;
   document.head.append(styleElement);
+  document.addEventListener("scroll", resetClippedScroll, { capture: true });
 
   // BottomSheetTextInput calls this function on blur, and react-native-web lacks it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });

@@ -15,7 +15,7 @@ import { useColors } from "@/hooks/use-theme";
 import { SheetHost } from "./SheetHost";
 
 export function RootNavigator(): ReactNode {
-  const { background } = useColors();
+  const { background, border } = useColors();
   useEntitlementRefresh();
   useSharedStoreRefresh();
   useReminderEffects();
@@ -24,7 +24,9 @@ export function RootNavigator(): ReactNode {
   const isBehindSheet = useSheetStore((state) => state.mountedSheetCount > 0);
 
   return (
-    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+    <ThemeProvider
+      value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background, border } }}
+    >
       <BottomSheetModalProvider>
         <View aria-hidden={isBehindSheet} collapsable={false} style={layoutStyles.fill}>
           <Stack

@@ -56,7 +56,6 @@ export function TabNavigator(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   bar: {
     paddingTop: spacing.xs / 2,
-    borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
   label: { fontFamily: fonts.semibold, fontWeight: "normal", fontSize: 11, lineHeight: 14 },

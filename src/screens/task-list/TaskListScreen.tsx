@@ -37,7 +37,8 @@ export function TaskListScreen(): ReactNode {
 
   const filteredTasks = useMemo(() => filterTasks(tasks, filter, now), [tasks, filter, now]);
   const matchingTasks = searchTasks(filteredTasks, query);
-  const items = filter === "done" ? matchingTasks : insertDueGroups(matchingTasks, today);
+  const hasDueGroups = filter === "open" || filter === "scheduled";
+  const items = hasDueGroups ? insertDueGroups(matchingTasks, today) : matchingTasks;
 
   return (
     <Screen>
@@ -98,16 +99,18 @@ function GroupHeading({ group }: { group: DueGroup }): ReactNode {
 function ReshuffleOffer({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Banner
-      tone="error"
-      icon="time-outline"
-      text={t("reshuffle.missed", { count })}
-      action={{
-        label: t("reshuffle.title"),
-        icon: "shuffle",
-        onPress: () => openSheet({ kind: "reshuffle" }),
-      }}
-    />
+    <View style={styles.offer}>
+      <Banner
+        tone="error"
+        icon="time-outline"
+        text={t("reshuffle.missed", { count })}
+        action={{
+          label: t("reshuffle.title"),
+          icon: "shuffle",
+          onPress: () => openSheet({ kind: "reshuffle" }),
+        }}
+      />
+    </View>
   );
 }
 
@@ -136,6 +139,7 @@ function EmptyList({
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
   title: { paddingHorizontal: spacing.xs },
+  offer: { paddingBottom: spacing.md },
   list: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: FLOATING_BAR_CLEARANCE },
   groupHeading: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm, paddingBottom: 6 },
 });
