@@ -7,7 +7,10 @@ import type { Interval } from "@/domain/time/interval";
 export type BusyInterval = Interval & { title: string };
 
 type BusySources = {
-  tasks: readonly Task[];
+  tasks: readonly Pick<
+    Task,
+    "id" | "title" | "scheduledStart" | "durationMin" | "completedAt" | "deletedAt"
+  >[];
   events: readonly CalendarEvent[];
   /** The tasks that are being placed, whose own blocks are not busy. */
   excludedTaskIds?: readonly string[];

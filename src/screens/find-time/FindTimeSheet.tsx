@@ -7,6 +7,8 @@ import { EmptyState } from "@/components/EmptyState";
 import { ManualTimePicker } from "@/components/ManualTimePicker";
 import { Sheet } from "@/components/Sheet";
 import { getScheduledInterval, isTaskActive } from "@/domain/task/task-status";
+import { toLocalDate } from "@/domain/time/local-date";
+import { selectDate } from "@/hooks/selected-date-store";
 import { useFormatters } from "@/hooks/use-locale";
 import { useNow, useToday } from "@/hooks/use-now";
 import { useTaskActions } from "@/hooks/use-task-actions";
@@ -14,9 +16,9 @@ import { useTask } from "@/hooks/use-tasks";
 
 import { SlotList } from "./SlotList";
 
-type FindTimeSheetProps = { taskId: string; onClose: () => void };
+type FindTimeSheetProps = { taskId: string; isNewTask?: boolean; onClose: () => void };
 
-export function FindTimeSheet({ taskId, onClose }: FindTimeSheetProps): ReactNode {
+export function FindTimeSheet({ taskId, isNewTask, onClose }: FindTimeSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatRelativeDate } = useFormatters();
   const { scheduleTask } = useTaskActions();
@@ -40,9 +42,14 @@ export function FindTimeSheet({ taskId, onClose }: FindTimeSheetProps): ReactNod
     // A second write would change nothing, and its Undo would replace the one that works.
     if (isSaving.current) return;
     isSaving.current = true;
-    if (await scheduleTask(task, start)) return onClose();
-    isSaving.current = false;
-    setHasSaveFailed(true);
+    const isSaved = await scheduleTask(task, start);
+    if (isSaved) {
+      if (isNewTask) selectDate(toLocalDate(start), today);
+      onClose();
+    } else {
+      isSaving.current = false;
+      setHasSaveFailed(true);
+    }
   };
 
   const block = getScheduledInterval(task);

@@ -1,0 +1,73 @@
+import { SLOT_STEP_MIN } from "@/domain/scheduling/find-free-slots";
+
+import { GRID_TOP_PADDING } from "../grid/use-grid-metrics";
+
+const SCROLL_ZONE_HEIGHT = 56;
+const MAX_SCROLL_POINTS_PER_MS = 0.6;
+
+/** "place" drags an unscheduled task onto the timeline. */
+export type DragMode = "move" | "resize" | "place";
+
+/** In window coordinates. */
+export type Point = { x: number; y: number };
+export type Frame = Point & { width: number; height: number };
+
+/**
+ * A drag changes one value, in minutes: the duration for "resize", and otherwise the start, counted
+ * from the start of the day.
+ */
+export type DragGeometry = {
+  mode: DragMode;
+  /** The value before the drag, or for "place" the value when the pointer is at 00:00. */
+  originMin: number;
+  originPointerY: number;
+  originScrollY: number;
+  minValue: number;
+  maxValue: number;
+  pointsPerMinute: number;
+};
+
+export function snapMinutes(minutes: number): number {
+  "worklet";
+  return Math.round(minutes / SLOT_STEP_MIN) * SLOT_STEP_MIN;
+}
+
+function isInsideFrame({ x, y }: Point, frame: Frame): boolean {
+  "worklet";
+  return x >= frame.x && x <= frame.x + frame.width && y >= frame.y && y <= frame.y + frame.height;
+}
+
+/** Null while an unscheduled task is outside the timeline. */
+export function getDragValue(
+  geometry: DragGeometry,
+  pointer: Point,
+  scrollY: number,
+  viewport: Frame,
+): number | null {
+  "worklet";
+  const isPlacing = geometry.mode === "place";
+  if (isPlacing && !isInsideFrame(pointer, viewport)) return null;
+  const originY = isPlacing
+    ? viewport.y + GRID_TOP_PADDING
+    : geometry.originPointerY + geometry.originScrollY;
+  const minutes = geometry.originMin + (pointer.y + scrollY - originY) / geometry.pointsPerMinute;
+  return Math.min(Math.max(snapMinutes(minutes), geometry.minValue), geometry.maxValue);
+}
+
+/** Points a millisecond, negative upwards. It grows as the pointer nears the viewport's edge. */
+export function getScrollSpeed(geometry: DragGeometry, pointer: Point, viewport: Frame): number {
+  "worklet";
+  if (viewport.height === 0) return 0;
+  const isPlacing = geometry.mode === "place";
+  if (isPlacing && !isInsideFrame(pointer, viewport)) return 0;
+
+  const zoneHeight = Math.min(SCROLL_ZONE_HEIGHT, viewport.height / 4);
+  const topDepth = viewport.y + zoneHeight - pointer.y;
+  const bottomDepth = pointer.y - (viewport.y + viewport.height - zoneHeight);
+  const direction = topDepth > 0 ? -1 : 1;
+  const depth = Math.max(topDepth, bottomDepth, 0);
+  // A block that is lifted near an edge must not start the scroll until it moves towards it.
+  const travel = isPlacing ? depth : (pointer.y - geometry.originPointerY) * direction;
+  const intensity = Math.min(Math.max(Math.min(depth, travel), 0) / zoneHeight, 1);
+  return intensity === 0 ? 0 : direction * intensity * MAX_SCROLL_POINTS_PER_MS;
+}

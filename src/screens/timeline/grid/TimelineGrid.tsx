@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, { useAnimatedScrollHandler } from "react-native-reanimated";
+
+import { FLOATING_BAR_CLEARANCE } from "@/components/FloatingBar";
+import { layoutStyles } from "@/components/layout-styles";
+import type { DeviceCalendar } from "@/domain/calendar/calendar-event";
+import {
+  getMinuteOfDay,
+  type EventConflict,
+  type TimelineEntry,
+} from "@/domain/scheduling/timeline-entries";
+import type { Interval } from "@/domain/time/interval";
+import { useNow } from "@/hooks/use-now";
+import { spacing } from "@/theme";
+
+import { useDragController, useDragStore } from "../drag/drag-context";
+import { DropPreview } from "../drag/DropPreview";
+import { BlockLayer } from "./BlockLayer";
+import { FreeTimeTarget } from "./FreeTimeTarget";
+import { HourLines } from "./HourLines";
+import { NowLine } from "./NowLine";
+import { GRID_TOP_PADDING, useGridMetrics } from "./use-grid-metrics";
+import { useTimelineScroll } from "./use-timeline-scroll";
+
+/** Within this many minutes of an hour, the current time covers that hour's label. */
+const LABEL_CLEARANCE_MIN = 15;
+
+type TimelineGridProps = {
+  day: Interval;
+  entries: readonly TimelineEntry[];
+  conflicts: readonly EventConflict[];
+  calendars: readonly DeviceCalendar[];
+};
+
+export function TimelineGrid({ day, entries, conflicts, calendars }: TimelineGridProps): ReactNode {
+  const now = useNow();
+  const { pointsPerMinute, gutterWidth } = useGridMetrics();
+  const { scrollRef, scrollY } = useDragController();
+  const session = useDragStore((state) => state.session);
+  const [size, setSize] = useState({ width: useWindowDimensions().width, height: 0 });
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollY.set(contentOffset.y);
+  });
+  useTimelineScroll(day, entries, size.height);
+
+  const gridHeight = getMinuteOfDay(day.end, day) * pointsPerMinute;
+  const blockAreaWidth = size.width - gutterWidth - spacing.md;
+  const nowMin = now >= day.start && now < day.end ? getMinuteOfDay(now, day) : null;
+  const nearestHourIndex = Math.round((nowMin ?? 0) / 60);
+  const isLabelCovered =
+    nowMin !== null && Math.abs(nowMin - nearestHourIndex * 60) < LABEL_CLEARANCE_MIN;
+
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      testID="timeline"
+      onScroll={handleScroll}
+      scrollEventThrottle={16}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={layoutStyles.fill}
+      contentContainerStyle={styles.content}
+    >
+      <View style={{ height: gridHeight }}>
+        <HourLines day={day} coveredHourIndex={isLabelCovered ? nearestHourIndex : null} />
+        <FreeTimeTarget day={day} entries={entries} />
+        <View style={[styles.blockArea, { left: gutterWidth + 4, width: blockAreaWidth }]}>
+          <BlockLayer
+            entries={entries}
+            conflicts={conflicts}
+            calendars={calendars}
+            width={blockAreaWidth}
+          />
+          {session && (
+            <DropPreview
+              session={session}
+              day={day}
+              contentHeight={GRID_TOP_PADDING + gridHeight + FLOATING_BAR_CLEARANCE}
+            />
+          )}
+        </View>
+        {nowMin !== null && <NowLine minuteOfDay={nowMin} />}
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: GRID_TOP_PADDING, paddingBottom: FLOATING_BAR_CLEARANCE },
+  blockArea: { position: "absolute", top: 0, bottom: 0, pointerEvents: "box-none" },
+});

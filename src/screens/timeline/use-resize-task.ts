@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+
+import { MAX_DURATION_MIN, MIN_DURATION_MIN, type Task } from "@/domain/task/task";
+import { useFormatters } from "@/hooks/use-locale";
+import { useTaskActions } from "@/hooks/use-task-actions";
+
+/** The returned function sets a duration, clamped to its limits, and offers Undo. */
+export function useResizeTask(): (task: Task, durationMin: number) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const { applyEdits } = useTaskActions();
+  return (task, requestedMin) => {
+    const durationMin = Math.min(Math.max(requestedMin, MIN_DURATION_MIN), MAX_DURATION_MIN);
+    return applyEdits(
+      [{ id: task.id, changes: { durationMin } }],
+      t("timeline.resized", { duration: formatDuration(durationMin) }),
+    );
+  };
+}
