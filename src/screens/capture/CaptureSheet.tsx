@@ -10,6 +10,7 @@ import { useIsSpeechUnsupported } from "@/hooks/use-speech-support";
 
 import { CaptureTabBar } from "./CaptureTabBar";
 import { SpeakTab } from "./SpeakTab";
+import { ScanTab } from "./ScanTab";
 import { TypeTab } from "./TypeTab";
 
 export function CaptureSheet(): ReactNode {
@@ -43,6 +44,7 @@ export function CaptureSheet(): ReactNode {
         onSelect={(tab) => useCaptureStore.setState({ tab })}
       />
       {tab === "type" && <TypeTab />}
+      {tab === "scan" && <ScanTab />}
       {tab === "speak" && <SpeakTab />}
     </Sheet>
   );
