@@ -2,10 +2,14 @@ import type { GrammarRuleName } from "../grammar/grammar";
 import { hasRule, hasRuleAt } from "../phrases/passage";
 import { buildTitle, shortenTitle } from "./build-title";
 import type { Statement } from "./read-statements";
+import { findDatePhrase } from "./task-source";
 import { listContentWords } from "./words";
 
 /** How many statements before "Date: 12 May" may say what happens then. */
 const MAX_TOPIC_DISTANCE = 6;
+const MAX_ROW_COUNT = 12;
+/** "Payable without deduction" names no payee either. */
+const MAX_PAYMENT_TERMS_WORD_COUNT = 2;
 const LABEL_RULES: readonly GrammarRuleName[] = ["fieldLabel", "deadlineCue"];
 const GENERIC_RULES: readonly GrammarRuleName[] = [
   ...LABEL_RULES,
@@ -16,24 +20,65 @@ const GENERIC_RULES: readonly GrammarRuleName[] = [
 
 /** "Payment due" and "Your next appointment" do not say whose. */
 export function isGeneric({ passage }: Statement): boolean {
-  return listContentWords(passage, GENERIC_RULES).length === 0;
+  const wordCount = listContentWords(passage, GENERIC_RULES).length;
+  const isPaymentLabel =
+    hasRuleAt(passage, "paymentWord", 0) && passage.tokens.at(-1)?.text !== ".";
+  return wordCount <= (isPaymentLabel ? MAX_PAYMENT_TERMS_WORD_COUNT : 0);
 }
 
 function isLabelOnly({ passage }: Statement): boolean {
   return listContentWords(passage, LABEL_RULES).length === 0 && !hasRule(passage, "eventWord");
 }
 
-function findTopic(statements: readonly Statement[], index: number): Statement | undefined {
+function isDateCell(statement: Statement | undefined): boolean {
+  return (
+    statement !== undefined &&
+    findDatePhrase(statement.phrases) !== undefined &&
+    isLabelOnly(statement)
+  );
+}
+
+/**
+ * Text recognition may return a table column by column. A run of bare dates then belongs to as
+ * many lines under the column heading before it, or else to the lines after it.
+ */
+function findRowOfDateCell(statements: readonly Statement[], index: number): Statement | undefined {
+  let [startIndex, endIndex] = [index, index + 1];
+  while (index - startIndex < MAX_ROW_COUNT && isDateCell(statements[startIndex - 1]))
+    startIndex -= 1;
+  while (endIndex - index < MAX_ROW_COUNT && isDateCell(statements[endIndex])) endIndex += 1;
+  const rowCount = endIndex - startIndex;
+  const isHeading = (statement: Statement | undefined): boolean =>
+    statement !== undefined && isLabelOnly(statement);
+  if (rowCount < 2 || !isHeading(statements[startIndex - 1])) return undefined;
+  const isDateLast = isHeading(statements[startIndex - rowCount - 2]);
+  const row = statements[isDateLast ? index - rowCount - 1 : index + rowCount + 1];
+  return isHeading(row) ? undefined : row;
+}
+
+function findTopic(
+  statements: readonly Statement[],
+  index: number,
+  { line, phrases }: Statement,
+): Statement | undefined {
+  const row = findRowOfDateCell(statements, index);
+  if (row) return row;
   const earlierStatements = statements
     .slice(Math.max(0, index - MAX_TOPIC_DISTANCE), index)
     .filter((statement) => !isLabelOnly(statement) && !hasRuleAt(statement.passage, "greeting", 0));
   const previous = earlierStatements.at(-1);
-  const { line } = statements[index] ?? {};
   if (previous?.line === line) return previous;
-  const ruleName = statements[index]?.phrases.some(({ isDeadline }) => isDeadline)
-    ? "paymentWord"
-    : "eventWord";
-  return earlierStatements.findLast(({ passage }) => hasRule(passage, ruleName)) ?? previous;
+  const isDeadline = phrases.some((phrase) => phrase.isDeadline);
+  const isBlockHeading =
+    previous?.line.startsParagraph &&
+    !line.startsParagraph &&
+    !previous.line.tokens.some(({ text }) => text === ":");
+  if (isBlockHeading && !isDeadline) return previous;
+  return (
+    earlierStatements.findLast(({ passage }) =>
+      hasRule(passage, isDeadline ? "paymentWord" : "eventWord"),
+    ) ?? previous
+  );
 }
 
 /**
@@ -47,12 +92,15 @@ export function buildStatementTitle(
 ): string {
   const [sender, statement] = [statements[0], statements[index]];
   if (!sender || !statement) throw new RangeError(`index ${index} is out of range for statements`);
-  const getTitle = ({ passage, phrases }: Statement): string => buildTitle(text, passage, phrases);
+  // Another statement's dates are not this task's, so its title keeps none of them.
+  const getTitle = ({ passage, phrases }: Statement): string =>
+    buildTitle(text, passage, passage === statement.passage ? phrases : passage.matches);
   if (statement.isListItem) return getTitle(statement);
   const refersBack =
     statements[index - 1]?.line === statement.line && hasRuleAt(statement.passage, "pronoun", 0);
   const topic =
-    (refersBack || isLabelOnly(statement) ? findTopic(statements, index) : undefined) ?? statement;
+    (refersBack || isLabelOnly(statement) ? findTopic(statements, index, statement) : undefined) ??
+    statement;
   const isSenderNeeded =
     topic !== sender && isGeneric(topic) && !hasRuleAt(sender.passage, "greeting", 0);
   const titles = (isSenderNeeded ? [topic, sender] : [topic]).map(getTitle);

@@ -1,5 +1,6 @@
 import { truncateText } from "@/domain/task/task-text";
 
+import type { Token } from "../grammar/tokenize";
 import {
   findRule,
   getOffsets,
@@ -15,41 +16,58 @@ import { listContentWords, matchAnyRuleAt } from "./words";
 
 const MAX_SHORT_TITLE_LENGTH = 80;
 const MIN_MAIN_CLAUSE_WORD_COUNT = 2;
-const KEPT_SYMBOLS = ['"', "“", "”", "„", "«", "»", "(", ")", "$", "£", "€", "%", "#", "+"];
+const MIN_SUBJECT_WORD_COUNT = 4;
+const CURRENCY_SYMBOLS = ["$", "£", "€"];
+const KEPT_SYMBOLS = ['"', "“", "”", "„", "«", "»", "(", ")", "%", "#", "+", ...CURRENCY_SYMBOLS];
+const LEADING_RULES = ["taskOpener", "taskSeparator", "filler"] as const;
 
-/** Marks the tokens that a title does without. */
+function isPunctuation(token: Token | undefined): boolean {
+  return token?.kind === "symbol" && !KEPT_SYMBOLS.includes(token.text);
+}
+
+/** Drops "um, remind me to". */
+function dropLeadingWords(passage: Passage, isDropped: boolean[]): void {
+  for (let index = 0; index < passage.tokens.length;) {
+    const isSkipped = isDropped[index] || isPunctuation(passage.tokens[index]);
+    const endIndex = isSkipped ? index + 1 : matchAnyRuleAt(passage, LEADING_RULES, index);
+    if (endIndex === undefined) return;
+    isDropped.fill(true, index, endIndex);
+    index = endIndex;
+  }
+}
+
+/** Drops the "is" of "The exam is on 4 May", and the numeric cells that end a row of a table. */
+function dropTrailingWords(passage: Passage, isDropped: boolean[]): void {
+  const { tokens, grammar } = passage;
+  const lastDroppedIndex = isDropped.lastIndexOf(true);
+  const lastWordIndex = tokens.findLastIndex(({ kind }) => kind === "word");
+  const hasAmount = tokens
+    .slice(lastDroppedIndex)
+    .some(({ text }) => CURRENCY_SYMBOLS.includes(text));
+  if (lastDroppedIndex >= lastWordIndex && !hasAmount) isDropped.fill(true, lastDroppedIndex);
+  // German ends a sentence with the particle of its verb: "Geben Sie das Geld mit".
+  let canDangle = !grammar.language.isVerbLast;
+  for (let index = tokens.length - 1; index >= 0; index -= 1) {
+    canDangle ||= isDropped[index] === true;
+    const isDangling = canDangle && hasRuleAt(passage, "functionWord", index);
+    if (!isDropped[index] && !isPunctuation(tokens[index]) && !isDangling) return;
+    isDropped[index] = true;
+  }
+}
+
+/** For each token, whether the title does without it. */
 function markDroppedTokens(passage: Passage, phrases: readonly TaskPhrase[]): boolean[] {
   const { tokens } = passage;
   const spans = phrases.filter(({ kind }) => kind !== "context");
   const isDropped = tokens.map((token) =>
     spans.some(({ start, end }) => token.start >= start && token.end <= end),
   );
-  tokens.forEach((_, index) =>
-    isDropped.fill(true, index, matchRuleAt(passage, "schedulingVerb", index) ?? index),
-  );
-  const isPunctuation = (index: number): boolean =>
-    tokens[index]?.kind === "symbol" && !KEPT_SYMBOLS.includes(tokens[index].text);
-  for (let index = 0; index < tokens.length;) {
-    const isSkipped = isDropped[index] || isPunctuation(index);
-    const endIndex = isSkipped
-      ? index + 1
-      : matchAnyRuleAt(passage, ["taskOpener", "taskSeparator", "filler"], index);
-    if (endIndex === undefined) break;
-    isDropped.fill(true, index, endIndex);
-    index = endIndex;
-  }
-  // German ends a sentence with the particle of its verb: "Geben Sie das Geld mit".
-  let isBeforeGap = !passage.grammar.language.isVerbLast;
-  for (let index = tokens.length - 1; index >= 0; index -= 1) {
-    isBeforeGap ||= isDropped[index] === true;
-    const isDangling = isBeforeGap && hasRuleAt(passage, "functionWord", index);
-    if (!isDropped[index] && !isPunctuation(index) && !isDangling) break;
-    isDropped[index] = true;
-  }
   tokens.forEach(({ text }, index) => {
-    isDropped[index] ||=
-      text === "," && isDropped[index - 1] === true && isDropped[index + 1] === true;
+    isDropped.fill(true, index, matchRuleAt(passage, "schedulingVerb", index) ?? index);
+    if (text === "," && isDropped[index - 1] && isDropped[index + 1]) isDropped[index] = true;
   });
+  dropLeadingWords(passage, isDropped);
+  dropTrailingWords(passage, isDropped);
   return isDropped;
 }
 
@@ -86,13 +104,25 @@ export function shortenTitle(title: string): string {
   return `${spaceIndex > 0 ? prefix.slice(0, spaceIndex) : prefix}…`;
 }
 
+/** "You are summoned for jury service on 19 April at the County Courthouse" ends at its date. */
+function dropDetails(passage: Passage, phrases: readonly TaskPhrase[]): Passage {
+  const dateIndex = passage.tokens.findIndex(
+    ({ start }) => start === findDatePhrase(phrases)?.start,
+  );
+  if (dateIndex === -1 || passage.grammar.language.isVerbLast) return passage;
+  const subject = slicePassage(passage, 0, dateIndex);
+  return listContentWords(subject).length >= MIN_SUBJECT_WORD_COUNT ? subject : passage;
+}
+
 /** The passage without its `phrases` and without words such as "please" and "remind me to". */
 export function buildTitle(text: string, passage: Passage, phrases: readonly TaskPhrase[]): string {
-  const fullTitle = formatPassage(text, passage, phrases);
-  const title =
-    fullTitle.length > MAX_SHORT_TITLE_LENGTH
-      ? formatPassage(text, dropIntroduction(passage, phrases), phrases)
-      : fullTitle;
+  let shortPassage = passage;
+  let title = formatPassage(text, passage, phrases);
+  for (const shortenPassage of [dropIntroduction, dropDetails]) {
+    if (title.length <= MAX_SHORT_TITLE_LENGTH) break;
+    shortPassage = shortenPassage(shortPassage, phrases);
+    title = formatPassage(text, shortPassage, phrases);
+  }
   // "iPhone" keeps its spelling.
   return shortenTitle(title.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase()));
 }

@@ -33,6 +33,9 @@ function isDatedTask(statement: Statement, capture: Capture): boolean {
   if (!date || isIssueDate(date, statement, capture)) return false;
   if (hasRule(passage, "noActionCue") && !hasRule(passage, "taskOpener")) return false;
   if (date.fields.month !== undefined) return true;
+  const isWeeklyHours =
+    findTimePhrase(phrases)?.fields.end && listContentWords(passage).length === 0;
+  if (isWeeklyHours) return false;
   // Letters mention weekdays in passing, so "Friday" needs another sign of being a task.
   if (
     hasRule(passage, "openingHoursCue") ||

@@ -1,5 +1,5 @@
 import { isCapitalized } from "../grammar/tokenize";
-import { findRule, hasRule, hasRuleAt } from "../phrases/passage";
+import { findRule, hasRule, hasRuleAt, matchRuleAt, type PhraseMatch } from "../phrases/passage";
 import type { Line } from "./read-lines";
 import { isInstruction, listContentWords } from "./words";
 
@@ -32,13 +32,22 @@ function isHeading(line: Line): boolean {
 function isAssignment(line: Line): boolean {
   const [first] = line.tokens;
   if (!first || !isCapitalized(first) || hasRuleAt(line, "functionWord", 0)) return false;
-  if (hasRuleAt(line, "actionHeading", 0) && findRule(line, "assignment", 1, 3)) return true;
+  const labelEnd = matchRuleAt(line, "actionHeading", 0);
+  if (labelEnd !== undefined)
+    return line.tokens[labelEnd]?.text === ":" && labelEnd + 1 < line.tokens.length;
   return line.isListItem && hasRuleAt(line, "assignment", 1);
 }
 
 /** A short line in lower case, as people type them. */
 function isNote({ tokens: [first, ...others] }: Line): boolean {
   return first?.kind === "word" && !isCapitalized(first) && others.length < MAX_NOTE_TOKEN_COUNT;
+}
+
+/** People write "Sunday" in their own lists, where a printed page has "6 June". */
+function hasDayName({ matches }: Line): boolean {
+  const isDayName = ({ kind, fields }: PhraseMatch): boolean =>
+    kind === "date" && fields.day === undefined;
+  return matches.some(isDayName) && !matches.some(({ fields }) => fields.end);
 }
 
 /** Whether the capture as a whole is a list of things to do. */
@@ -49,7 +58,8 @@ export function isTaskList(lines: readonly Line[]): boolean {
   )
     return false;
   const bodyLines = lines.filter((line) => !isHeading(line) && !isActionHeading(line));
-  const isItem = (line: Line): boolean => line.isListItem || isInstruction(line) || isNote(line);
+  const isItem = (line: Line): boolean =>
+    line.isListItem || isInstruction(line) || isNote(line) || hasDayName(line);
   const itemCount = bodyLines.filter(isItem).length;
   const otherCount = bodyLines.length - itemCount;
   if (lines.slice(1).some(isActionHeading) && otherCount > MAX_OTHER_LINE_COUNT) return false;
@@ -66,8 +76,9 @@ function findItemsOfList(lines: readonly Line[]): Line[] {
   return lines.filter((line, index) => {
     if (line.isListItem) return !hasRule(line, "noActionCue");
     if (isHeading(line) || isActionHeading(line)) return false;
-    const isTitle = index === 0 && lines[1]?.startsParagraph;
-    return hasMarkers || isTitle ? index > 0 && isInstruction(line) : true;
+    if (hasMarkers) return index > 0 && isInstruction(line);
+    const isTitle = index === 0 && lines[1]?.startsParagraph && !lines[2]?.startsParagraph;
+    return !isTitle || isInstruction(line);
   });
 }
 

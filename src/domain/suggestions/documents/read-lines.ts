@@ -17,15 +17,17 @@ export type Line = Passage & {
 const MAX_LINE_TOKEN_COUNT = 500;
 const MAX_MARKER_LENGTH = 8;
 const BULLET = /^(?:(?:[-–—*+•·◦▪‣●○■□☐☑☒✓✔>¢«»°©®=~_]+|\[[ xX]?\])\s*)+/;
-// Text recognition reads a round bullet as "e" or "o".
-const MISREAD_BULLET = /^[eo]\s+(?=[\p{Lu}\d])/u;
+// Text recognition reads a round bullet as "e" or "o", and a checkbox as "O", "CJ" or "[1".
+const MISREAD_BULLET = /^e\s+|^(?:[oO0Q]|[CL([][\]J)1l_]\]?)\s+(?=\p{Lu})/u;
 const ITEM_NUMBER = /^(?:\(?\d{1,2}[.)]|[a-h]\))(?:\s+|(?=\p{L}))/u;
 const CHECKED_MARKER = /\[[xX]\]|[☑☒✓✔]/;
 
-/** "7. Mai 2027" starts with a day, and "1. May 7: concert" with the number of an item. */
-function startsWithDay([, dot, month, next]: readonly Token[]): boolean {
-  const isDayNext = next?.kind === "digits" && next.text.length <= 2 && next.gap === "space";
-  return dot?.text === "." && month?.month !== undefined && !isDayNext;
+/** "7. Mai", "7. 5." and "7. - 9. Mai" start with a day, but "1. May 7: concert" with a number. */
+function startsWithDay([, dot, second, third, fourth]: readonly Token[]): boolean {
+  if (dot?.text !== "." || !second) return false;
+  if (second.kind === "digits") return third?.text === "." && fourth?.gap !== "none";
+  const isDayThird = third?.kind === "digits" && third.text.length <= 2 && third.gap === "space";
+  return second.month === undefined ? second.text === "-" : !isDayThird;
 }
 
 function createRawLine(tokens: Token[], text: string): RawLine {

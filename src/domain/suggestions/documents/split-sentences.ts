@@ -1,11 +1,12 @@
 import { isCapitalized } from "../grammar/tokenize";
-import { type Passage, splitPassage } from "../phrases/passage";
+import { hasRuleAt, type Passage, splitPassage } from "../phrases/passage";
 
 const SENTENCE_ENDS = [".", "!", "?"];
 const SENTENCE_STARTS = ["¿", "¡"];
 
 /** Whether the full stop, "!" or "?" of the token at `index` ends a sentence. */
-function endsSentence({ tokens, matches, grammar }: Passage, index: number): boolean {
+function endsSentence(line: Passage, index: number): boolean {
+  const { tokens, matches, grammar } = line;
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (!token || !next || next.gap === "none") return false;
   if (!isCapitalized(next) && !SENTENCE_STARTS.includes(next.text)) return false;
@@ -16,7 +17,7 @@ function endsSentence({ tokens, matches, grammar }: Passage, index: number): boo
   if (phrase) return phrase.endIndex === index + 1 && (phrase.kind !== "context" || !token.hasDot);
   const isOrdinal =
     grammar.language.capitalizesNouns && previous?.kind === "digits" && previous.text.length <= 2;
-  return !token.hasDot && !isOrdinal;
+  return token.hasDot ? hasRuleAt(line, "shortWeekday", index) : !isOrdinal;
 }
 
 export function splitSentences(line: Passage): Passage[] {

@@ -12,8 +12,17 @@ const LOOKAHEAD_TOKEN_COUNT = 12;
 /** An opener this long starts a task by itself: "remind me to", but not "please". */
 const MIN_CLEAR_OPENER_LENGTH = 3;
 
+const CONTINUATION_RULES = ["linkWord", "functionWord", "correction", "filler"] as const;
+
 /** What the current task has so far. */
-type Clause = { hasVerb: boolean; hasObject: boolean; hasDate: boolean; hasTime: boolean };
+type Clause = {
+  hasVerb: boolean;
+  hasObject: boolean;
+  dateIndex?: number;
+  startsWithDate: boolean;
+  isMove: boolean;
+  hasTime: boolean;
+};
 type Position = { sentence: Passage; phrases: (PhraseMatch | undefined)[]; index: number };
 
 function isJoiner(sentence: Passage, index: number): boolean {
@@ -47,8 +56,29 @@ function startsTaskAfterJoiner(position: Position, clause: Clause): boolean {
   if (!kindsAhead.includes(undefined)) return false;
   if (kindsAhead[0] === "date" && sentence.tokens[index]?.kind === "word") return true;
   return (
-    (clause.hasDate && kindsAhead.includes("date")) ||
+    (clause.dateIndex !== undefined && kindsAhead.includes("date")) ||
     (clause.hasTime && kindsAhead.includes("time"))
+  );
+}
+
+/** "Dentist Monday haircut Friday" and "Monday dentist Friday haircut" each hold two tasks. */
+function startsTaskWithOwnDate(position: Position, clause: Clause): boolean {
+  const { sentence, phrases, index } = position;
+  const isPlainDate = (dateIndex: number): boolean =>
+    phrases[dateIndex]?.kind === "date" && !phrases[dateIndex].fields.role;
+  if (clause.dateIndex === undefined || clause.isMove) return false;
+  if (clause.startsWithDate)
+    return (
+      isPlainDate(index) && !phrases[index - 1] && !hasRuleAt(sentence, "correction", index - 1)
+    );
+  const continuesTask = CONTINUATION_RULES.some((name) => hasRuleAt(sentence, name, index));
+  const startsWithWord =
+    sentence.tokens[index]?.kind === "word" && !phrases[index] && !continuesTask;
+  return (
+    startsWithWord &&
+    isPlainDate(clause.dateIndex) &&
+    phrases[index - 1] !== undefined &&
+    listIndexesAhead(position).some(isPlainDate)
   );
 }
 
@@ -60,6 +90,7 @@ function startsTaskWithoutJoiner(position: Position, clause: Clause): boolean {
     hasRuleAt(sentence, "functionWord", index - 1)
   )
     return false;
+  if (startsTaskWithOwnDate(position, clause)) return true;
   const followsPhrase = phrases[index - 1] !== undefined;
   const openerLength = (matchRuleAt(sentence, "taskOpener", index) ?? index) - index;
   if (openerLength >= (followsPhrase ? 2 : MIN_CLEAR_OPENER_LENGTH)) return true;
@@ -94,7 +125,7 @@ function startsTask(position: Position, clause: Clause): boolean {
 }
 
 function createClause(): Clause {
-  return { hasVerb: false, hasObject: false, hasDate: false, hasTime: false };
+  return { hasVerb: false, hasObject: false, startsWithDate: false, isMove: false, hasTime: false };
 }
 
 /** Splits a sentence such as "call the dentist tomorrow and then buy stamps" into its tasks. */
@@ -108,9 +139,14 @@ export function splitSpokenList(sentence: Passage): Passage[] {
       indexes.push(index);
       clause = createClause();
     }
-    clause.hasDate ||= phrases[index]?.kind === "date" || phrases[index]?.kind === "recurrence";
-    clause.hasTime ||= phrases[index]?.kind === "time";
+    const kind = phrases[index]?.kind;
+    if (clause.dateIndex === undefined && (kind === "date" || kind === "recurrence")) {
+      clause.dateIndex = index;
+      clause.startsWithDate = !clause.hasVerb && !clause.hasObject;
+    }
+    clause.hasTime ||= kind === "time";
     if (!contentWords.has(token)) return;
+    clause.isMove ||= hasRuleAt(sentence, "moveVerb", index);
     // After the first verb, a word such as "book" or "order" is its object.
     if (!clause.hasVerb && isVerbAt(sentence, index)) clause.hasVerb = true;
     else clause.hasObject = true;

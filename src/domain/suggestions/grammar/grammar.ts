@@ -12,7 +12,7 @@ import { createCapture, createChoice, createSequence, type Pattern } from "./pat
 import { TERMINALS } from "./terminals";
 import type { Lexicon } from "./tokenize";
 
-export type GrammarRuleName = RuleName | SharedRuleName;
+export type GrammarRuleName = RuleName | SharedRuleName | "shortWeekday";
 
 /** The rules of one language together with those of English. */
 export type Grammar = {

@@ -37,7 +37,7 @@ export const ENGLISH: Language = {
       | after | no | not | actually | also | oh | works | instead | re | called | titled | named`,
     today: `today | todays | later today | eod | cob | close of business | for the day
       | ([right | just] now | at (the moment | this time)) &{end}`,
-    tomorrow: `tomorrow | tomorrows | tmrw | tmr | tmw | tomo | tomoz | tommorrow | tomorow | tommorow
+    tomorrow: `tomorrow | tomorrows | tmrw | tmr | tmw | tomoz | tommorrow | tomorow | tommorow
       | tomorro | tomrrow | 2 ~ (moro | morrow) | (next | following) day`,
     dayAfterTomorrow: "day after {tomorrow} | overmorrow",
     dayWithPart: {
@@ -45,7 +45,7 @@ export const ENGLISH: Language = {
       "this [early | late] {dayPart}": { dayOffset: 0 },
       "next {dayPart}": { dayOffset: 1 },
     },
-    dateLeadIn: "on | starting [on | from] | from | over",
+    dateLeadIn: "on | starting [on | from] | from | over | (eod | cob | end of day) [on]",
     deadlineLeadIn: `by | before | due [by | date] | until | till | til | no later than | not later than
       | on or before | deadline`,
     attributeLeadIn: "for",
@@ -80,7 +80,7 @@ export const ENGLISH: Language = {
           count: 1,
           unitDays: 7,
         },
-      "{in} the (next | coming) {dateSpan}": {},
+      "{in} the (next | coming) {dateSpan} | after {dateSpan} &{boundary}": {},
       "week after next": { weekOffset: 2 },
       "in {count} (fortnight | fortnights) [{later}]": { unitDays: 14 },
       "in {dateSpan} ['] {later}": {},
@@ -102,12 +102,12 @@ export const ENGLISH: Language = {
       "about | around | approx | approximately | roughly | like | at least | exactly | another",
     clockWord: "o'clock | oclock | ish",
     meridiem: {
-      "am | a m | ~ a &{wordEnd}": { meridiem: "am" },
-      "pm | p m | ~ p &{wordEnd}": { meridiem: "pm" },
+      "[in the] am | a m | ~ a &{wordEnd}": { meridiem: "am" },
+      "[in the] pm | p m | pmish | ~ p &{wordEnd}": { meridiem: "pm" },
     },
     notMeridiem: "am i",
     notHour: "oh | one (of | point | time | go | another)",
-    noon: "noon | midday | noonish",
+    noon: "noon | midday | mid-day | noonish",
     midnight: "midnight | mid night",
     clockIdiom: {
       "half [past] {hour 1-12} | half past {clockBase}": { minutesAfter: 30 },
@@ -119,7 +119,8 @@ export const ENGLISH: Language = {
       "{hour 1-12} o {minute 1-9}": {},
     },
     clearTime:
-      "&(half past | [a] quarter | {number} [{minuteUnit}] past) {clockIdiom} &{numberEnd}",
+      "&(half | [a] quarter | {number} [{minuteUnit}] past | twenty to (noon | midnight)) {clockIdiom} &{numberEnd}",
+    clockTime: "[{at}] {clearTime} (sharp | ish | hours)",
     minuteSuffix: { "and a half": { minutesAfter: 30 } },
     morning: "morning | early hours [of the morning] | first thing",
     afternoon: "afternoon | arvo | lunchtime",
@@ -197,16 +198,19 @@ export const ENGLISH: Language = {
     streetWord: `street | st | road | rd | avenue | ave | lane | drive | boulevard | blvd | way | close
       | court | place | terrace | crescent | square`,
     honorific: "mr | mrs | ms | miss | dr | prof | aunt | auntie | uncle",
-    namePrefix: "mr | mrs | ms | miss | dr | black | cyber | ruby | tgi | usa | freaky",
+    namePrefix: "mr | mrs | ms | miss | dr | black | cyber | ruby | tgi | manic | usa | freaky",
     pastPhrase: `[from | on] (yesterday [s] | last [{anyWeekday} | {dayPart} | {weekUnit} | {weekend}]
         [,] [{the}] [{calendarDate}]) [{clockTime}]
       | (since | dated | past | previous) [{the}] {singleDay} | day before yesterday
+      | ((i | we | you | he | she | they) (got | bought | met | discussed | sent | ordered | took | had | made)
+        | was due | arrived | happened) [on] [{the}] {singleDay}
       | (notes | minutes | receipt | receipts | photos | pictures | email | invoice | letter | leftovers
         | recording | feedback | referral) (from | of) [{the}] {singleDay} !{rangeTo}`,
     ago: "ago | late | overdue",
     falsePhrase: `urgent care | good (morning | afternoon | evening | night) | sunday (times | paper | roast | school | best)
-      | (friday night lights | saturday night (live | fever)) | the today show | tonight show | 60 &{capitalized} minutes
-      | midnight (blue | snack | oil) | high noon | {number} may (be | have | not | need) | 7 - 11 | 9 / 11
+      | (friday night lights | saturday night (live | fever)) | (today | tonight) (show | programme)
+      | !{start} &{capitalized} the &{capitalized} day after tomorrow | tomorrow never | 60 &{capitalized} minutes
+      | fourth of july !{phraseEnd} !{number} | midnight (blue | snack | oil) | high noon | {number} may (be | have | not | need) | 7 - 11 | 9 / 11
       | (read | study | memorize) &{capitalized} {word} {digits} ~ : ~ {numberCluster} !{meridiem}
       | some sun | {digits} ~ (a | p) !(~ m) | daily (mail | show | telegraph) | {number} a side | 1 ~ : ~ 1`,
     correction: `[no | oh] wait [no] | no | sorry | i mean | actually | make (that | it) | or rather
@@ -229,7 +233,7 @@ export const ENGLISH: Language = {
       | finished | ended | began | started | opened | received | sent | made | paid | thank | thanks | last | ago | since`,
     noActionCue: `no (further action | action | payment) | (do not | don't) need to | nothing (further | to pay | to do)
       | ingredients | next (statement | bill | [meter] reading) | for (your records | information only) | (takes | take | comes into) effect | paid in full | (has been | is) (cancelled | canceled)
-      | (runs | valid | covered) (from | until | through) | (will | to) (increase | rise | change)`,
+      | (tax | financial) year | (runs | valid | covered) (from | until | through) | (will | to) (increase | rise | change)`,
     greeting: "dear | to whom it may concern | (hi | hello) [{word}] [{word}] [,] &{end}",
     closing: `yours (sincerely | faithfully | truly) | sincerely | see you | [kind | warm | best] regards | [with] best wishes
       | thank you for (shopping | your (purchase | order | business | payment | visit))`,
@@ -237,7 +241,8 @@ export const ENGLISH: Language = {
       | checklist | check list | follow ups | follow up | reminders | errands | chores | homework | jobs | shopping | groceries
       | what you need to do | packing list | don't forget`,
     fieldLabel: `date | dates | time | when | day | owner | who | action | task | item | due | status | deadline | tbd | tbc
-      | tba | location | where | venue | starts | start | by | what | notes | re | subject | none | from | important | arrival`,
+      | tba | location | where | venue | starts | start | by | what | notes | re | subject | none | from | important | arrival
+      | assignment | event | description | activity | details`,
     paymentWord:
       "pay | payment | amount | balance | total | bill | invoice | payable | paid | minimum",
     eventWord: `appointment | meeting | visit | trip | interview | exam | test | hearing | inspection | concert | party
@@ -256,14 +261,15 @@ export const ENGLISH: Language = {
       | (call | ring | text | email) !{phraseEnd} | {actionVerb} (the | my | a | some)`,
     assignment: "(to | will | should | : | -) {actionVerb}",
     subordinator: "if | that | because | when | whether | so | say | says | said | what",
-    taskOpener: `remind me (to | about | that) | (don't | dont | do not) (let me forget | forget) [to | about] | remember to | be sure to
+    taskOpener: `remind me (to | about | that) | (don't | dont | do not | [i | we] (mustn't | must not | can't)) (let me forget | forget) [to | about] | remember to | be sure to
       | [i | we | i'll | you | you'll | you will] [also | still | really] (need | have | want) to | (i | we | you) [also] (must | should) [really | probably]
       | [i've | we've | i | we] (got to | gotta) | make sure (to | i | you) | [can you | could you] please | kindly
-      | we (ask | request) that you | (i | we) [also] (have | need) | (i've | we've) got | there's | there will be | i'd like to`,
+      | we (ask | request) that you | (i | we) [also] (have | need) | (i've | we've) got | we're out of | there's | there will be | i'd like to`,
     filler:
-      "uh | um | er | erm | oh | ok | okay | right | so | well | yeah | first | hey | alright | and | also | then | finally",
+      "uh | um | er | erm | oh | ok | okay | right | so | well | yeah | [{number} things] first | hey | alright | and | also | then | finally",
     taskSeparator: `[and] then | [and] also | oh and | and oh | [and] after that | [and] (finally | lastly) | [and] plus
-      | one more thing | another thing | and afterwards`,
+      | [and] (second | third | fourth) &({the} | {taskOpener} | {actionVerb} | i | we) | [and] (secondly | thirdly)
+      | [and] what else | one more thing | another thing | and afterwards`,
     functionWord: `the | a | an | of | to | for | by | on | at | in | and | or | with | from | your | our | is | are | be | will
       | than | before | until | that | which | has | been | must | between | its | their | i | we | my`,
     schedulingVerb: `[will be | is | are | has been | have been | is being] (held | scheduled | booked | planned | arranged | set)

@@ -17,7 +17,7 @@ export const FRENCH: Language = {
     ],
     ordinalStems: "premier|première, deuxième|seconde, troisième, quatrième, cinquième",
     ordinalEndings: [""],
-    suffixes: "er ère re e ème eme ieme",
+    suffixes: "er ère re e ème eme ieme °",
   },
   lastAfternoonHour: 5,
   capitalizesNouns: false,
@@ -55,6 +55,8 @@ export const FRENCH: Language = {
     count: { quelques: { count: 3 } },
     dayOfMonth: `le ({day 1-31} | &{digits} {ordinal day 1-1} | premier) &({numberEnd} | {rangeFrom} {number})
       | {weekday} {day 1-31} &({numberEnd} | {rangeFrom} {number}) | le {looseDate} &{numberEnd}`,
+    // Text recognition misreads the raised letters of "1er".
+    dateShape: `1 ~ (% | " | * | ' | ™) {month} [{year}]`,
     calendarDate: { "premier {month} [{year}]": { day: 1 } },
     dateIdiom: {
       "{weekday} en (8 | huit)": { includesToday: true, count: 1, unitDays: 7 },
@@ -132,7 +134,7 @@ export const FRENCH: Language = {
     honorific: "m | mme | monsieur | madame",
     namePrefix: "mme | monsieur | madame | (rue | avenue | place | boulevard | quai | journal) du",
     pastPhrase: `[d | de] (hier | avant-hier) [{dayPart}] [{clockTime}] | [de | du] [{the}] ({weekday} | semaine) ({last} | passé | passée)
-      | (depuis | daté du | datée du | en date du) [{the}] {singleDay} | il y a ({dateSpan} | {timeSpan})
+      | (depuis | daté du | datée du | en date du | acheté | commandé | reçu | reçue) [{the}] {singleDay} | il y a ({dateSpan} | {timeSpan})
       | (compte rendu | notes | photos | facture | courrier | lettre | mail | relevé | ticket) {of} {singleDay} !{rangeTo}`,
     falsePhrase: `mardi gras | un mars | (prendre | composer | appeler) le {digits} &({end} | pour | jusqu'à | à {word}) | (de | du) midi | midi libre | (trousse | sortie | numéro | contact | kit | fonds) d'urgence | 20 &{capitalized} minutes
       | [{leadIn}] [{the}] (mer | jeu) !{number} !{at} !(&{dotted}) | &{capitalized} sam !{number} | (repas | pause) de midi`,
@@ -159,7 +161,7 @@ export const FRENCH: Language = {
     actionHeading: `à faire | tâches | actions | liste | courses | prochaines étapes | devoirs | à prévoir | pense-bête
       | à ne pas oublier | plan d'action`,
     fieldLabel:
-      "heure | horaire | quand | qui | quoi | lieu | échéance | responsable | tâche | objet | limite | délai | à définir | au plus tard",
+      "heure | horaire | quand | qui | quoi | lieu | échéance | responsable | tâche | objet | limite | délai | événement | activité | à définir | au plus tard",
     paymentWord:
       "payer | paiement | régler | règlement | montant | facture | solde | somme | prélèvement | cotisation",
     eventWord:
@@ -176,10 +178,10 @@ export const FRENCH: Language = {
     subordinator: "si | que | qu | quand",
     taskOpener: `[il] (faut | faudra | faudrait) [aussi] [que | qu] | (je | on) (dois | doit | devrais | vais) [aussi] | rappelle-moi [de | d]
       | (penser | pense | pensez) [aussi] à | (ne pas oublier | n'oublie pas | n'oubliez pas) [de | d] | merci (de | d) [bien vouloir] [nous]
-      | veuillez [nous] | de &{actionVerb} | prière de | nous vous (prions | demandons | remercions) (de | d) [bien vouloir] [nous] | j'ai | vous devez`,
+      | veuillez [nous] | et de &{actionVerb} | nous vous invitons à [nous] | prière de | nous vous (prions | demandons | remercions) (de | d) [bien vouloir] [nous] | j'ai | vous devez`,
     filler: "euh | alors | bon | ben | donc | ah | et | puis | aussi | d'abord | voilà",
     taskSeparator:
-      "[et] (puis | ensuite | enfin) [aussi] | et (aussi | après !demain) | ah [oui] et | après ça | aussi",
+      "[et] (puis | ensuite | enfin) [aussi] | et (aussi | après !demain) | ah [oui] et | [et] (autre chose | deuxièmement | troisièmement) | après ça | aussi",
     functionWord: `le | la | les | l | un | une | de | du | des | d | à | au | aux | et | ou | pour | avant | en | dans | sur | par
       | avec | est | sont | sera | votre | vos | que | qui | je | j | nous | vous`,
     schedulingVerb:

@@ -111,7 +111,8 @@ export const GERMAN: Language = {
       "{minutesAfter 1-14} nach halb {hour 1-12}": { minutesBefore: 30 },
       "{minutesBefore 1-14} vor halb {hour 1-12}": { minutesAfter: -30 },
     },
-    clearTime: "&halb {clockIdiom} !{quantityUnit}",
+    clearTime:
+      "&(halb | viertel (nach | vor) | {number} (nach | vor)) {clockIdiom} !{quantityUnit} !{month} !(~ .)",
     morning: "morgen | früh | vormittag",
     afternoon: "nachmittag",
     evening: "abend",
@@ -182,12 +183,12 @@ export const GERMAN: Language = {
     honorific: "herr | herrn | frau",
     namePrefix:
       "herr | herrn | frau | familie | onkel | tante | straße des | platz des | (bild | welt) am",
-    pastPhrase: `[von] (gestern | vorgestern) [{dayPart}] [{clockTime}] | seit [dem] {singleDay}
+    pastPhrase: `[von] (gestern | vorgestern) [{dayPart}] [{clockTime}] | [am] {singleDay} (gekauft | bestellt | besprochen | bekommen) (habe | haben | hat) | seit [dem] {singleDay}
       | ({last} | vergangenen | vergangene | vorigen | vorige) ({weekday} | woche) [{clockTime}]
       | vom [{anyWeekday} [,]] ({calendarDate} | {looseDate} | {weekday}) !{rangeTo}
       | (protokoll | notizen | fotos | mail | reste) von {singleDay} | vor ({dateSpan} | {timeSpan})`,
     falsePhrase: `(guten | gute | schönen | einen | den [ganzen]) {dayPart} | ein {month} | heute (show | journal) | (zu | zum) mittag
-      | {number} ~ : ~ {number} (gewonnen | verloren) | (die | mit | so | son) &{end} | (am | für) (die | mit | so)`,
+      | {number} ~ : ~ {number} (gewonnen | verloren) | !{start} (die | mit | so | son) &{end} | (am | für) (die | mit | so)`,
     correction:
       "[ach] nein [warte | doch] | nee | äh | ich meine | quatsch | sondern | [doch] lieber | besser | verschoben auf",
     moveVerb: "verschieben | verschoben | verlegen | verlegt | umbuchen",
@@ -211,7 +212,7 @@ export const GERMAN: Language = {
     actionHeading: `aufgaben | aufgabenliste | zu erledigen | erledigen | erledigungen | checkliste | einkaufsliste | packliste
       | nächste schritte | maßnahmen | offene punkte | hausaufgaben | nicht vergessen | besorgungen`,
     fieldLabel: `datum | uhrzeit | zeit | wann | wer | was | wo | ort | aufgabe | frist | fällig | beginn | zuständig | offen
-      | verantwortlich | betreff | uhr | termin | spätestens`,
+      | verantwortlich | betreff | uhr | termin | spätestens | veranstaltung | thema`,
     paymentWord: `zahlbar | zahlung | zahlen | betrag | rechnung | rechnungsbetrag | gesamtbetrag | überweisen | zahlungsziel
       | nachzahlung | summe | beitrag | fälligkeit`,
     eventWord: `termin | termine | besprechung | sitzung | treffen | untersuchung | prüfung | ausflug | elternabend | einladung
@@ -229,9 +230,9 @@ export const GERMAN: Language = {
     taskOpener: `[bitte] (erinnere | erinner) mich [daran | an] | (ich | wir) (muss | müssen | sollte | sollten | will | möchte) [noch | auch]
       | (muss | müssen | sollte) (ich | wir) [noch | auch] | nicht vergessen | (denk | denken sie) [bitte] (daran | dran | an)
       | bitte | wir bitten (sie | euch) | (ich habe | habe ich | hab ich | ich brauche) [noch]`,
-    filler: "äh | ähm | also | ach | ja | so | okay | und | dann | noch | zuerst | erst",
+    filler: "äh | ähm | also | ach | ja | so | okay | und | dann | noch | zuerst | erstens | erst",
     taskSeparator:
-      "[und] (dann | danach | außerdem | anschließend | zuletzt | zum schluss) | und (auch | noch) | ach (ja | und)",
+      "[und] (dann | danach | außerdem | anschließend | zuletzt | zum schluss) | und (auch | noch) | ach (ja | und) | [und] (zweitens | drittens | noch (was | etwas))",
     functionWord: `der | die | das | den | dem | des | ein | eine | einen | einem | und | oder | am | um | im | zum | zur | bis
       | für | von | vom | mit | auf | an | zu | ist | sind | wird | ihre | ihren | ihrem | bei | spätestens | ich | wir`,
     schedulingVerb: "findet | finden | statt | stattfinden | geplant | vorgesehen",

@@ -167,9 +167,10 @@ const TIME_RULES = {
       {
         kind: "time",
       },
-    "[{timeLeadIn}] {hour 1-12} [{spokenMinute}] &{end} | {expectedClock} | {clearTime}": {
-      kind: "time",
-    },
+    "[{timeLeadIn}] ({hour 1-12} [{spokenMinute}] | !{year} {compactClock}) &{end} | {expectedClock} | {clearTime}":
+      {
+        kind: "time",
+      },
   },
 } satisfies Record<string, RuleDefinition>;
 
@@ -227,7 +228,8 @@ const CONTEXT_RULES = {
     "{actionVerb} {count 1-3} ~ / ~ {count 2-8} &{word} !{phraseEnd}": {},
     "({the} | {of}) !{dotted} !{weekday} {shortWeekday} &{end}": {},
     "24 ~ / ~ 7 | (24 | 48 | 72) {anyHourUnit} [/ {digits}] !{later}": {},
-    "{namePrefix} ({singleDay} | {shortWeekday} | {month}) | {timeSpan} {before} &{boundary}": {},
+    "{namePrefix} ({singleDay} | {habitualWeekday} | {shortWeekday} | {month}) | {timeSpan} {before} &{boundary}":
+      {},
     "{for} {dateSpan} !({later} | {after} {relativeDay})": {},
     "{urgentWord} {negation} &{boundary}": { isNotUrgent: true },
     "{dateNegation} [{dateLeadIn}] [{the}] {singleDay}": {},

@@ -69,6 +69,7 @@ export const SPANISH: Language = {
     notHour: "un",
     digitalClock:
       "&({hour 9-12} h !{of} | {hour 13-23} horas !{of}) {hourMarkClock} | {hour} ~ (: | .) ~ {minute} horas",
+    clockTime: "(las | la) {hour 1-12} {minuteSuffix} &{numberEnd}",
     noon: "mediodía | medio día",
     midnight: "medianoche | media noche",
     minuteSuffix: {
@@ -138,8 +139,8 @@ export const SPANISH: Language = {
       "sr | sra | señor | señora | don | doña | tío | santo | san | (calle | avenida | avda | plaza | colegio) [del | de]",
     pastPhrase: `[de] (ayer | anteayer | antier | anoche) [{dayPartPhrase}] [{clockTime}] | hace ({dateSpan} | {timeSpan})
       | [{of}] [{the}] (({weekday} | semana) (pasado !mañana | pasada) | (pasado | pasada) ({weekday} | {calendarDate} | semana))
-      | (acta | apuntes | notas | fotos | factura | carta | correo | recibo | ticket) {of} {singleDay} !{rangeTo} | con fecha [de] {singleDay}`,
-    falsePhrase: `(turno | horario) de mañana | media mañana | (a | con) &{capitalized} domingo | un {month} | (coger | tomar) el {digits} !{of} | hoy en día | viernes santo
+      | (acta | apuntes | notas | fotos | factura | carta | correo | recibo | ticket) {of} {singleDay} !{rangeTo} | (con fecha [de] | (compré | recibí | pedí | hablamos | llegó) [{the}]) {singleDay}`,
+    falsePhrase: `(turno | horario) de mañana | media mañana | (a | con) &{capitalized} (domingo | {shortWeekday}) | 20 &{capitalized} minutos | un {month} | (coger | tomar) el {digits} !{of} | hoy en día | viernes santo
       | [{leadIn}] (el | la | del | al) mar !{number} | (mi | vi) &{end} | {leadIn} mi`,
     correction:
       "no [espera | mejor | perdón] | perdón | mejor [dicho] | digo | sino | quiero decir | (aplazado | aplazada | se traslada) (a | al)",
@@ -147,7 +148,7 @@ export const SPANISH: Language = {
   },
   documentRules: {
     referenceLabel: `fecha de [la] (factura | emisión | nacimiento | expedición | compra | pedido | lectura | efecto | alta) | fecha factura
-      | emitido | emitida | publicado | publicada | actualizado | impreso | expedido | recibido | periodo | vigencia | fundado
+      | emitido | emitida | publicado | publicada | actualizado | impreso | expedido | recibido | periodo | fundado
       `,
     deadlineCue:
       "antes | hasta | plazo | fecha límite | vence | vencimiento | último día | a más tardar | caduca | finaliza",
@@ -156,7 +157,7 @@ export const SPANISH: Language = {
     pastTense: `fue | fueron | tuvo | hubo | celebró | celebrada | celebrado | realizó | terminó | asistieron | participaron | recibimos
       | (hemos | ha | han) (recibido | sido) | gracias | agradecemos | pasado | pasada`,
     noActionCue: `no (tiene que | necesita | es necesario) (hacer | realizar) | (entra | entrará | entrarán) en vigor
-      | próxima (lectura | factura) | a título informativo | ingredientes | pagado | pagada`,
+      | próxima (lectura | factura) | vigencia | a título informativo | ingredientes | pagado | pagada`,
     greeting:
       "estimado | estimada | estimados | estimadas | querido | querida | queridos | queridas | muy (señor | señores)",
     closing:
@@ -164,7 +165,7 @@ export const SPANISH: Language = {
     actionHeading: `tareas | pendientes | pendiente | por hacer | (cosas | qué) [que | por] hacer | lista | acciones | acuerdos
       | próximos pasos | deberes | recados | no olvidar`,
     fieldLabel:
-      "fecha | hora | día | cuándo | quién | lugar | responsable | tarea | acción | plazo | límite | asunto | pendiente | vencimiento | vence",
+      "fecha | hora | día | cuándo | quién | lugar | responsable | tarea | acción | plazo | límite | asunto | actividad | evento | pendiente | vencimiento | vence",
     paymentWord:
       "pagar | pago | importe | factura | recibo | abonar | abone | cuota | cargo | saldo",
     eventWord:
@@ -182,7 +183,8 @@ export const SPANISH: Language = {
       | (acordarme | acuérdate) de | (no olvidar | no olvides | no olvide | no olviden | que no se me olvide) | por favor [,]
       | [le | les | os] (rogamos | pedimos | recordamos | informamos [de]) [que] | tengo`,
     filler: "eh | bueno | pues | vale | a ver | ah | y | luego | también | primero | oye",
-    taskSeparator: "[y] (luego | también | además | después !{of} | por último) | ah y | y aparte",
+    taskSeparator:
+      "[y] (luego | también | además | después !{of} | por último) | ah y | y aparte | [y] otra cosa",
     functionWord: `el | la | los | las | un | una | de | del | a | al | y | o | para | por | en | con | antes | hasta | es | son
       | será | su | sus | que | se | próximo`,
     schedulingVerb:

@@ -1,7 +1,7 @@
 type Span = { start: number; end: number };
 
 const EMPTY_BRACKETS = /\([ ,]*\)|\[[ ,]*\]/g;
-const REPEATED_SEPARATORS = / ?([,;:]| [-–—])(?: ?(?:[,;:]|[-–—](?= |$)))+/g;
+const REPEATED_SEPARATORS = / ?([,;:]| [-–—|])(?: ?(?:[,;:|]|[-–—](?= |$)))+/g;
 const SPACE_BEFORE_PUNCTUATION = /[ ,]+(?=[,.](?: |$))/g;
 const EDGE_SEPARATORS = /^[ ,;:.!¡·|–—-]+|[ ,;:·|–—-]+$/g;
 

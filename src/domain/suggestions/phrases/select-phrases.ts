@@ -14,11 +14,16 @@ import { resolveDate } from "./resolve-date";
 /** How many tokens may stand between a label and its date: "Statement date: ". */
 const MAX_LABEL_DISTANCE = 5;
 const MAX_CORRECTION_LENGTH = 10;
+const MS_PER_DAY = 86_400_000;
+const DAYS_PER_YEAR = 365;
 const RECENT_DAY_COUNT = 75;
 const DISTANT_DAY_COUNT = 240;
 
 /** A phrase that can give the task a value. `date` is set for a date. */
 export type TaskPhrase = PhraseMatch & { date?: Dayjs; isDeadline?: boolean };
+
+/** `isDocument` is set for text with several lines, which may describe more than tasks. */
+type Reading = { today: Dayjs; isDocument: boolean };
 
 function isWeekdayRange({ fields }: PhraseMatch): boolean {
   return (
@@ -105,26 +110,49 @@ function isCorrected(sentence: Passage, match: PhraseMatch, next: PhraseMatch): 
   return hasCorrection;
 }
 
-/** A document says "12 February" of the past too, which a bare date otherwise never means. */
+/** "The bill from 28 January" is about the past, although a bare date is the next such day. */
 function isPastMention(
   sentence: Passage,
-  { fields }: PhraseMatch,
+  { fields, startIndex }: PhraseMatch,
   date: Dayjs,
-  today: Dayjs,
+  { today, isDocument }: Reading,
 ): boolean {
   if (fields.month === undefined || (fields.year ?? fields.end?.year) !== undefined) return false;
+  const dayCount = (date.valueOf() - today.valueOf()) / MS_PER_DAY;
+  if (dayCount <= RECENT_DAY_COUNT) return false;
+  const isRecent = DAYS_PER_YEAR - dayCount <= RECENT_DAY_COUNT;
+  if (!isDocument)
+    return (
+      isRecent && (hasRuleAt(sentence, "rangeFrom", startIndex) || hasRule(sentence, "pastTense"))
+    );
   const previousDate = date.subtract(1, "year");
   if (fields.weekday !== undefined)
     return previousDate.day() === fields.weekday && previousDate.isBefore(today);
-  if (today.diff(previousDate, "day") <= RECENT_DAY_COUNT) return true;
-  if (fields.role === "deadline") return false;
-  const dayCount = date.diff(today, "day");
+  if (isRecent || fields.role === "deadline") return isRecent;
   // A table may plan a whole year ahead, but a sentence would state the year.
-  if (dayCount > DISTANT_DAY_COUNT && sentence.tokens.at(-1)?.text === ".") return true;
-  return dayCount > RECENT_DAY_COUNT && hasRule(sentence, "pastTense");
+  return (
+    (dayCount > DISTANT_DAY_COUNT && sentence.tokens.at(-1)?.text === ".") ||
+    hasRule(sentence, "pastTense")
+  );
 }
 
-/** Drops opening hours, corrected phrases, past dates and dates that describe a document. */
+/** Null for a date in the past and for one that describes a document. */
+function toDatePhrase(sentence: Passage, match: PhraseMatch, reading: Reading): TaskPhrase | null {
+  const date = resolveDate(match.fields, reading.today);
+  if (
+    !date ||
+    date.valueOf() < reading.today.valueOf() ||
+    isPastMention(sentence, match, date, reading)
+  )
+    return null;
+  const isDeadline =
+    match.fields.role === "deadline" ||
+    (reading.isDocument && findLabel(sentence, "deadlineCue", match) !== undefined);
+  if (reading.isDocument && !isDeadline && isReferenceDate(sentence, match)) return null;
+  return { ...match, date, isDeadline };
+}
+
+/** Drops opening hours, corrected phrases, and dates that are no due date along with their times. */
 export function selectTaskPhrases(
   sentence: Passage,
   today: Dayjs,
@@ -133,20 +161,20 @@ export function selectTaskPhrases(
   if (sentence.matches.length === 0) return [];
   const matches = sentence.matches.map((match) => applyMove(sentence, match));
   const openingHoursIndex = findOpeningHours(sentence, isDocument);
-  return matches.flatMap((match, position): TaskPhrase[] => {
-    if (match.startIndex >= openingHoursIndex && isWeeklyHours(match)) return [];
+  const phrases: TaskPhrase[] = [];
+  let hasDroppedDate = false;
+  matches.forEach((match, position) => {
+    if (match.startIndex >= openingHoursIndex && isWeeklyHours(match)) return;
     // In "Monday at 3, no, Tuesday at 4" the replacement is the next phrase but one.
     const next =
       matches[position + 1]?.kind === match.kind ? matches[position + 1] : matches[position + 2];
     if (match.kind !== "context" && next?.kind === match.kind && isCorrected(sentence, match, next))
-      return [];
-    if (match.kind !== "date") return [match];
-    const date = resolveDate(match.fields, today);
-    if (!date || date.valueOf() < today.valueOf()) return [];
-    if (!isDocument) return [{ ...match, date, isDeadline: match.fields.role === "deadline" }];
-    if (isPastMention(sentence, match, date, today)) return [];
-    const isDeadline =
-      match.fields.role === "deadline" || findLabel(sentence, "deadlineCue", match) !== undefined;
-    return !isDeadline && isReferenceDate(sentence, match) ? [] : [{ ...match, date, isDeadline }];
+      return;
+    const phrase =
+      match.kind === "date" ? toDatePhrase(sentence, match, { today, isDocument }) : match;
+    if (phrase) phrases.push(phrase);
+    else hasDroppedDate = true;
   });
+  const isOfDroppedDate = hasDroppedDate && !phrases.some(({ kind }) => kind === "date");
+  return isOfDroppedDate ? phrases.filter(({ kind }) => kind !== "time") : phrases;
 }
