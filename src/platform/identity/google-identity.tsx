@@ -32,6 +32,7 @@ function SignInButton({ onPress }: SignInButtonProps): ReactNode {
       size="wide"
       colorScheme={useColorScheme() === "dark" ? "dark" : "light"}
       signInBehavior="none"
+      disabled={false}
       onPress={onPress}
       style={styles.button}
     />

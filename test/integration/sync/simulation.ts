@@ -137,9 +137,13 @@ export class Simulation {
     const task = tasks.length > 0 && this.drawNumber() > 0.15 ? this.drawItem(tasks) : undefined;
     this.isEditing = true;
     if (task) await editTask(device, task.id, this.drawChanges(device, task.deletedAt !== null));
-    const id = task?.id ?? (await addTask(device, "New task"));
+    else await addTask(device, "New task");
     this.isEditing = false;
-    this.history.recordEdit(device.installation.deviceId, task, device.tasks.getTask(id)!);
+    // Completing a repeating task also writes its next occurrence.
+    for (const changedTask of device.tasks.getSnapshot()) {
+      const previousTask = tasks.find(({ id }) => id === changedTask.id);
+      this.history.recordEdit(device.installation.deviceId, previousTask, changedTask);
+    }
   }
 
   private async syncDevice(device: Device): Promise<void> {
