@@ -5,6 +5,7 @@ import { registerApp } from "@/register-app";
 import type { Scenario } from "./scenario";
 import { syncScenarios } from "./scenarios/sync-scenarios";
 import { plannerScenarios } from "./scenarios/planner-scenarios";
+import { scaleScenarios } from "./scenarios/scale-scenarios";
 import { scanScenarios } from "./scenarios/scan-scenarios";
 import { planningScenarios } from "./scenarios/planning-scenarios";
 import { taskScenarios } from "./scenarios/task-scenarios";
@@ -13,6 +14,7 @@ import { voiceScenarios } from "./scenarios/voice-scenarios";
 const SCENARIOS: Record<string, Scenario> = {
   ...taskScenarios,
   ...planningScenarios,
+  ...scaleScenarios,
   ...scanScenarios,
   ...plannerScenarios,
   ...syncScenarios,
