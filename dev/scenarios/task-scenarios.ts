@@ -91,6 +91,14 @@ export const taskScenarios: Record<string, Scenario> = {
   "unreadable-record": {
     replaceServices: () => ({ storage: new InMemoryKeyValueStore({ "task:damaged": "{" }) }),
   },
+  /** Opening the Capture sheet throws. */
+  "render-error": {
+    replaceServices: () => ({
+      StyledTextInput: () => {
+        throw new Error("StyledTextInput failed in scenario render-error");
+      },
+    }),
+  },
   "newer-storage": {
     replaceServices: () => ({ storage: new InMemoryKeyValueStore({ storageVersion: "999" }) }),
   },

@@ -15,3 +15,32 @@ test("an unknown route leads back to Today", async () => {
 
   expect(screen).toHavePathname("/");
 });
+
+describe("a render error", () => {
+  const services = {
+    StyledTextInput: () => {
+      throw new Error("StyledTextInput failed");
+    },
+  };
+
+  // React logs every error that a boundary catches.
+  beforeEach(() => jest.spyOn(console, "error").mockImplementation());
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  test("gets a finished screen", async () => {
+    await renderApp({ services });
+
+    await press("Capture a task");
+
+    expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  });
+
+  test("can be left with Try again", async () => {
+    await renderApp({ services });
+    await press("Capture a task");
+
+    await press("Try again");
+
+    expect(screen.getByLabelText("Capture a task")).toBeOnTheScreen();
+  });
+});

@@ -1,4 +1,6 @@
-import { openApp, test } from "../e2e/support/app";
+import { test as testWithErrors } from "@playwright/test";
+
+import { openApp, pressButton, test } from "../e2e/support/app";
 import { captureScreen } from "./capture-screen";
 
 test("an unknown route", async ({ page }) => {
@@ -9,4 +11,11 @@ test("an unknown route", async ({ page }) => {
 test("storage written by a newer release", async ({ page }) => {
   await openApp(page, { scenario: "newer-storage" });
   await captureScreen(page, "root-newer-storage");
+});
+
+testWithErrors("a render error", async ({ page }) => {
+  await openApp(page, { scenario: "render-error" });
+  await pressButton(page, "Capture a task");
+  await page.getByText("Something went wrong").waitFor();
+  await captureScreen(page, "root-render-error");
 });
