@@ -13,6 +13,8 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 
 /** Saves the current screen in light and dark, and checks both with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  // Chromium drops the change event of a media query that a render reads in the same frame.
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
