@@ -1,6 +1,7 @@
 import { applyTaskEdits, type TaskEdit } from "@/domain/task/apply-task-edits";
 import { createTask, type EditStamp, type TaskDraft } from "@/domain/task/create-task";
 import { taskSchema, type Task } from "@/domain/task/task";
+import { isTaskActive } from "@/domain/task/task-status";
 import type { KeyValueStore } from "@/lib/services/key-value-store";
 import { ObservableValue, type Observable } from "@/lib/storage/observable-value";
 import { parseJson } from "@/lib/storage/parse-json";
@@ -83,12 +84,14 @@ export class TaskRepository implements Observable<readonly Task[]> {
   private async storeChanges({ tasks = [], removedIds = [] }: TaskChanges): Promise<void> {
     let hasChanged = false;
     try {
-      // Tasks are stored before any is removed, so an interruption cannot lose a replacement.
-      if (tasks.length > 0) {
+      // multiSet is not atomic on iOS. Active tasks are stored before any task is completed, deleted
+      // or removed, so an interruption cannot lose a next occurrence or a replacement.
+      const batches = [tasks.filter(isTaskActive), tasks.filter((task) => !isTaskActive(task))];
+      for (const batch of batches.filter(({ length }) => length > 0)) {
         await this.storage.multiSet(
-          tasks.map((task) => [TASK_KEY_PREFIX + task.id, JSON.stringify(task)]),
+          batch.map((task) => [TASK_KEY_PREFIX + task.id, JSON.stringify(task)]),
         );
-        tasks.forEach((task) => this.tasksById.set(task.id, task));
+        batch.forEach((task) => this.tasksById.set(task.id, task));
         hasChanged = true;
       }
       if (removedIds.length > 0) {
