@@ -1,11 +1,13 @@
-import { readLines } from "./documents/read-lines";
+import { type Line, readLines } from "./documents/read-lines";
 import { splitSentences } from "./documents/split-sentences";
+import { isInstruction } from "./documents/words";
 import { getGrammar } from "./grammar/grammar";
 import { buildSuggestion } from "./phrases/build-suggestion";
 import { createClock } from "./phrases/clock";
 import { addExclamation } from "./phrases/exclamation";
+import { getOffsets } from "./phrases/passage";
 import { resolveTask } from "./phrases/resolve-task";
-import { selectTaskPhrases } from "./phrases/select-phrases";
+import { selectTaskPhrases, type TaskPhrase } from "./phrases/select-phrases";
 import type { ParseContext, TaskSuggestion } from "./suggestion";
 
 /** This function runs on every keystroke, so it looks for phrases only in the first page or so. */
@@ -19,16 +21,29 @@ function getParsedPrefix(text: string): string {
   return prefix.slice(0, lineEnd > MAX_PARSED_LENGTH / 2 ? lineEnd : prefix.lastIndexOf(" ") + 1);
 }
 
+/** A date in a first line such as "Call the school tomorrow" wins over any in the text below. */
+function preferTitleDate(
+  phrases: TaskPhrase[],
+  [firstLine, secondLine]: readonly Line[],
+): TaskPhrase[] {
+  if (!firstLine || !secondLine) return phrases;
+  const titleEnd = getOffsets(firstLine).end;
+  const dates = phrases.filter(({ kind }) => kind === "date");
+  const hasRivalDates =
+    dates.some(({ end }) => end <= titleEnd) && dates.some(({ end }) => end > titleEnd);
+  if (!hasRivalDates || !isInstruction(firstLine)) return phrases;
+  return phrases.filter(({ kind, end }) => end <= titleEnd || (kind !== "date" && kind !== "time"));
+}
+
 /** Reads the whole of `text` as one task. */
 export function parseTaskText(text: string, context: ParseContext): TaskSuggestion {
   const grammar = getGrammar(context.locale);
   const clock = createClock(context.now);
   const lines = readLines(getParsedPrefix(text), grammar, context.now);
-  const phrases = lines
-    .flatMap(splitSentences)
-    .flatMap((sentence) => selectTaskPhrases(sentence, clock.today, lines.length > 1));
-  return buildSuggestion(
-    text,
-    resolveTask(addExclamation(phrases, text), clock, grammar.language, context.ignoredKinds),
+  const sentences = lines.flatMap(splitSentences);
+  const foundPhrases = sentences.flatMap((sentence) =>
+    selectTaskPhrases(sentence, clock.today, lines.length > 1),
   );
+  const phrases = addExclamation(preferTitleDate(foundPhrases, lines), text);
+  return buildSuggestion(text, resolveTask(phrases, clock, grammar.language, context.ignoredKinds));
 }

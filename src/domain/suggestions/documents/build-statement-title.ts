@@ -1,4 +1,5 @@
 import type { GrammarRuleName } from "../grammar/grammar";
+import { listUsedPhrases } from "../phrases/choose-phrases";
 import { hasRule, hasRuleAt } from "../phrases/passage";
 import { buildTitle, shortenTitle } from "./build-title";
 import type { Statement } from "./read-statements";
@@ -94,7 +95,11 @@ export function buildStatementTitle(
   if (!sender || !statement) throw new RangeError(`index ${index} is out of range for statements`);
   // Another statement's dates are not this task's, so its title keeps none of them.
   const getTitle = ({ passage, phrases }: Statement): string =>
-    buildTitle(text, passage, passage === statement.passage ? phrases : passage.matches);
+    buildTitle(
+      text,
+      passage,
+      passage === statement.passage ? listUsedPhrases(phrases) : passage.matches,
+    );
   if (statement.isListItem) return getTitle(statement);
   const refersBack =
     statements[index - 1]?.line === statement.line && hasRuleAt(statement.passage, "pronoun", 0);

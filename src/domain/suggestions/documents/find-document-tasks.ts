@@ -15,14 +15,14 @@ const MIN_KEYWORD_LENGTH = 5;
 type Entry = { statement: Statement; index: number; phrases: TaskPhrase[] };
 
 /** A date of today on paper is the day it was written, unless a time still ahead says otherwise. */
-function isIssueDate(
+function isDayOfWriting(
   date: TaskPhrase,
   { passage, phrases }: Statement,
   { today, currentMinute }: Capture,
 ): boolean {
   if (!date.date?.isSame(today) || date.isDeadline) return false;
   const time = findTimePhrase(phrases);
-  if (!time) return date.fields.day !== undefined || !isInstruction(passage);
+  if (!time) return date.isIssueDate || !isInstruction(passage);
   const { minuteOfDay } = resolveTime(time.fields, { lastAfternoonHour: 0 });
   return minuteOfDay <= currentMinute;
 }
@@ -30,7 +30,7 @@ function isIssueDate(
 function isDatedTask(statement: Statement, capture: Capture): boolean {
   const { passage, phrases } = statement;
   const date = findDatePhrase(phrases);
-  if (!date || isIssueDate(date, statement, capture)) return false;
+  if (!date || isDayOfWriting(date, statement, capture)) return false;
   if (hasRule(passage, "noActionCue") && !hasRule(passage, "taskOpener")) return false;
   if (date.fields.month !== undefined) return true;
   const isWeeklyHours =

@@ -7,6 +7,8 @@ const MAX_HEADING_TOKEN_COUNT = 7;
 const MAX_NOTE_TOKEN_COUNT = 12;
 /** A list may have a title and a footer. */
 const MAX_OTHER_LINE_COUNT = 2;
+const MAX_PRODUCT_WORD_COUNT = 3;
+const MIN_PRODUCT_COUNT = 3;
 const MIN_LIST_SHARE = 0.6;
 
 export function isLetter(lines: readonly Line[]): boolean {
@@ -38,9 +40,19 @@ function isAssignment(line: Line): boolean {
   return line.isListItem && hasRuleAt(line, "assignment", 1);
 }
 
-/** A short line in lower case, as people type them. */
-function isNote({ tokens: [first, ...others] }: Line): boolean {
-  return first?.kind === "word" && !isCapitalized(first) && others.length < MAX_NOTE_TOKEN_COUNT;
+/** A short line in lower case, as people type them, that does not go on from the one before. */
+function isNote(line: Line): boolean {
+  const [first] = line.tokens;
+  const isShort = line.tokens.length <= MAX_NOTE_TOKEN_COUNT;
+  return (
+    isShort && first?.kind === "word" && !isCapitalized(first) && !hasRuleAt(line, "linkWord", 0)
+  );
+}
+
+function isShoppingList(lines: readonly Line[]): boolean {
+  const isProduct = ({ tokens }: Line): boolean =>
+    tokens.length <= MAX_PRODUCT_WORD_COUNT && tokens.every(({ kind }) => kind !== "digits");
+  return lines.length >= MIN_PRODUCT_COUNT && lines.every(isProduct);
 }
 
 /** People write "Sunday" in their own lists, where a printed page has "6 June". */
@@ -58,6 +70,7 @@ export function isTaskList(lines: readonly Line[]): boolean {
   )
     return false;
   const bodyLines = lines.filter((line) => !isHeading(line) && !isActionHeading(line));
+  if (isShoppingList(lines)) return true;
   const isItem = (line: Line): boolean =>
     line.isListItem || isInstruction(line) || isNote(line) || hasDayName(line);
   const itemCount = bodyLines.filter(isItem).length;

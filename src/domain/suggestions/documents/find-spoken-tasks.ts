@@ -1,3 +1,4 @@
+import { listUsedPhrases } from "../phrases/choose-phrases";
 import { getOffsets, hasRule, type Passage } from "../phrases/passage";
 import { selectTaskPhrases } from "../phrases/select-phrases";
 import { buildTitle } from "./build-title";
@@ -22,7 +23,13 @@ function findTasksOfSentence(
       hasRule(clause, "taskOpener") ||
       (clauses.length > 1 && !isReport);
     return isTask
-      ? [{ title: buildTitle(capture.text, clause, phrases), phrases, ...getOffsets(clause) }]
+      ? [
+          {
+            title: buildTitle(capture.text, clause, listUsedPhrases(phrases)),
+            phrases,
+            ...getOffsets(clause),
+          },
+        ]
       : [];
   });
 }

@@ -1,9 +1,15 @@
+import type { Dayjs } from "dayjs";
+
 import { hasRuleAt, type Passage, splitPassage } from "../phrases/passage";
+import { hasDateFields, resolveDate } from "../phrases/resolve-date";
 import { selectTaskPhrases, type TaskPhrase } from "../phrases/select-phrases";
 import { findListItems } from "./find-list-items";
 import type { Line } from "./read-lines";
 import { splitSentences } from "./split-sentences";
 import type { Capture } from "./task-source";
+
+const MAX_HEADER_LINE_COUNT = 20;
+const MAX_ISSUE_AGE_DAYS = 90;
 
 /** A list item, a sentence, or the part of a sentence that belongs to one of its dates. */
 export type Statement = {
@@ -42,19 +48,41 @@ function splitAtDates(sentence: Passage, phrases: readonly TaskPhrase[]): Passag
   return splitPassage(sentence, indexes);
 }
 
+/** The first date with a year that lies a short time back is the day the document was written. */
+function findIssueDate(lines: readonly Line[], today: Dayjs): Dayjs | undefined {
+  return lines
+    .slice(0, MAX_HEADER_LINE_COUNT)
+    .flatMap(({ matches }) =>
+      matches.filter(({ kind, fields }) => kind === "date" && fields.year && !fields.end),
+    )
+    .map(({ fields }) => resolveDate(fields, today))
+    .find(
+      (date): date is Dayjs =>
+        date !== null && !date.isAfter(today) && today.diff(date, "day") <= MAX_ISSUE_AGE_DAYS,
+    );
+}
+
+/** "Pay within 14 days" counts from the day of the letter, not from the day it is scanned. */
+function countFromIssueDate(phrase: TaskPhrase, issueDate: Dayjs | undefined): TaskPhrase {
+  const { count, ...baseFields } = phrase.fields;
+  if (!issueDate || count === undefined || hasDateFields(baseFields)) return phrase;
+  return { ...phrase, date: resolveDate(phrase.fields, issueDate) ?? phrase.date };
+}
+
 export function readStatements(lines: readonly Line[], { today }: Capture): Statement[] {
   const listItems = findListItems(lines);
+  const issueDate = findIssueDate(lines, today);
+  const selectPhrases = (passage: Passage): TaskPhrase[] =>
+    selectTaskPhrases(passage, today, true).map((phrase) => countFromIssueDate(phrase, issueDate));
   return lines.flatMap((line): Statement[] => {
     if (line.isChecked) return [];
     if (listItems.has(line))
-      return [
-        { passage: line, phrases: selectTaskPhrases(line, today, true), line, isListItem: true },
-      ];
+      return [{ passage: line, phrases: selectPhrases(line), line, isListItem: true }];
     return splitSentences(line).flatMap((sentence) => {
-      const phrases = selectTaskPhrases(sentence, today, true);
+      const phrases = selectPhrases(sentence);
       return splitAtDates(sentence, phrases).map((passage) => ({
         passage,
-        phrases: passage === sentence ? phrases : selectTaskPhrases(passage, today, true),
+        phrases: passage === sentence ? phrases : selectPhrases(passage),
         line,
         isListItem: false,
       }));

@@ -1,3 +1,4 @@
+import { choosePhrases } from "../phrases/choose-phrases";
 import type { Clock } from "../phrases/clock";
 import type { TaskPhrase } from "../phrases/select-phrases";
 
@@ -13,9 +14,9 @@ export type TaskSource = {
 };
 
 export function findDatePhrase(phrases: readonly TaskPhrase[]): TaskPhrase | undefined {
-  return phrases.find(({ kind }) => kind === "date");
+  return choosePhrases(phrases).date;
 }
 
 export function findTimePhrase(phrases: readonly TaskPhrase[]): TaskPhrase | undefined {
-  return phrases.find(({ kind }) => kind === "time");
+  return choosePhrases(phrases).time;
 }

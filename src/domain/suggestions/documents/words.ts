@@ -1,6 +1,12 @@
 import type { GrammarRuleName } from "../grammar/grammar";
 import { isCapitalized, type Token } from "../grammar/tokenize";
-import { hasRuleAt, matchRuleAt, type Passage, type PhraseMatch } from "../phrases/passage";
+import {
+  hasRule,
+  hasRuleAt,
+  matchRuleAt,
+  type Passage,
+  type PhraseMatch,
+} from "../phrases/passage";
 
 const MIN_GUESSED_VERB_LENGTH = 5;
 const EMPTY_WORD_RULES: readonly GrammarRuleName[] = [
@@ -74,11 +80,14 @@ export function isVerbAt(passage: Passage, index: number): boolean {
     return false;
   const { infinitiveEndings, isVerbLast } = passage.grammar.language;
   if (isCapitalized(token) && (index > 0 || isVerbLast)) return false;
+  // Nouns have these endings too ("azúcar"), but no article follows them.
+  if (!isVerbLast && !hasRuleAt(passage, "functionWord", index + 1)) return false;
   return infinitiveEndings.some((ending) => token.text.endsWith(ending));
 }
 
 /** Whether the passage reads like an entry of a to-do list: "Buy milk", "Milch kaufen". */
 export function isInstruction(passage: Passage): boolean {
+  if (passage.grammar.language.isVerbLast && hasRule(passage, "actionVerb")) return true;
   const words = listContentWords(passage);
   const verbs = passage.grammar.language.isVerbLast ? [words[0], words.at(-1)] : [words[0]];
   return verbs.some((word) => word && isVerbAt(passage, passage.tokens.indexOf(word)));

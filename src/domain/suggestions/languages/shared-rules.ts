@@ -72,6 +72,7 @@ const DATE_RULES = {
     "{this} {anyWeekday}": { includesToday: true },
     "({this} | {next}) {weekend} | {weekend} {next}": { weekday: 6, includesToday: true },
     "{endOf} [{the} | {this}] {weekUnit}": { weekday: 5, includesToday: true },
+    "{nth} {anyWeekday} {of} {every} {monthUnit}": {},
     "{endOf} [{the}] {nextWeek}": { weekday: 5 },
     "{startOf} [{the}] {nextWeek}": {},
     "{endOf} {namedMonth}": { nth: -1 },
@@ -178,7 +179,7 @@ const DURATION_RULES = {
   hours: `{hours 0-999} | {hours 0-99} ~ (. | ,) ~ (&{twoDigits} {hundredths 0-99} | {tenths 0-9})
     | [{hours 1-99} {and} | &{digits} {hours 1-99}] {fraction} [{of}]`,
   anyHourUnit: "h | {hourUnit}",
-  timeSpan: `{durationIdiom} | {minutes 1-9999} {minuteUnit}
+  timeSpan: `{durationIdiom} | {minutes 0-9999} {minuteUnit}
     | {hours} {anyHourUnit} [[{and}] {fraction} | [{and} | ,] {minutes 1-59} ({minuteUnit} | ~ m)]
     | {hours 0-99} {anyHourUnit} [{and}] {spokenMinutes} &{numberEnd}
     | {hours 0-99} ~ h ~ &{twoDigits} {minutes 0-59}

@@ -2,7 +2,7 @@ type Span = { start: number; end: number };
 
 const EMPTY_BRACKETS = /\([ ,]*\)|\[[ ,]*\]/g;
 const REPEATED_SEPARATORS = / ?([,;:]| [-–—|])(?: ?(?:[,;:|]|[-–—](?= |$)))+/g;
-const SPACE_BEFORE_PUNCTUATION = /[ ,]+(?=[,.](?: |$))/g;
+const SPACE_BEFORE_PUNCTUATION = /[ ,]+(?=[,.?](?: |$))/g;
 const EDGE_SEPARATORS = /^[ ,;:.!¡·|–—-]+|[ ,;:·|–—-]+$/g;
 
 /** Cuts the ascending `spans` out of `text` and tidies the punctuation around them. */

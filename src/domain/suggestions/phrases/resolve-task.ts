@@ -4,7 +4,8 @@ import { DEFAULT_DURATION_MIN, MAX_DURATION_MIN, MIN_DURATION_MIN } from "@/doma
 import { toLocalDate } from "@/domain/time/local-date";
 
 import type { Language } from "../languages/language";
-import type { Phrase, PhraseKind, TaskSuggestion } from "../suggestion";
+import type { PhraseKind, TaskSuggestion } from "../suggestion";
+import { choosePhrases, type ChosenPhrases, listUsedPhrases } from "./choose-phrases";
 import { type Clock, createClock } from "./clock";
 import { hasDateFields, resolveDate } from "./resolve-date";
 import { resolveMinutes, resolveTime } from "./resolve-time";
@@ -12,7 +13,6 @@ import type { TaskPhrase } from "./select-phrases";
 
 export type TaskValues = Omit<TaskSuggestion, "title" | "notes" | "titleWithoutPhrases">;
 
-type ChosenPhrases = Partial<Record<PhraseKind, TaskPhrase>>;
 type Schedule = { date: Dayjs | null; minuteOfDay?: number; length?: number };
 
 const MS_PER_MINUTE = 60_000;
@@ -20,32 +20,6 @@ const SATURDAY = 6;
 const SUNDAY = 0;
 /** "Tonight at 1" is on the next calendar day. */
 const END_OF_NIGHT_MINUTE = 6 * 60;
-
-function rankDate({ isDeadline, fields }: TaskPhrase): number {
-  const isAttribute = fields.role === "attribute" || fields.role === "possessive";
-  return (isDeadline ? 4 : 0) + (isAttribute ? 0 : 2) + (fields.day === undefined ? 0 : 1);
-}
-
-/** The best date, the time closest to it, and the first phrase of each other kind. */
-function choosePhrases(phrases: readonly TaskPhrase[]): ChosenPhrases {
-  const chosen: ChosenPhrases = {};
-  for (const phrase of phrases) {
-    if (phrase.kind === "context") continue;
-    const current = chosen[phrase.kind];
-    if (!current || (phrase.kind === "date" && rankDate(phrase) > rankDate(current))) {
-      chosen[phrase.kind] = phrase;
-    }
-  }
-  const { date } = chosen;
-  const hasSeveralDates = phrases.some((phrase) => phrase.kind === "date" && phrase !== date);
-  if (date && hasSeveralDates) {
-    const getDistance = ({ start, end }: TaskPhrase): number =>
-      Math.max(start - date.end, date.start - end);
-    const times = phrases.filter(({ kind }) => kind === "time");
-    chosen.time = times.sort((first, second) => getDistance(first) - getDistance(second))[0];
-  }
-  return chosen;
-}
 
 function resolveStatedDate({ date, time, recurrence }: ChosenPhrases, today: Dayjs): Dayjs | null {
   const repeatsOnDay = recurrence && hasDateFields(recurrence.fields);
@@ -99,14 +73,6 @@ function formatMinuteOfDay(minuteOfDay: number): string {
   return parts.map((part) => String(part).padStart(2, "0")).join(":");
 }
 
-function listPhrases(chosen: ChosenPhrases, phrases: readonly TaskPhrase[]): Phrase[] {
-  return phrases.flatMap((phrase) => {
-    const { kind, start, end } = phrase;
-    const isUsed = kind !== "context" && (kind === "priority" || chosen[kind] === phrase);
-    return isUsed ? [{ kind, start, end }] : [];
-  });
-}
-
 /** Turns the phrases of one task, in the order of the text, into its values. */
 export function resolveTask(
   allPhrases: readonly TaskPhrase[],
@@ -133,6 +99,6 @@ export function resolveTask(
     isDurationClamped: durationMin !== statedMinutes,
     priority: chosen.priority ? "high" : "medium",
     recurrence: frequency && dueDate ? { anchorDate: dueDate, frequency, interval } : null,
-    phrases: listPhrases(chosen, phrases),
+    phrases: listUsedPhrases(phrases, chosen).map(({ kind, start, end }) => ({ kind, start, end })),
   };
 }

@@ -1,10 +1,10 @@
 import type { Dayjs } from "dayjs";
 
+import { applyCorrections } from "./apply-corrections";
 import {
   findRule,
   hasRule,
   hasRuleAt,
-  matchRuleAt,
   type Passage,
   type PhraseMatch,
   type TokenRange,
@@ -13,14 +13,19 @@ import { resolveDate } from "./resolve-date";
 
 /** How many tokens may stand between a label and its date: "Statement date: ". */
 const MAX_LABEL_DISTANCE = 5;
-const MAX_CORRECTION_LENGTH = 10;
+
 const MS_PER_DAY = 86_400_000;
 const DAYS_PER_YEAR = 365;
 const RECENT_DAY_COUNT = 75;
 const DISTANT_DAY_COUNT = 240;
 
 /** A phrase that can give the task a value. `date` is set for a date. */
-export type TaskPhrase = PhraseMatch & { date?: Dayjs; isDeadline?: boolean };
+export type TaskPhrase = PhraseMatch & {
+  date?: Dayjs;
+  isDeadline?: boolean;
+  /** Today's date, written out in a document. */
+  isIssueDate?: boolean;
+};
 
 /** `isDocument` is set for text with several lines, which may describe more than tasks. */
 type Reading = { today: Dayjs; isDocument: boolean };
@@ -83,33 +88,6 @@ function isReferenceDate(sentence: Passage, match: PhraseMatch): boolean {
   );
 }
 
-/** "Move it from Monday to Friday" is no range. */
-function applyMove(sentence: Passage, match: PhraseMatch): PhraseMatch {
-  const { end } = match.fields;
-  const isMove =
-    end && hasRuleAt(sentence, "rangeFrom", match.startIndex) && hasRule(sentence, "moveVerb");
-  return isMove ? { ...match, fields: end } : match;
-}
-
-/** "Monday, no wait, Tuesday" and "move the Monday call to Tuesday" both mean the second. */
-function isCorrected(sentence: Passage, match: PhraseMatch, next: PhraseMatch): boolean {
-  if (next.startIndex - match.endIndex > MAX_CORRECTION_LENGTH) return false;
-  if (hasRuleAt(sentence, "rangeTo", next.startIndex - 1) && hasRule(sentence, "moveVerb"))
-    return true;
-  let index = match.endIndex;
-  let hasCorrection = false;
-  while (index < next.startIndex) {
-    const correctionEnd = matchRuleAt(sentence, "correction", index);
-    const phraseEnd = sentence.matches.find(({ startIndex }) => startIndex === index)?.endIndex;
-    const isSkipped =
-      sentence.tokens[index]?.kind === "symbol" || hasRuleAt(sentence, "filler", index);
-    if ((correctionEnd ?? phraseEnd) === undefined && !isSkipped) return false;
-    hasCorrection ||= correctionEnd !== undefined;
-    index = correctionEnd ?? phraseEnd ?? index + 1;
-  }
-  return hasCorrection;
-}
-
 /** "The bill from 28 January" is about the past, although a bare date is the next such day. */
 function isPastMention(
   sentence: Passage,
@@ -149,7 +127,14 @@ function toDatePhrase(sentence: Passage, match: PhraseMatch, reading: Reading): 
     match.fields.role === "deadline" ||
     (reading.isDocument && findLabel(sentence, "deadlineCue", match) !== undefined);
   if (reading.isDocument && !isDeadline && isReferenceDate(sentence, match)) return null;
-  return { ...match, date, isDeadline };
+  const isWrittenToday =
+    match.fields.day !== undefined && date.valueOf() === reading.today.valueOf();
+  return {
+    ...match,
+    date,
+    isDeadline,
+    isIssueDate: reading.isDocument && isWrittenToday && !isDeadline,
+  };
 }
 
 /** Drops opening hours, corrected phrases, and dates that are no due date along with their times. */
@@ -159,22 +144,16 @@ export function selectTaskPhrases(
   isDocument: boolean,
 ): TaskPhrase[] {
   if (sentence.matches.length === 0) return [];
-  const matches = sentence.matches.map((match) => applyMove(sentence, match));
   const openingHoursIndex = findOpeningHours(sentence, isDocument);
   const phrases: TaskPhrase[] = [];
   let hasDroppedDate = false;
-  matches.forEach((match, position) => {
-    if (match.startIndex >= openingHoursIndex && isWeeklyHours(match)) return;
-    // In "Monday at 3, no, Tuesday at 4" the replacement is the next phrase but one.
-    const next =
-      matches[position + 1]?.kind === match.kind ? matches[position + 1] : matches[position + 2];
-    if (match.kind !== "context" && next?.kind === match.kind && isCorrected(sentence, match, next))
-      return;
+  for (const match of applyCorrections(sentence)) {
+    if (match.startIndex >= openingHoursIndex && isWeeklyHours(match)) continue;
     const phrase =
       match.kind === "date" ? toDatePhrase(sentence, match, { today, isDocument }) : match;
     if (phrase) phrases.push(phrase);
     else hasDroppedDate = true;
-  });
+  }
   const isOfDroppedDate = hasDroppedDate && !phrases.some(({ kind }) => kind === "date");
   return isOfDroppedDate ? phrases.filter(({ kind }) => kind !== "time") : phrases;
 }
