@@ -9,14 +9,14 @@ import { useTasks } from "@/hooks/use-tasks";
 
 import { Banner } from "./Banner";
 
-/** Shown from the first scheduled task until the user answers. */
-export function ReminderOffer(): ReactNode {
+/** Shown from the first scheduled task until the user answers. At other times, `fallback` is. */
+export function ReminderOffer({ fallback = null }: { fallback?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useServices();
   const { settings, updateSettings, enableReminders } = useReminderControls();
   const tasks = useTasks();
-  if (settings.hasAnsweredOffer) return null;
-  if (!tasks.some((task) => task.scheduledStart !== null && isTaskActive(task))) return null;
+  if (settings.hasAnsweredOffer) return fallback;
+  if (!tasks.some((task) => task.scheduledStart !== null && isTaskActive(task))) return fallback;
 
   const acceptOffer = async (): Promise<void> => {
     if (await enableReminders()) return;

@@ -63,15 +63,14 @@ export function createTodoistReader(
   const readDate = (row: TableRow, columnName: string): TodoistDate | null => {
     const text = readDateCell(row, columnName);
     if (text === "") return null;
-    const language = row.getCell(`${columnName} lang`).toLowerCase().slice(0, 2);
+    const language = row.getCell(`${columnName} lang`);
     const key = `${language} ${text}`;
     if (!datesByText.has(key)) datesByText.set(key, parseTodoistDate(text, language, now));
     return datesByText.get(key) ?? null;
   };
 
   const readStart = (row: TableRow, { date, time, instant }: TodoistDate): Date | null => {
-    // A spreadsheet writes a plain date with the time 00:00.
-    if (instant !== null || time === null || time === "00:00") return instant;
+    if (instant !== null || time === null) return instant;
     const timeZone = findTimeZone(row.getCell("timezone")) ?? findTimeZone("");
     return timeZone?.toInstant({ date, time }) ?? null;
   };

@@ -16,14 +16,17 @@ function createFormat(timeZone: string | undefined): Intl.DateTimeFormat {
     day: "2-digit",
     hour: "2-digit",
     minute: "2-digit",
-    hourCycle: "h23",
+    hour12: true,
   });
 }
 
 function createTimeZone(format: Intl.DateTimeFormat): TimeZone {
   const toWallClock: TimeZone["toWallClock"] = (instant) => {
-    const [month, day, year, hour, minute] = format.format(instant).match(/\d+/g) ?? [];
-    return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+    // "02/15/2027, 09:30 PM". Engines differ in how they write midnight on a 24-hour clock.
+    const text = format.format(instant);
+    const [month, day, year, hourText, minute] = text.match(/\d+/g) ?? [];
+    const hour = (Number(hourText) % 12) + (text.includes("PM") ? 12 : 0);
+    return { date: `${year}-${month}-${day}`, time: `${String(hour).padStart(2, "0")}:${minute}` };
   };
   const readAsUtc = ({ date, time }: WallClock): number => Date.parse(`${date}T${time}:00Z`);
   const getOffsetMs = (timeMs: number): number => readAsUtc(toWallClock(new Date(timeMs))) - timeMs;

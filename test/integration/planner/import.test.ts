@@ -1,0 +1,122 @@
+import { readFileSync } from "node:fs";
+
+import fc from "fast-check";
+
+import { restoreTasks } from "@/lib/backup/restore-tasks";
+import { FileProblemError } from "@/lib/import/file-problem";
+import { importRows } from "@/lib/import/import-rows";
+import { previewFile } from "@/lib/import/preview-file";
+import { readCsv } from "@/lib/import/read-csv";
+
+import { InMemoryKeyValueStore } from "../../fakes/InMemoryKeyValueStore";
+import { loadTestRuntime, type TestRuntime } from "../../support/load-test-runtime";
+import { editTask, getTitles, HOUR_MS, syncDevices, SyncFixture } from "../sync/sync-devices";
+
+const NOW = new Date("2027-02-10T08:00");
+const readFixture = (name: string) => readFileSync(`test/fixtures/import/${name}`, "utf8");
+const TICKTICK = readFixture("ticktick.csv");
+const LONG_FILE = `TYPE,CONTENT,PRIORITY${"\ntask,Call plumber,4".repeat(1200)}`;
+
+async function importText(runtime: TestRuntime, text: string) {
+  const preview = await previewFile(runtime.tasks, text, { now: NOW });
+  if (preview.format !== "backup") return importRows(runtime, preview.rows);
+  await restoreTasks(runtime.tasks, preview.addedTasks, { includesDeleted: false });
+  return undefined;
+}
+
+const countTasks = ({ tasks }: TestRuntime) => getTitles(tasks.getSnapshot()).length;
+
+test("a file that was imported before has nothing to add", async () => {
+  const runtime = await loadTestRuntime();
+  await importText(runtime, TICKTICK);
+
+  expect(await previewFile(runtime.tasks, TICKTICK, { now: NOW })).toMatchObject({
+    rows: [],
+    skippedRows: Array(4).fill({ reason: "exists" }),
+  });
+});
+
+test("one Undo removes the whole import and nothing else", async () => {
+  const runtime = await loadTestRuntime();
+  await importText(runtime, TICKTICK);
+  const undo = await importText(runtime, LONG_FILE);
+
+  await undo?.();
+
+  expect(countTasks(runtime)).toBe(4);
+});
+
+test("a file can be imported again after Undo", async () => {
+  const runtime = await loadTestRuntime();
+  const undo = await importText(runtime, TICKTICK);
+  await undo?.();
+
+  await importText(runtime, TICKTICK);
+
+  expect(countTasks(runtime)).toBe(4);
+});
+
+test("an import that is interrupted within a batch and then repeated leaves each task once", async () => {
+  class FillingStore extends InMemoryKeyValueStore {
+    protected override recordWrite(key: string) {
+      super.recordWrite(key);
+      if (this.writtenKeys.length === 700) this.isFull = true;
+    }
+  }
+  const runtime = await loadTestRuntime({ services: { storage: new FillingStore() } });
+  await expect(importText(runtime, LONG_FILE)).rejects.toThrow("storage is full");
+  runtime.services.storage.isFull = false;
+  const restartedRuntime = await loadTestRuntime({ services: runtime.services });
+
+  await importText(restartedRuntime, LONG_FILE);
+
+  expect(countTasks(restartedRuntime)).toBe(1200);
+});
+
+test("importing reports its progress", async () => {
+  const { rows } = await readCsv(LONG_FILE, NOW);
+  const doneCounts: number[] = [];
+
+  await importRows(await loadTestRuntime(), rows, ({ doneCount }) => doneCounts.push(doneCount));
+
+  expect(doneCounts).toEqual([0, 500, 1000]);
+});
+
+test("importing the same file on a second device neither duplicates nor overwrites", async () => {
+  const fixture = new SyncFixture();
+  const [first, second] = [await fixture.loadDevice(), await fixture.loadDevice()];
+  await importText(first, TICKTICK);
+  const { id } = first.tasks.getSnapshot()[0]!;
+  await editTask(first, id, { title: "Edited" });
+  fixture.advanceTime(HOUR_MS);
+
+  await importText(second, TICKTICK);
+  await syncDevices(first, second);
+
+  expect(countTasks(second)).toBe(4);
+  expect(second.tasks.getTask(id)?.title).toBe("Edited");
+});
+
+test.each(["todoist.csv", "ticktick.csv", "backup-version-1.json"])(
+  "a corrupted %s is either imported or refused with a cause",
+  async (name) => {
+    const fragmentArbitrary = fc.oneof(
+      fc.constantFrom('"', ",", ";", "\n", "\r", "\0", "\ud800", "9", "0", "-", "/", "99999", "e9"),
+      fc.constantFrom("every 999 ", " in 99999 years", "__proto__", "24:00", "0001-01-01", "{"),
+      fc.string({ unit: "binary", maxLength: 5 }),
+    );
+    const editArbitrary = fc.tuple(fc.nat(2 ** 20), fc.nat(6), fragmentArbitrary);
+    await fc.assert(
+      fc.asyncProperty(fc.array(editArbitrary, { maxLength: 6 }), async (edits) => {
+        const text = edits.reduce((current, [position, removedCount, fragment]) => {
+          const index = position % current.length;
+          return current.slice(0, index) + fragment + current.slice(index + removedCount);
+        }, readFixture(name));
+        await importText(await loadTestRuntime(), text).catch((error) =>
+          expect(error).toBeInstanceOf(FileProblemError),
+        );
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  },
+);

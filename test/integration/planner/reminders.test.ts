@@ -1,0 +1,129 @@
+import { registerNotificationHandler } from "@/lib/reminders/handle-notification-response";
+import { reconcileReminders } from "@/lib/reminders/reconcile-reminders";
+
+import type { FakeNotifications } from "../../fakes/FakeNotifications";
+import {
+  editTask,
+  HOUR_MS,
+  restartDevice,
+  syncDevices,
+  SyncFixture,
+  type Device,
+} from "../sync/sync-devices";
+
+// One hour after the start of the fixture's clock.
+const START = "2027-02-10T13:00:00.000Z";
+
+let fixture: SyncFixture;
+let device: Device;
+let otherDevice: Device;
+let id: string;
+let notifications: FakeNotifications;
+beforeEach(async () => {
+  fixture = new SyncFixture();
+  ({ first: device, second: otherDevice, id } = await fixture.shareTask({ scheduledStart: START }));
+  notifications = device.services.notifications;
+  notifications.permission = "granted";
+  registerNotificationHandler(notifications, async () => device);
+  await device.reminders.settings.update((settings) => ({ ...settings, isEnabled: true }));
+  await reconcileReminders(device);
+});
+
+const getFireTimes = () => notifications.listReminders().map(({ fireAt }) => fireAt.toISOString());
+
+describe("reconciling", () => {
+  test("again without a change schedules nothing", async () => {
+    await Promise.all([reconcileReminders(device), reconcileReminders(device)]);
+
+    expect(notifications.scheduleCount).toBe(1);
+  });
+
+  test("in a new process sets the alarms again, without a duplicate", async () => {
+    await reconcileReminders(await restartDevice(device));
+
+    expect(notifications.scheduleCount).toBe(2);
+    expect(getFireTimes()).toEqual([START]);
+  });
+
+  test("replaces the reminder of a renamed task", async () => {
+    await editTask(device, id, { title: "Call the roofer" });
+
+    await reconcileReminders(device);
+
+    expect(notifications.listReminders()).toMatchObject([{ title: "Call the roofer" }]);
+  });
+
+  test("removes the reminder of a task that another device completed", async () => {
+    await editTask(otherDevice, id, { completedAt: otherDevice.services.getNow().toISOString() });
+    await syncDevices(otherDevice, device);
+
+    await reconcileReminders(device);
+
+    expect(getFireTimes()).toEqual([]);
+  });
+
+  test("keeps a reminder that is on display or late", async () => {
+    fixture.advanceTime(2 * HOUR_MS);
+
+    await reconcileReminders(device);
+
+    expect(getFireTimes()).toEqual([START]);
+  });
+
+  test("removes every reminder once they are turned off", async () => {
+    await device.reminders.settings.update((settings) => ({ ...settings, isEnabled: false }));
+
+    await reconcileReminders(device);
+
+    expect(getFireTimes()).toEqual([]);
+  });
+
+  test("records a refusal by the system, and recovers at the next call", async () => {
+    await editTask(device, id, { title: "Call the roofer" });
+    notifications.isFailing = true;
+    await reconcileReminders(device);
+    expect(device.reminders.hasFailed.getSnapshot()).toBe(true);
+
+    notifications.isFailing = false;
+    await reconcileReminders(device);
+
+    expect(device.reminders.hasFailed.getSnapshot()).toBe(false);
+    expect(getFireTimes()).toEqual([START]);
+  });
+});
+
+describe("without a screen", () => {
+  beforeEach(() => fixture.advanceTime(HOUR_MS - 1000));
+
+  test("Done completes the task and removes its notification", async () => {
+    await notifications.respond("Call plumber", "complete");
+
+    expect(device.tasks.getTask(id)?.completedAt).toBe(START);
+    expect(getFireTimes()).toEqual([]);
+  });
+
+  test("Done on a repeating task schedules the next occurrence", async () => {
+    const recurrence = { anchorDate: "2027-02-10", frequency: "daily", interval: 1 } as const;
+    await editTask(device, id, { recurrence });
+
+    await notifications.respond("Call plumber", "complete");
+
+    expect(getFireTimes()).toEqual(["2027-02-11T13:00:00.000Z"]);
+  });
+
+  test("Done leaves an earlier completion as it is", async () => {
+    await editTask(device, id, { completedAt: "2027-02-10T12:30:00.000Z" });
+
+    await notifications.respond("Call plumber", "complete");
+
+    expect(device.tasks.getTask(id)?.completedAt).toBe("2027-02-10T12:30:00.000Z");
+  });
+
+  test("Snooze reminds again after 10 minutes, also across a restart", async () => {
+    await notifications.respond("Call plumber", "snooze");
+
+    await reconcileReminders(await restartDevice(device));
+
+    expect(getFireTimes()).toEqual(["2027-02-10T13:10:00.000Z"]);
+  });
+});
