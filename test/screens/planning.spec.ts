@@ -23,6 +23,7 @@ test("Today on first run", async ({ page }) => {
 test("a planned day with Find Time and Reshuffle", async ({ page }) => {
   await openApp(page, { scenario: "sample-day,missed-blocks,calendar" });
   await page.getByText("Design review").waitFor();
+  await pressButton(page, "Dismiss");
   await captureScreen(page, "today");
 
   await pressButton(page, "Reshuffle");
@@ -34,6 +35,7 @@ test("a planned day with Find Time and Reshuffle", async ({ page }) => {
   await pressButton(page, "Find Time for Order school shoes");
   await captureScreen(page, "find-time");
   await pressButton(page, "Pick a time");
+  await page.getByLabel("Date", { exact: true }).fill("2027-02-10");
   await page.getByLabel("Time", { exact: true }).fill("12:30");
   await captureScreen(page, "find-time-manual");
 });

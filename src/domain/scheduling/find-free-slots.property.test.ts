@@ -43,10 +43,11 @@ function generateOptions(origin: Date): fc.Arbitrary<FindFreeSlotsOptions> {
 function listWindows({ now, workStart, workEnd, workDays }: FindFreeSlotsOptions): Interval[] {
   return Array.from({ length: 10 }, (_, index) => addDays(toLocalDate(now), index - 1))
     .filter((date) => workDays.includes(getWeekday(date)))
-    .map((date) => ({
-      start: toInstant(date, workStart),
-      end: toInstant(workEnd > workStart ? date : addDays(date, 1), workEnd),
-    }));
+    .map((date) => {
+      const end = toInstant(workEnd > workStart ? date : addDays(date, 1), workEnd);
+      const nextStart = toInstant(addDays(date, 1), workStart);
+      return { start: toInstant(date, workStart), end: end < nextStart ? end : nextStart };
+    });
 }
 
 function isInside(slot: Interval, range: Interval): boolean {

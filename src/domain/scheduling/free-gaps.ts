@@ -43,7 +43,7 @@ export function findFreeGaps(options: FreeGapOptions): Gap[] {
   const gaps = findGapsBetween(busyIntervals, minGapMin);
   const freeGaps: Gap[] = [];
   let gapIndex = 0;
-  let earliestMs = Math.max(now.getTime(), searchRange.start.getTime());
+  const earliestMs = Math.max(now.getTime(), searchRange.start.getTime());
 
   for (const window of getWorkWindows(options, searchRange)) {
     const windowStartMs = Math.max(window.start.getTime(), earliestMs);
@@ -54,8 +54,6 @@ export function findFreeGaps(options: FreeGapOptions): Gap[] {
       if (startMs < endMs) freeGaps.push({ startMs, endMs });
       if (gap.endMs > windowEndMs) break;
     }
-    // A skipped hour can push the end of one window past the start of the next.
-    earliestMs = Math.max(earliestMs, windowEndMs);
   }
   return freeGaps;
 }

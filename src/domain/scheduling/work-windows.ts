@@ -29,7 +29,10 @@ export function getWorkWindows(
   for (let dayOffset = -1; ; dayOffset += 1) {
     const start = getInstantOnDay(range.start, dayOffset, workStart);
     if (start >= range.end) return windows;
-    const end = getInstantOnDay(range.start, dayOffset + endDayOffset, workEnd);
+    // A skipped hour can push the end of one window past the start of the next.
+    const nominalEnd = getInstantOnDay(range.start, dayOffset + endDayOffset, workEnd);
+    const nextStart = getInstantOnDay(range.start, dayOffset + 1, workStart);
+    const end = nominalEnd < nextStart ? nominalEnd : nextStart;
     const isWorkDay = workDays.includes((firstWeekday + dayOffset + 7) % 7);
     if (isWorkDay && end > range.start && end > start) windows.push({ start, end });
   }

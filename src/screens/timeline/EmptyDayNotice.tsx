@@ -45,7 +45,7 @@ export function EmptyDayOverlay({ kind }: { kind: EmptyDayKind }): ReactNode {
   return (
     <View
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.overlay, { left: gutterWidth, right: gutterWidth / fontScale ** 2 }]}
+      style={[styles.overlay, { left: gutterWidth + spacing.lg }]}
     >
       <View style={styles.backing}>
         {height >= MIN_HEIGHT_FOR_ILLUSTRATION * fontScale ? (
@@ -80,16 +80,17 @@ const useStyles = createThemedStyles((colors) => ({
     position: "absolute",
     top: 0,
     bottom: 0,
+    right: spacing.xxl,
     alignItems: "center",
     justifyContent: "center",
     pointerEvents: "none",
   },
   // The shadow in the surface colour fades the hour lines out around the text.
   backing: {
-    maxWidth: "100%",
+    maxWidth: 360,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
-    boxShadow: `0 0 16px 12px ${colors.surface}`,
+    boxShadow: `0 0 12px 8px ${colors.surface}`,
   },
   note: {
     flexDirection: "row",

@@ -73,8 +73,9 @@ export function DragProvider({ day, children }: DragProviderProps): ReactNode {
     else await scheduleTask(task, addMinutes(day.start, value));
   };
 
-  // The preview stays until the write ends, so the block does not flash at its previous position.
-  const dropTask = (dropPointer: Point): void => void storeDrop(dropPointer).then(clearDragSession);
+  // The preview stays until the frame after the write, so the block never shows at its old time.
+  const dropTask = (dropPointer: Point): void =>
+    void storeDrop(dropPointer).then(() => requestAnimationFrame(clearDragSession));
 
   return (
     <DragContext value={{ scrollRef, scrollY, viewport, pointer, beginDrag, dropTask }}>

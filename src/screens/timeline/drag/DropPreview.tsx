@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { TextInput } from "react-native";
+import { TextInput, View } from "react-native";
 import Animated, {
   Easing,
   FadeIn,
@@ -13,7 +13,6 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { AppText } from "@/components/AppText";
 import { SLOT_STEP_MIN } from "@/domain/scheduling/find-free-slots";
 import { getMinuteOfDay, MIN_BLOCK_MIN } from "@/domain/scheduling/timeline-entries";
 import { addMinutes, type Interval } from "@/domain/time/interval";
@@ -22,7 +21,8 @@ import { useServices } from "@/hooks/use-runtime";
 import { createThemedStyles, useColors } from "@/hooks/use-theme";
 import { priorityTones, radius, shadows, sizes, spacing, tones, typography } from "@/theme";
 
-import { MAX_BLOCK_FONT_SCALE, MAX_LABEL_FONT_SCALE } from "../grid/use-grid-metrics";
+import { BlockText } from "../grid/BlockText";
+import { MAX_LABEL_FONT_SCALE, useGridMetrics } from "../grid/use-grid-metrics";
 import { useDragController, type DragSession } from "./drag-context";
 import { getDragValue, getScrollSpeed, snapMinutes } from "./drag-geometry";
 
@@ -37,6 +37,7 @@ type DropPreviewProps = { session: DragSession; day: Interval; contentHeight: nu
 export function DropPreview({ session, day, contentHeight }: DropPreviewProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const { gutterWidth } = useGridMetrics();
   const { playHaptic } = useServices();
   const { formatTimeRange } = useFormatters();
   const { scrollRef, scrollY, viewport, pointer } = useDragController();
@@ -101,9 +102,9 @@ export function DropPreview({ session, day, contentHeight }: DropPreviewProps): 
         entering={FadeIn.duration(SNAP_TIMING.duration)}
         style={[styles.block, { borderColor: color, backgroundColor: colors[tone.container] }]}
       >
-        <AppText variant="callout" numberOfLines={1} maxFontSizeMultiplier={MAX_BLOCK_FONT_SCALE}>
-          {task.title}
-        </AppText>
+        <View style={styles.titleArea}>
+          <BlockText variant="callout">{task.title}</BlockText>
+        </View>
       </Animated.View>
       <AnimatedTextInput
         testID="drag-time"
@@ -112,7 +113,7 @@ export function DropPreview({ session, day, contentHeight }: DropPreviewProps): 
         defaultValue={initialLabel}
         animatedProps={labelProps}
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        style={[styles.time, { backgroundColor: color }]}
+        style={[styles.time, { width: 2 * gutterWidth, backgroundColor: color }]}
       />
     </Animated.View>
   );
@@ -123,18 +124,17 @@ const useStyles = createThemedStyles((colors) => ({
   block: {
     flex: 1,
     paddingHorizontal: spacing.md,
-    paddingTop: 1,
     borderRadius: radius.block,
     borderWidth: 1,
     borderLeftWidth: sizes.stripe,
     boxShadow: shadows.floating,
   },
+  titleArea: { flex: 1, maxHeight: sizes.touchTarget, justifyContent: "center" },
   // Above the block, where the finger does not cover it.
   time: {
     position: "absolute",
     top: -30,
     left: 0,
-    width: 168,
     height: 26,
     padding: 0,
     borderRadius: radius.full,

@@ -31,7 +31,7 @@ function getConflictKey({ task, event }: EventConflict): string {
 
 type DayBannersProps = { calendar: CalendarState; conflicts: readonly EventConflict[] };
 
-/** Most urgent first. One overlap shows at a time, and the invitation yields to a missed block. */
+/** Most urgent first. One overlap shows at a time, and offers wait until no problem is left. */
 export function DayBanners({ calendar, conflicts }: DayBannersProps): ReactNode {
   const { t } = useTranslation();
   const { unreadableCount } = useRuntime().tasks;
@@ -43,8 +43,9 @@ export function DayBanners({ calendar, conflicts }: DayBannersProps): ReactNode 
 
   const conflict = conflicts.find((other) => !dismissedKeys.includes(getConflictKey(other)));
   const isUnreadableShown = unreadableCount > 0 && !dismissedKeys.includes(UNREADABLE_KEY);
-  const isInvitationShown =
-    !calendarEnabled && !isCalendarHintDismissed && missedCount === 0 && !isUnreadableShown;
+  const hasProblem =
+    missedCount > 0 || conflict !== undefined || calendar.error !== null || isUnreadableShown;
+  const isInvitationShown = !calendarEnabled && !isCalendarHintDismissed && !hasProblem;
 
   return (
     <>
@@ -101,7 +102,7 @@ export function DayBanners({ calendar, conflicts }: DayBannersProps): ReactNode 
           onDismiss={() => void updateSettings({ isCalendarHintDismissed: true })}
         />
       )}
-      <ReminderOffer />
+      {!hasProblem && <ReminderOffer />}
     </>
   );
 }

@@ -16,7 +16,7 @@ import { UnscheduledList } from "./UnscheduledList";
 
 /** One card and the top edge of the next. */
 const COLLAPSED_LIST_HEIGHT = 82;
-const EXPANDED_HEIGHT_FRACTION = 0.36;
+const EXPANDED_HEIGHT_FRACTION = 0.3;
 
 /** In a window lower than this for each unit of text scale, the collapsed tray is only a heading. */
 const MIN_HEIGHT_FOR_CARD = 600;

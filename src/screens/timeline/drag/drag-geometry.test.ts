@@ -1,0 +1,45 @@
+import { GRID_TOP_PADDING } from "../grid/use-grid-metrics";
+import { getDragValue, getScrollSpeed, type DragGeometry } from "./drag-geometry";
+
+const viewport = { x: 0, y: 200, width: 390, height: 400 };
+const move: DragGeometry = {
+  mode: "move",
+  originMin: 600,
+  originPointerY: 400,
+  originScrollY: 500,
+  minValue: 0,
+  maxValue: 1435,
+  pointsPerMinute: 1,
+};
+const place: DragGeometry = { ...move, mode: "place", originMin: 0 };
+
+test("scrolling under a still pointer moves the block", () => {
+  expect(getDragValue(move, { x: 100, y: 400 }, 560, viewport)).toBe(660);
+});
+
+test("a block cannot leave the day", () => {
+  expect(getDragValue(move, { x: 100, y: 400 }, 5000, viewport)).toBe(1435);
+});
+
+test("an unscheduled task takes the time under the pointer", () => {
+  expect(getDragValue(place, { x: 100, y: 300 + GRID_TOP_PADDING }, 500, viewport)).toBe(600);
+});
+
+test.each([
+  ["below", { x: 100, y: 650 }],
+  ["beside", { x: 500, y: 400 }],
+])("an unscheduled task %s the timeline has no time", (_position, pointer) => {
+  expect(getDragValue(place, pointer, 500, viewport)).toBeNull();
+});
+
+test.each([
+  [210, -1],
+  [400, 0],
+  [590, 1],
+])("with the pointer at %i, the scroll direction is %i", (y, expectedSign) => {
+  expect(Math.sign(getScrollSpeed(move, { x: 100, y }, viewport))).toBe(expectedSign);
+});
+
+test("a block that is lifted at the edge does not scroll until it moves", () => {
+  expect(getScrollSpeed({ ...move, originPointerY: 590 }, { x: 100, y: 590 }, viewport)).toBe(0);
+});
