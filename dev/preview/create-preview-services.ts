@@ -7,6 +7,7 @@ import type { Services } from "@/lib/services/services";
 import { getDeviceLocale } from "@/platform/device-locale";
 
 import { FakeCalendarReader } from "../../test/fakes/FakeCalendarReader";
+import { FakeTimeZoneMonitor } from "../../test/fakes/FakeTimeZoneMonitor";
 import { FakeSharedStore } from "../../test/fakes/FakeSharedStore";
 import { FakeBillingService } from "../FakeBillingService";
 import { FakeNotifications } from "../../test/fakes/FakeNotifications";
@@ -40,6 +41,7 @@ export function createPreviewServices(): Services {
     createId: randomUUID,
     ...createPreviewSyncServices(),
     calendarReader: new FakeCalendarReader(),
+    timeZoneMonitor: new FakeTimeZoneMonitor(),
     getDeviceLocale,
     showDialog: showPreviewDialog,
     playHaptic: () => undefined,

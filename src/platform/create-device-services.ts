@@ -21,6 +21,7 @@ import { createSharedStore } from "./shared-store";
 import { deviceSpeechRecognizer } from "./speech-recognizer";
 import { SheetTextInput } from "./SheetTextInput";
 import { SystemDateTimePicker } from "./SystemDateTimePicker";
+import { createTimeZoneMonitor } from "./time-zone";
 
 export function createDeviceServices(): Services {
   return {
@@ -36,6 +37,7 @@ export function createDeviceServices(): Services {
     identityProvider: deviceIdentityProvider,
     connectivity: createDeviceConnectivity(),
     calendarReader: deviceCalendarReader,
+    timeZoneMonitor: createTimeZoneMonitor(),
     getDeviceLocale,
     showDialog,
     playHaptic,

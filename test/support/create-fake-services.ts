@@ -9,6 +9,7 @@ import { FakeBillingService } from "../../dev/FakeBillingService";
 import { FakeConnectivity } from "../fakes/FakeConnectivity";
 import { FakeDateTimePicker } from "../fakes/FakeDateTimePicker";
 import { FakeDialogs } from "../fakes/FakeDialogs";
+import { FakeTimeZoneMonitor } from "../fakes/FakeTimeZoneMonitor";
 import { FakeSharedStore } from "../fakes/FakeSharedStore";
 import { FakeNotifications } from "../fakes/FakeNotifications";
 import { FakeTextFiles } from "../fakes/FakeTextFiles";
@@ -44,6 +45,7 @@ export function createFakeServices() {
     notifications: new FakeNotifications(),
     textFiles: new FakeTextFiles(),
     calendarReader: new FakeCalendarReader(),
+    timeZoneMonitor: new FakeTimeZoneMonitor(),
     playHaptic: (): void => undefined,
     openSystemSettings: async (): Promise<void> => void openedTargets.push("system-settings"),
     openUrl: async (url: string): Promise<void> => void openedTargets.push(url),

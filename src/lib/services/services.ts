@@ -12,6 +12,7 @@ import type { KeyValueStore } from "./key-value-store";
 import type { Notifications } from "./notifications";
 import type { ScanServices } from "./scan-services";
 import type { SecureStore } from "./secure-store";
+import type { TimeZoneMonitor } from "./time-zone";
 import type { SharedStore } from "./shared-store";
 import type { TextFiles } from "./text-files";
 import type { SyncServer } from "./sync-server";
@@ -39,6 +40,7 @@ export type Services = {
   notifications: Notifications;
   textFiles: TextFiles;
   calendarReader: CalendarReader;
+  timeZoneMonitor: TimeZoneMonitor;
   openSystemSettings: () => Promise<void>;
   openUrl: (url: string) => Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
