@@ -82,6 +82,7 @@ function isDateHeading(statement: Statement, next: Statement | undefined): boole
 }
 
 function findEntries(statements: readonly Statement[], capture: Capture): Entry[] {
+  const isReceipt = statements.some(({ passage }) => hasRule(passage, "receiptCue"));
   let headingDate: TaskPhrase | undefined;
   return statements.flatMap((statement, index): Entry[] => {
     const { phrases, isListItem } = statement;
@@ -95,7 +96,7 @@ function findEntries(statements: readonly Statement[], capture: Capture): Entry[
     }
     if (isListItem) return [{ statement, index, phrases }];
     headingDate = undefined;
-    if (!isDatedTask(statement, capture)) return [];
+    if (!isDatedTask(statement, capture) || (isReceipt && !date?.isDeadline)) return [];
     const followingTime = time || date?.isDeadline ? [] : findFollowingTime(statements, index);
     return [{ statement, index, phrases: [...phrases, ...followingTime] }];
   });

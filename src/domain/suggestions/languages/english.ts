@@ -234,6 +234,7 @@ export const ENGLISH: Language = {
     noActionCue: `no (further action | action | payment) | (do not | don't) need to | nothing (further | to pay | to do)
       | ingredients | next (statement | bill | [meter] reading) | for (your records | information only) | (takes | take | comes into) effect | paid in full | (has been | is) (cancelled | canceled)
       | (tax | financial) year | (runs | valid | covered) (from | until | through) | (will | to) (increase | rise | change)`,
+    receiptCue: "subtotal | cashier | change due | for shopping",
     greeting: "dear | to whom it may concern | (hi | hello) [{word}] [{word}] [,] &{end}",
     closing: `yours (sincerely | faithfully | truly) | sincerely | see you | [kind | warm | best] regards | [with] best wishes
       | thank you for (shopping | your (purchase | order | business | payment | visit))`,
@@ -266,7 +267,7 @@ export const ENGLISH: Language = {
       | [i've | we've | i | we] (got to | gotta) | make sure (to | i | you) | [can you | could you] please | kindly
       | we (ask | request) that you | (i | we) [also] (have | need) | (i've | we've) got | we're out of | there's | there will be | i'd like to`,
     filler:
-      "uh | um | er | erm | oh | ok | okay | right | so | well | yeah | [{number} things] first | hey | alright | and | also | then | finally",
+      "uh | um | er | erm | oh | ok | okay | right | so | well | yeah | [{number} things] first | let me (think | see) | let's see | at some point | hey | alright | and | also | then | finally",
     taskSeparator: `[and] then | [and] also | oh and | and oh | [and] after that | [and] (finally | lastly) | [and] plus
       | [and] (second | third | fourth) &({the} | {taskOpener} | {actionVerb} | i | we) | [and] (secondly | thirdly)
       | [and] what else | one more thing | another thing | and afterwards`,

@@ -133,7 +133,7 @@ export const FRENCH: Language = {
     streetWord: "rue | avenue | boulevard | chemin | impasse | allée",
     honorific: "m | mme | monsieur | madame",
     namePrefix: "mme | monsieur | madame | (rue | avenue | place | boulevard | quai | journal) du",
-    pastPhrase: `[d | de] (hier | avant-hier) [{dayPart}] [{clockTime}] | [de | du] [{the}] ({weekday} | semaine) ({last} | passé | passée)
+    pastPhrase: `[d | de] (hier | avant-hier) [{dayPart}] [{clockTime}] | [de | du] [{the}] ({weekday} | semaine | {weekend}) ({last} | passé | passée)
       | (depuis | daté du | datée du | en date du | acheté | commandé | reçu | reçue) [{the}] {singleDay} | il y a ({dateSpan} | {timeSpan})
       | (compte rendu | notes | photos | facture | courrier | lettre | mail | relevé | ticket) {of} {singleDay} !{rangeTo}`,
     falsePhrase: `mardi gras | un mars | (prendre | composer | appeler) le {digits} &({end} | pour | jusqu'à | à {word}) | (de | du) midi | midi libre | (trousse | sortie | numéro | contact | kit | fonds) d'urgence | 20 &{capitalized} minutes
@@ -155,6 +155,7 @@ export const FRENCH: Language = {
       | merci (pour | à | d'avoir) | remercions | depuis | dernier | dernière | lors`,
     noActionCue: `aucune (action | démarche) | rien à (faire | payer | régler) | (entre | entrera | entreront) en vigueur | à conserver
       | pour information | (prochain | prochaine) (relevé | facture) | ingrédients | acquittée | (prend | prendra) effet`,
+    receiptCue: "ticket de caisse | caisse {digits} | rendu monnaie | de votre (visite | achat)",
     greeting: "cher | chère | chers | chères | (madame | monsieur | bonjour) [{word}] [{word}] ,",
     closing:
       "cordialement | merci et à | veuillez agréer | [meilleures | sincères] salutations | bien à vous | merci de votre (visite | achat)",
@@ -178,7 +179,7 @@ export const FRENCH: Language = {
     subordinator: "si | que | qu | quand",
     taskOpener: `[il] (faut | faudra | faudrait) [aussi] [que | qu] | (je | on) (dois | doit | devrais | vais) [aussi] | rappelle-moi [de | d]
       | (penser | pense | pensez) [aussi] à | (ne pas oublier | n'oublie pas | n'oubliez pas) [de | d] | merci (de | d) [bien vouloir] [nous]
-      | veuillez [nous] | et de &{actionVerb} | nous vous invitons à [nous] | prière de | nous vous (prions | demandons | remercions) (de | d) [bien vouloir] [nous] | j'ai | vous devez`,
+      | veuillez [nous] | et de &{actionVerb} | nous vous invitons à [nous] | prière de | nous vous (prions | demandons | remercions) (de | d) [bien vouloir] [nous] | je pense à | j'ai | vous devez`,
     filler: "euh | alors | bon | ben | donc | ah | et | puis | aussi | d'abord | voilà",
     taskSeparator:
       "[et] (puis | ensuite | enfin) [aussi] | et (aussi | après !demain) | ah [oui] et | [et] (autre chose | deuxièmement | troisièmement) | après ça | aussi",

@@ -184,7 +184,7 @@ export const GERMAN: Language = {
     namePrefix:
       "herr | herrn | frau | familie | onkel | tante | straße des | platz des | (bild | welt) am",
     pastPhrase: `[von] (gestern | vorgestern) [{dayPart}] [{clockTime}] | [am] {singleDay} (gekauft | bestellt | besprochen | bekommen) (habe | haben | hat) | seit [dem] {singleDay}
-      | ({last} | vergangenen | vergangene | vorigen | vorige) ({weekday} | woche) [{clockTime}]
+      | ({last} | vergangenen | vergangene | vorigen | vorige | letztes) ({weekday} | woche | {weekend}) [{clockTime}]
       | vom [{anyWeekday} [,]] ({calendarDate} | {looseDate} | {weekday}) !{rangeTo}
       | (protokoll | notizen | fotos | mail | reste) von {singleDay} | vor ({dateSpan} | {timeSpan})`,
     falsePhrase: `(guten | gute | schönen | einen | den [ganzen]) {dayPart} | ein {month} | heute (show | journal) | (zu | zum) mittag
@@ -206,6 +206,7 @@ export const GERMAN: Language = {
       | erhalten | eingegangen | gefunden | teilgenommen | stattgefunden | gewonnen`,
     noActionCue: `nichts [weiter] (zu tun | tun | unternehmen | veranlassen) | (für ihre | zu ihren) unterlagen | in kraft | nächste (rechnung | abrechnung) | zutaten
       | (gilt | gelten) ab | (erhöht | ändert | ändern) sich | (dankend | bereits) (erhalten | bezahlt)`,
+    receiptCue: "kassenbon | kassenzettel | rückgeld | für ihren einkauf",
     greeting: "(liebe | lieber | liebes) &{capitalized} | sehr (geehrte | geehrter) | guten tag",
     closing: `[mit] (freundlichen | herzlichen | besten | sportlichen) grüßen | (viele | herzliche | freundliche | liebe | beste) grüße
       | für ihren (einkauf | besuch)`,

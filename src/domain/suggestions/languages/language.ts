@@ -105,6 +105,8 @@ type DocumentRuleName =
   | "pastTense"
   /** Marks a sentence that informs and asks for nothing: "takes effect". */
   | "noActionCue"
+  /** Marks a shop receipt, on which only a deadline is a task. */
+  | "receiptCue"
   | "greeting"
   | "closing"
   | "actionHeading"

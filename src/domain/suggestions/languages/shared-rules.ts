@@ -228,6 +228,7 @@ const CONTEXT_RULES = {
     "!{start} {count 1-3} ~ / ~ {count 2-8} {of} | 1 ~ / ~ (2 | 4) !{capitalized} !{phraseEnd}": {},
     "{actionVerb} {count 1-3} ~ / ~ {count 2-8} &{word} !{phraseEnd}": {},
     "({the} | {of}) !{dotted} !{weekday} {shortWeekday} &{end}": {},
+    "{hours 12-99} {hyphenated} {hourUnit}": {},
     "24 ~ / ~ 7 | (24 | 48 | 72) {anyHourUnit} [/ {digits}] !{later}": {},
     "{namePrefix} ({singleDay} | {habitualWeekday} | {shortWeekday} | {month}) | {timeSpan} {before} &{boundary}":
       {},

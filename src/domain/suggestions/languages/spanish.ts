@@ -138,7 +138,7 @@ export const SPANISH: Language = {
     namePrefix:
       "sr | sra | señor | señora | don | doña | tío | santo | san | (calle | avenida | avda | plaza | colegio) [del | de]",
     pastPhrase: `[de] (ayer | anteayer | antier | anoche) [{dayPartPhrase}] [{clockTime}] | hace ({dateSpan} | {timeSpan})
-      | [{of}] [{the}] (({weekday} | semana) (pasado !mañana | pasada) | (pasado | pasada) ({weekday} | {calendarDate} | semana))
+      | [{of}] [{the}] (({weekday} | semana | {weekend}) (pasado !mañana | pasada) | (pasado | pasada) ({weekday} | {calendarDate} | semana | {weekend}))
       | (acta | apuntes | notas | fotos | factura | carta | correo | recibo | ticket) {of} {singleDay} !{rangeTo} | (con fecha [de] | (compré | recibí | pedí | hablamos | llegó) [{the}]) {singleDay}`,
     falsePhrase: `(turno | horario) de mañana | media mañana | (a | con) &{capitalized} (domingo | {shortWeekday}) | 20 &{capitalized} minutos | un {month} | (coger | tomar) el {digits} !{of} | hoy en día | viernes santo
       | [{leadIn}] (el | la | del | al) mar !{number} | (mi | vi) &{end} | {leadIn} mi`,
@@ -158,6 +158,7 @@ export const SPANISH: Language = {
       | (hemos | ha | han) (recibido | sido) | gracias | agradecemos | pasado | pasada`,
     noActionCue: `no (tiene que | necesita | es necesario) (hacer | realizar) | (entra | entrará | entrarán) en vigor
       | próxima (lectura | factura) | vigencia | a título informativo | ingredientes | pagado | pagada`,
+    receiptCue: "factura simplificada | le atendió | por su compra",
     greeting:
       "estimado | estimada | estimados | estimadas | querido | querida | queridos | queridas | muy (señor | señores)",
     closing:

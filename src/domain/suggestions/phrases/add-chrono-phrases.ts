@@ -1,5 +1,4 @@
-import type { ParsedComponents, ParsedResult } from "chrono-node";
-import { Chrono } from "chrono-node/en";
+import type { Chrono, ParsedComponents, ParsedResult } from "chrono-node";
 
 import type { Fields } from "../grammar/fields";
 import { getOffsets, type Passage, type PhraseMatch } from "./passage";
@@ -66,7 +65,8 @@ export function addChronoPhrases(passage: Passage, text: string, now: Date): Pas
   const loadLocale = LOCALE_LOADERS[passage.grammar.languageCode];
   if (!loadLocale) return passage;
   // Without the refiners, "get" or "art" after a time is never read as a time zone.
-  const parser = new Chrono({ parsers: loadLocale().casual.parsers, refiners: [] });
+  const parser = loadLocale().casual.clone();
+  parser.refiners = [];
   const { start, end } = getOffsets(passage);
   let matches = passage.matches;
   for (const result of parser.parse(text.slice(start, end), now)) {

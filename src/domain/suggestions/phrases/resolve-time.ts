@@ -3,7 +3,7 @@ import type { DayPart, Fields } from "../grammar/fields";
 export const MINUTES_PER_DAY = 1440;
 const HALF_DAY = MINUTES_PER_DAY / 2;
 /** "3 at night" is after midnight, and "9 at night" is before it. */
-const LAST_NIGHT_HOUR = 5;
+const LAST_NIGHT_HOUR = 4;
 /** The hours that an activity decides: "dinner at 8", but not "buy party hats at 11". */
 const ACTIVITY_HOURS = [4, 5, 6, 7, 8, 9];
 
