@@ -37,7 +37,7 @@ export function createPreviewScanServices(): ScanServices {
     textRecognizer: tesseractRecognizer,
     convertImage: async (uri, format) => encodeImage(await fetchBlob(uri), format),
     // Skia cannot be imported before CanvasKit has loaded.
-    renderPage: async (...args) => (await import("@/imaging/render-page")).renderPage(...args),
+    renderPage: async (...args) => (await import("./skia-renderer")).renderPage(...args),
     // A web page cannot print to a file, so the preview downloads the printer's input instead.
     printPdf: async ({ html }) => new TextEncoder().encode(html),
     async shareFiles({ uris }) {

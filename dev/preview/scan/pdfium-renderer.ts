@@ -1,23 +1,16 @@
-import type { PDFiumDocument } from "@hyzyla/pdfium";
+import { PDFiumLibrary, type PDFiumDocument } from "@hyzyla/pdfium";
 
 import type { PdfRenderer } from "@/lib/services/pdf-renderer";
 
 import { encodeImage, fetchBlob } from "./browser-images";
 
-type Library = { loadDocument: (bytes: Uint8Array) => Promise<PDFiumDocument> };
-
-let library: Promise<Library> | undefined;
-
-async function loadLibrary(): Promise<Library> {
-  const { PDFiumLibrary } = await import("@hyzyla/pdfium");
-  return PDFiumLibrary.init({ wasmUrl: "/vendor/pdfium.wasm" });
-}
+let library: ReturnType<typeof PDFiumLibrary.init> | undefined;
 
 async function readDocument<Result>(
   uri: string,
   read: (document: PDFiumDocument) => Promise<Result>,
 ): Promise<Result> {
-  library ??= loadLibrary();
+  library ??= PDFiumLibrary.init({ wasmUrl: "/vendor/pdfium.wasm" });
   const bytes = new Uint8Array(await (await fetchBlob(uri)).arrayBuffer());
   const document = await (await library).loadDocument(bytes);
   try {

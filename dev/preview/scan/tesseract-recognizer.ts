@@ -1,4 +1,4 @@
-import type { Line } from "tesseract.js";
+import { createWorker, OEM, PSM, type Line } from "tesseract.js";
 
 import type { RecognizedLine } from "@/domain/scan/reading-order";
 import { TESSERACT_CODES, type TextRecognizer } from "@/lib/services/text-recognizer";
@@ -21,7 +21,6 @@ function toRecognizedLine({ text, bbox, words }: Line): RecognizedLine {
 
 export const tesseractRecognizer: TextRecognizer = {
   async recognizeText(imageUri, language) {
-    const { createWorker, OEM, PSM } = await import("tesseract.js");
     // Each of these paths defaults to a CDN.
     const worker = await createWorker(TESSERACT_CODES[language], OEM.LSTM_ONLY, {
       workerPath: "/vendor/tesseract-worker.js",

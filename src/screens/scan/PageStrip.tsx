@@ -17,7 +17,9 @@ export function PageStrip({ onAddPages }: { onAddPages: () => void }): ReactNode
   const styles = useStyles();
   const pages = useScanStore((state) => state.pages);
   const selectedIndex = useScanStore((state) => state.selectedIndex);
-  const { scrollRef, stripWidth, setStripWidth, thumbnailDrag } = useThumbnailDrag(pages.length);
+  const { scrollRef, onScroll, stripWidth, setStripWidth, thumbnailDrag } = useThumbnailDrag(
+    pages.length,
+  );
   const selectedId = pages[selectedIndex]?.id;
 
   // Centres a newly selected page. A reorder alone leaves the strip where the user dropped a page.
@@ -31,6 +33,7 @@ export function PageStrip({ onAddPages }: { onAddPages: () => void }): ReactNode
       <Animated.ScrollView
         ref={scrollRef}
         horizontal
+        onScroll={onScroll}
         showsHorizontalScrollIndicator={false}
         onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
         style={styles.strip}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
 import { Chip, ChipGroup } from "@/components/Chip";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
@@ -14,7 +15,8 @@ import { useColors } from "@/hooks/use-theme";
 import type { ScanPage } from "@/lib/scan/scan-page";
 import { sizes, spacing } from "@/theme";
 
-const LIGHTING_STEP = 0.02;
+// The slider takes a value of 0 for "unset" and shows its minimum, so it counts from 0 to 100.
+const STEP_COUNT = 100;
 const LIGHTING_ICONS = { brightness: "sunny-outline", contrast: "contrast-outline" } as const;
 
 function LightingSlider({
@@ -27,7 +29,7 @@ function LightingSlider({
   const { t } = useTranslation();
   const colors = useColors();
   const { min, max } = LIGHTING_RANGES[field];
-  const value = page.edits[field];
+  const stepIndex = Math.round((STEP_COUNT * (page.edits[field] - min)) / (max - min));
   return (
     <View style={styles.sliderRow}>
       <View aria-hidden style={styles.sliderLabel}>
@@ -39,17 +41,19 @@ function LightingSlider({
       <Slider
         aria-label={t(`scan.${field}`)}
         aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round((100 * (value - min)) / (max - min))}
-        minimumValue={min}
-        maximumValue={max}
-        step={LIGHTING_STEP}
-        value={value}
+        aria-valuemax={STEP_COUNT}
+        aria-valuenow={stepIndex}
+        minimumValue={0}
+        maximumValue={STEP_COUNT}
+        step={1}
+        value={stepIndex}
         tapToSeek
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.borderStrong}
         thumbTintColor={colors.primary}
-        onValueChange={(changedValue) => editPage(page.id, { [field]: changedValue })}
+        onValueChange={(index) =>
+          editPage(page.id, { [field]: min + ((max - min) * index) / STEP_COUNT })
+        }
         style={styles.slider}
       />
     </View>
@@ -87,16 +91,25 @@ export function PageTools({
             <Chip
               label={t("scan.crop")}
               icon="crop"
+              tone="primary"
               isSelected={isCropping}
               isMultiSelect
               onPress={onToggleCrop}
             />
-            <Chip
+            <Button
+              variant="surface"
+              isCompact
               label={t("scan.rotate")}
               icon="refresh"
               onPress={() => editPage(page.id, rotatePage(page.edits))}
             />
-            <Chip label={t("scan.reset")} icon="arrow-undo-outline" onPress={resetPage} />
+            <Button
+              variant="surface"
+              isCompact
+              label={t("scan.reset")}
+              icon="arrow-undo-outline"
+              onPress={resetPage}
+            />
           </ChipGroup>
         </View>
         <IconButton

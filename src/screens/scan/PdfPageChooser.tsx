@@ -55,7 +55,8 @@ export function PdfPageChooser({ choice }: { choice: PdfChoice }): ReactNode {
         <Banner
           tone="info"
           icon="information-circle-outline"
-          text={t("scan.chooser.limit", { maxPageCount: MAX_PAGE_COUNT, maxCount })}
+          text={t("scan.chooser.limit", { count: maxCount })}
+          detail={t("scan.problems.pageLimit.text", { maxPageCount: MAX_PAGE_COUNT })}
         />
       )}
     </View>

@@ -20,10 +20,10 @@ function usePdfPreview(pdfUri: string, pageIndex: number): string | null {
   useEffect(() => {
     const controller = new AbortController();
     const { files, pdfRenderer } = services.scan;
+    // Without a preview the page can still be chosen, and its import reports the cause.
     runWritingStep({ services, signal: controller.signal }, async () => {
       const jpeg = await pdfRenderer.renderPage(pdfUri, pageIndex, THUMBNAIL_SIDE);
       return files.writeFile(`${services.createId()}.jpg`, jpeg);
-      // Without a preview the page can still be chosen, and its import reports the cause.
     }).then(setPreviewUri, () => undefined);
     return () => controller.abort();
   }, [services, pdfUri, pageIndex]);

@@ -56,7 +56,10 @@ export function useScanOutput(): ScanOutput {
       runOutputJob(services, "export", async (job, pages, onProgress) => {
         const title = t("scan.export.fileTitle");
         const files = await exportPages(job, pages, { format, title, onProgress });
-        if (!job.signal.aborted) await services.scan.shareFiles(files);
+        if (job.signal.aborted) return;
+        // The editor, not the progress, lies behind the share sheet.
+        useScanStore.setState({ activity: null });
+        await services.scan.shareFiles(files);
       }),
   };
 }

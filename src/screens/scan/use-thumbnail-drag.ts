@@ -2,8 +2,8 @@ import { useState } from "react";
 import {
   scrollTo,
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
   type AnimatedRef,
   type SharedValue,
@@ -43,6 +43,7 @@ export function getDropIndex(drag: Drag, scrollX: number, pageCount: number): nu
 
 type Strip = {
   scrollRef: AnimatedRef<Animated.ScrollView>;
+  onScroll: ReturnType<typeof useAnimatedScrollHandler>;
   stripWidth: number;
   setStripWidth: (width: number) => void;
   thumbnailDrag: ThumbnailDrag;
@@ -51,7 +52,8 @@ type Strip = {
 /** The state of a drag in the strip, which scrolls while a thumbnail is held at either end. */
 export function useThumbnailDrag(pageCount: number): Strip {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollX = useScrollOffset(scrollRef);
+  const scrollX = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
   const drag = useSharedValue<Drag | null>(null);
   const [stripWidth, setStripWidth] = useState(0);
 
@@ -67,5 +69,11 @@ export function useThumbnailDrag(pageCount: number): Strip {
   }, false);
 
   const setAutoScroll = (isActive: boolean): void => autoScroll.setActive(isActive);
-  return { scrollRef, stripWidth, setStripWidth, thumbnailDrag: { drag, scrollX, setAutoScroll } };
+  return {
+    scrollRef,
+    onScroll,
+    stripWidth,
+    setStripWidth,
+    thumbnailDrag: { drag, scrollX, setAutoScroll },
+  };
 }
