@@ -164,7 +164,7 @@ describe("before sync is turned on", () => {
 
 describe("while sync is paused", () => {
   test("a dismissed banner stays away until the cause changes", async () => {
-    await renderSignedInApp();
+    await renderSignedInApp({ settings: { isCalendarHintDismissed: true } });
     server.refusalStatus = 503;
     await reopenApp();
 

@@ -70,7 +70,8 @@ export class EditHistory {
     if (this.hasRestoredBackup) return [];
     return serverTasks.filter((task) => {
       const id = getStableId(task.id);
-      const [_creation, ...edits] = this.getEdits(id, "deletedAt");
+      // The first edit is the creation.
+      const edits = this.getEdits(id, "deletedAt").slice(1);
       return this.purgedIds.has(id) && edits.every(({ value }) => value !== null);
     });
   }
