@@ -12,6 +12,9 @@ const MAX_TIME_DISTANCE = 2;
 const MAX_NOTE_TOKEN_COUNT = 8;
 const MIN_KEYWORD_LENGTH = 5;
 
+const PASSING_MENTION_RULES = ["openingHoursCue", "pastTense", "closing"] as const;
+
+/** `phrases` may hold a date or a time from a neighbor of the statement. */
 type Entry = { statement: Statement; index: number; phrases: TaskPhrase[] };
 
 /** A date of today on paper is the day it was written, unless a time still ahead says otherwise. */
@@ -37,12 +40,7 @@ function isDatedTask(statement: Statement, capture: Capture): boolean {
     findTimePhrase(phrases)?.fields.end && listContentWords(passage).length === 0;
   if (isWeeklyHours) return false;
   // Letters mention weekdays in passing, so "Friday" needs another sign of being a task.
-  if (
-    hasRule(passage, "openingHoursCue") ||
-    hasRule(passage, "pastTense") ||
-    hasRule(passage, "closing")
-  )
-    return false;
+  if (PASSING_MENTION_RULES.some((name) => hasRule(passage, name))) return false;
   return (
     date.isDeadline ||
     findTimePhrase(phrases) !== undefined ||
@@ -54,10 +52,8 @@ function isDatedTask(statement: Statement, capture: Capture): boolean {
 
 /** The time from "Time: 10:40" or "The coach leaves at 8.30am" after a statement with a date. */
 function findFollowingTime(statements: readonly Statement[], index: number): TaskPhrase[] {
-  for (const { passage, phrases, line, isListItem } of statements.slice(
-    index + 1,
-    index + 1 + MAX_TIME_DISTANCE,
-  )) {
+  const nextStatements = statements.slice(index + 1, index + 1 + MAX_TIME_DISTANCE);
+  for (const { passage, phrases, line, isListItem } of nextStatements) {
     if (isListItem || passage.matches.some(({ kind }) => kind === "date" || kind === "recurrence"))
       break;
     const time = findTimePhrase(phrases);
@@ -110,6 +106,8 @@ function isRepetition({ statement, phrases }: Entry, earlier: Entry): boolean {
   const passages = [statement.passage, earlier.statement.passage];
   if (passages.every((passage) => hasRule(passage, "paymentWord"))) return true;
   if (isGeneric(statement) || isGeneric(earlier.statement)) return true;
+  // Rows of a table share words without repeating each other.
+  if (passages.every(({ tokens }) => tokens.at(-1)?.text !== ".")) return false;
   const earlierWords = listContentWords(earlier.statement.passage).map(({ text }) => text);
   return listContentWords(statement.passage).some(
     ({ text }) => text.length >= MIN_KEYWORD_LENGTH && earlierWords.includes(text),

@@ -15,14 +15,15 @@ export function isLetter(lines: readonly Line[]): boolean {
   return lines.some((line) => hasRuleAt(line, "greeting", 0) || hasRuleAt(line, "closing", 0));
 }
 
-function isActionHeading(line: Line): boolean {
+/** "Action items" heads a section, while "groceries" amid a list and "Do homework" are tasks. */
+function isActionHeading(line: Line, index: number, lines: readonly Line[]): boolean {
   if (line.isListItem || line.tokens.length > MAX_HEADING_TOKEN_COUNT) return false;
   const heading = findRule(line, "actionHeading");
-  if (!heading) return false;
-  // "Action: book the hall" and "Do homework" are tasks themselves.
-  const hasInlineTask =
-    line.tokens[heading.endIndex]?.text === ":" && heading.endIndex + 1 < line.tokens.length;
-  return !hasInlineTask && (heading.startIndex === 0 || !hasRuleAt(line, "actionVerb", 0));
+  if (!heading || isAssignment(line)) return false;
+  if (heading.startIndex > 0 && hasRuleAt(line, "actionVerb", 0)) return false;
+  const next = lines[index + 1];
+  if (isHeading(line) || (next && (next.isListItem || isHeading(next)))) return true;
+  return line.startsParagraph && !hasDayName(line);
 }
 
 function isHeading(line: Line): boolean {
@@ -62,33 +63,35 @@ function hasDayName({ matches }: Line): boolean {
   return matches.some(isDayName) && !matches.some(({ fields }) => fields.end);
 }
 
+/** A recipe has bullets and instructions too, under the heading "Ingredients". */
+function isNoActionHeading(line: Line): boolean {
+  return line.tokens.length <= MAX_PRODUCT_WORD_COUNT && hasRuleAt(line, "noActionCue", 0);
+}
+
+function isItem(line: Line): boolean {
+  return line.isListItem || isInstruction(line) || isNote(line) || hasDayName(line);
+}
+
 /** Whether the capture as a whole is a list of things to do. */
 export function isTaskList(lines: readonly Line[]): boolean {
-  if (
-    isLetter(lines) ||
-    lines.some((line) => line.tokens.length < 3 && hasRuleAt(line, "noActionCue", 0))
-  )
-    return false;
-  const bodyLines = lines.filter((line) => !isHeading(line) && !isActionHeading(line));
+  if (isLetter(lines) || lines.some(isNoActionHeading)) return false;
   if (isShoppingList(lines)) return true;
-  const isItem = (line: Line): boolean =>
-    line.isListItem || isInstruction(line) || isNote(line) || hasDayName(line);
+  const headingFlags = lines.map(isActionHeading);
+  const bodyLines = lines.filter((line, index) => !headingFlags[index] && !isHeading(line));
   const itemCount = bodyLines.filter(isItem).length;
   const otherCount = bodyLines.length - itemCount;
-  if (lines.slice(1).some(isActionHeading) && otherCount > MAX_OTHER_LINE_COUNT) return false;
-  if (lines[0] && isActionHeading(lines[0]) && itemCount > 0) return true;
-  return (
-    itemCount >= 2 &&
-    (otherCount <= Math.min(itemCount, MAX_OTHER_LINE_COUNT) ||
-      itemCount / bodyLines.length >= MIN_LIST_SHARE)
-  );
+  // Minutes have a section of actions below their other text.
+  if (headingFlags.includes(true, 1) && otherCount > MAX_OTHER_LINE_COUNT) return false;
+  if (headingFlags[0]) return itemCount > 0;
+  const hasFewOtherLines = otherCount <= MAX_OTHER_LINE_COUNT;
+  return itemCount >= 2 && (hasFewOtherLines || itemCount / bodyLines.length >= MIN_LIST_SHARE);
 }
 
 function findItemsOfList(lines: readonly Line[]): Line[] {
   const hasMarkers = lines.filter((line) => line.isListItem).length >= 2;
   return lines.filter((line, index) => {
     if (line.isListItem) return !hasRule(line, "noActionCue");
-    if (isHeading(line) || isActionHeading(line)) return false;
+    if (isHeading(line) || isActionHeading(line, index, lines)) return false;
     if (hasMarkers) return index > 0 && isInstruction(line);
     const isTitle = index === 0 && lines[1]?.startsParagraph && !lines[2]?.startsParagraph;
     return !isTitle || isInstruction(line);
@@ -99,8 +102,8 @@ function findItemsOfList(lines: readonly Line[]): Line[] {
 function findItemsOfSections(lines: readonly Line[]): Line[] {
   const items: Line[] = [];
   let section: Line[] | undefined;
-  for (const line of lines) {
-    if (isActionHeading(line)) {
+  for (const [index, line] of lines.entries()) {
+    if (isActionHeading(line, index, lines)) {
       section = [];
     } else if (section && !isHeading(line)) {
       const [firstItem] = section;

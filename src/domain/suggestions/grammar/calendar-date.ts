@@ -4,7 +4,8 @@ import type { Fields } from "./fields";
 import type { Token } from "./tokenize";
 
 const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
-const SAMPLE_DATES = ["5/3", "5/mar", "mar/5", "2028/3/5"];
+const YEAR_LENGTH = 4;
+const SAMPLE_DATES = ["5/3", "5/mar", "2028/3/5"];
 // Without a year chrono-node checks the day against one near its reference, so that is a leap year.
 const REFERENCE_DATE = new Date(2028, 5, 1);
 
@@ -28,6 +29,17 @@ function getParser(isDayFirst: boolean): Chrono {
   return parser;
 }
 
+/** Digits keep their leading zero, which the year of "5.3.07" needs. */
+function formatNumber({ kind, text, number }: Token): string {
+  return kind === "digits" && !number?.isOrdinal ? text : String(number?.value);
+}
+
+/** With the month named, the order is free, so the day goes first and the year last. */
+function orderParts(numbers: readonly string[], month: number): (string | undefined)[] {
+  const [day, ...year] = numbers[0]?.length === YEAR_LENGTH ? [...numbers].reverse() : numbers;
+  return [day, MONTH_NAMES[month - 1], ...year];
+}
+
 /**
  * Lets chrono-node read the day, month and year in `tokens`. It gets digits for number words and
  * the English name of the month, so "1.º de julio" and "erster Juli" both reach it as "1/jul".
@@ -36,17 +48,8 @@ export function readCalendarDate(tokens: readonly Token[], isMonthFirst: boolean
   // French "sept" is both a number and a month.
   const monthToken =
     tokens.find(({ month, number }) => month && !number) ?? tokens.find(({ month }) => month);
-  const parts = tokens
-    .filter((token) => token === monthToken || token.number)
-    .map((token) =>
-      token === monthToken
-        ? MONTH_NAMES[(token.month ?? 0) - 1]
-        : token.kind === "digits" && !token.number?.isOrdinal
-          ? token.text
-          : String(token.number?.value),
-    );
-  const yearIndex = monthToken ? parts.findIndex((part) => part?.length === 4) : -1;
-  if (yearIndex !== -1) parts.push(...parts.splice(yearIndex, 1));
+  const numbers = tokens.filter((token) => token.number && token !== monthToken).map(formatNumber);
+  const parts = monthToken?.month ? orderParts(numbers, monthToken.month) : numbers;
   const text = parts.join("/");
   const results = getParser(!isMonthFirst && !monthToken).parse(text, REFERENCE_DATE);
   const components = results.find((result) => result.text === text)?.start;

@@ -72,5 +72,5 @@ export type Fields = DateFields &
     isNotUrgent?: boolean;
   };
 
-/** A template, or templates with the fields that each one sets. See parse-template.ts. */
-export type RuleDefinition = string | Record<string, Fields>;
+/** A template, a list of alternatives, or alternatives with the fields that each one sets. */
+export type RuleDefinition = string | string[] | Record<string, Fields>;

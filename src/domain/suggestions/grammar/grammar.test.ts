@@ -2,7 +2,7 @@ import { ENGLISH } from "../languages/english";
 import { FRENCH } from "../languages/french";
 import { GERMAN } from "../languages/german";
 import { LANGUAGES } from "../languages/languages";
-import { SHARED_RULES } from "../languages/shared-rules";
+import { SHARED_RULES } from "../rules/shared-rules";
 import { parseTaskText } from "../parse-task-text";
 import { getGrammar, type GrammarRuleName } from "./grammar";
 

@@ -1,7 +1,7 @@
 import { ENGLISH } from "../languages/english";
 import type { Language, RuleName } from "../languages/language";
 import { LANGUAGES } from "../languages/languages";
-import { SHARED_RULES, type SharedRuleName } from "../languages/shared-rules";
+import { SHARED_RULES, type SharedRuleName } from "../rules/shared-rules";
 import { createAutomaton, type State } from "./automaton";
 import { buildLexicon, parseWordTable } from "./build-lexicon";
 
@@ -53,8 +53,12 @@ function createRuleGetter(ruleSets: readonly RuleSet[]): Grammar["getRule"] {
 
   function parseDefinition(definition: RuleDefinition): Pattern[] {
     if (typeof definition === "string") return [parseTemplate(definition, scope)];
+    if (Array.isArray(definition)) return definition.flatMap(parseDefinition);
     return Object.entries(definition).map(([template, constants]) => {
-      const capture = createCapture(({ fields }) => Boolean(Object.assign(fields, constants)));
+      const capture = createCapture(({ fields }) => {
+        Object.assign(fields, constants);
+        return true;
+      });
       return createSequence([parseTemplate(template, scope), capture]);
     });
   }

@@ -14,7 +14,7 @@ import {
 import { foldText } from "./tokenize";
 
 /*
- * The syntax of the templates in languages/:
+ * The syntax of the templates in rules/ and languages/:
  *
  *   word               a word or symbol; case, accents, hyphens and apostrophes do not matter
  *   a | b              either one          ( )   a group          [ ]   an optional group

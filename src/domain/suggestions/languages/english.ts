@@ -239,7 +239,7 @@ export const ENGLISH: Language = {
     closing: `yours (sincerely | faithfully | truly) | sincerely | see you | [kind | warm | best] regards | [with] best wishes
       | thank you for (shopping | your (purchase | order | business | payment | visit))`,
     actionHeading: `to do | todo | to dos | todos | tasks | task list | action | actions | action (items | points) | next steps
-      | checklist | check list | follow ups | follow up | reminders | errands | chores | homework | jobs | shopping | groceries
+      | checklist | check list | follow ups | reminders | errands | chores | homework | jobs | shopping | groceries
       | what you need to do | packing list | don't forget`,
     fieldLabel: `date | dates | time | when | day | owner | who | action | task | item | due | status | deadline | tbd | tbc
       | tba | location | where | venue | starts | start | by | what | notes | re | subject | none | from | important | arrival

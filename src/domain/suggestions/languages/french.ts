@@ -73,7 +73,7 @@ export const FRENCH: Language = {
     notHour: "un | une | neuf | !{digits} {number} !({rangeTo} | {and} | {dayPartPhrase})",
     digitalClock: "&({hour 7-12} h !{of} | {hour 9-23} {hourUnit} !{of}) {hourMarkClock}",
     clearTime: "&{hour 6-12} {hourMarkClock} &{dayWithPart} | {hourMarkClock} (pile | précises)",
-    timeAfterDate: { "&({hour 6-8} {anyHourUnit} !{of}) {hourMarkClock}": { kind: "time" } },
+    timeAfterDate: "&({hour 6-8} {anyHourUnit} !{of}) {hourMarkClock}",
     noon: "midi",
     midnight: "minuit",
     minuteSuffix: {

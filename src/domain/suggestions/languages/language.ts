@@ -1,7 +1,7 @@
 import type { RuleDefinition } from "../grammar/fields";
-import type { SharedRuleName } from "./shared-rules";
+import type { SharedRuleName } from "../rules/shared-rules";
 
-/** Words that shared-rules.ts combines into phrases. */
+/** Words that the templates in rules/ combine into phrases. */
 type PhraseRuleName =
   // Function words
   | "the"

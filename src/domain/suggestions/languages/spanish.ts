@@ -140,7 +140,7 @@ export const SPANISH: Language = {
     pastPhrase: `[de] (ayer | anteayer | antier | anoche) [{dayPartPhrase}] [{clockTime}] | hace ({dateSpan} | {timeSpan})
       | [{of}] [{the}] (({weekday} | semana | {weekend}) (pasado !mañana | pasada) | (pasado | pasada) ({weekday} | {calendarDate} | semana | {weekend}))
       | (acta | apuntes | notas | fotos | factura | carta | correo | recibo | ticket) {of} {singleDay} !{rangeTo} | (con fecha [de] | (compré | recibí | pedí | hablamos | llegó) [{the}]) {singleDay}`,
-    falsePhrase: `(turno | horario) de mañana | media mañana | (a | con) &{capitalized} (domingo | {shortWeekday}) | 20 &{capitalized} minutos | un {month} | (coger | tomar) el {digits} !{of} | hoy en día | viernes santo
+    falsePhrase: `(turno | horario) de mañana | media mañana | (a | con) &{capitalized} (domingo | {shortWeekday}) | 20 &{capitalized} minutos | un {month} | (coger | tomar) el {digits} !{of} | para {count 2-12} &{dayWithPart} | hoy en día | viernes santo
       | [{leadIn}] (el | la | del | al) mar !{number} | (mi | vi) &{end} | {leadIn} mi`,
     correction:
       "no [espera | mejor | perdón] | perdón | mejor [dicho] | digo | sino | quiero decir | (aplazado | aplazada | se traslada) (a | al)",

@@ -3,27 +3,26 @@ import type { Grammar } from "../grammar/grammar";
 import { isCapitalized, isUpperCase, type Token } from "../grammar/tokenize";
 import { createPassage, hasRuleAt, type Passage, type PhraseMatch } from "./passage";
 
+/** Whether the token at `index` is a capitalized word that neither is a title nor ends a phrase. */
+function isNamePart(passage: Passage, index: number): boolean {
+  const token = passage.tokens[index];
+  if (token?.kind !== "word" || !isCapitalized(token) || isUpperCase(token)) return false;
+  return !hasRuleAt(passage, "honorific", index) && !hasRuleAt(passage, "phraseEnd", index);
+}
+
 /**
  * A capitalized day or unit in mid-sentence before another capitalized word is a name: "write to
- * Domingo Pérez", "buy 5 Hour Energy". Title Case and languages that capitalize every noun give no such sign.
+ * Domingo Pérez", "buy 5 Hour Energy". Title Case and German nouns give no such sign.
  */
 function isName(passage: Passage, { kind, fields, startIndex, endIndex }: PhraseMatch): boolean {
   const { tokens, grammar } = passage;
-  const [last, next] = [tokens[endIndex - 1], tokens[endIndex]];
   const hasNameForm = kind === "duration" || (kind === "date" && fields.day === undefined);
-  if (!hasNameForm || grammar.language.capitalizesNouns || startIndex === 0) return false;
-  if (!last || !isCapitalized(last) || last.hasDot || hasRuleAt(passage, "leadIn", startIndex))
-    return false;
-  const isNextName = next?.kind === "word" && isCapitalized(next) && !isUpperCase(next);
-  if (
-    !isNextName ||
-    hasRuleAt(passage, "honorific", endIndex) ||
-    hasRuleAt(passage, "phraseEnd", endIndex)
-  ) {
-    return false;
-  }
+  if (!hasNameForm || grammar.language.capitalizesNouns) return false;
   const previous = tokens[startIndex - 1];
-  return previous?.kind === "word" && (startIndex === 1 || !isCapitalized(previous));
+  const last = tokens[endIndex - 1];
+  if (previous?.kind !== "word" || !last || !isCapitalized(last) || last.hasDot) return false;
+  const isTitleCase = startIndex > 1 && isCapitalized(previous);
+  return !isTitleCase && !hasRuleAt(passage, "leadIn", startIndex) && isNamePart(passage, endIndex);
 }
 
 /** Scans from the left and takes the longest phrase at each token. */
@@ -39,14 +38,8 @@ export function findPhrases(tokens: readonly Token[], grammar: Grammar): Passage
     const { endIndex, fields } = found;
     const kind = fields.kind ?? "context";
     const start = tokens[startIndex]?.start ?? 0;
-    const match = {
-      kind,
-      fields,
-      startIndex,
-      endIndex,
-      start,
-      end: tokens[endIndex - 1]?.end ?? start,
-    };
+    const end = tokens[endIndex - 1]?.end ?? start;
+    const match = { kind, fields, startIndex, endIndex, start, end };
     if (!isName(passage, match)) matches.push(match);
     if (kind === "date" || kind === "recurrence") rule = grammar.getRule("phraseAfterDate");
     startIndex = endIndex - 1;

@@ -53,12 +53,8 @@ function findOpeningHours(sentence: Passage, isDocument: boolean): number {
   const weekdayCount = matches.filter(({ fields }) => fields.weekday !== undefined).length;
   const isRepeated =
     matches.some(({ kind }) => kind === "recurrence") && !hasRuleAt(sentence, "actionVerb", 0);
-  if (
-    isDocument &&
-    (hasWeekdayRange || weekdayCount > 1 || isRepeated) &&
-    lastDateEnd === undefined
-  )
-    return 0;
+  const isWeekly = hasWeekdayRange || weekdayCount > 1 || isRepeated;
+  if (isDocument && isWeekly && lastDateEnd === undefined) return 0;
   return findRule(sentence, "openingHoursCue", lastDateEnd)?.startIndex ?? Infinity;
 }
 

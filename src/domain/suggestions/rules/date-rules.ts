@@ -1,0 +1,131 @@
+import type { RuleDefinition } from "../grammar/fields";
+
+const CALENDAR_RULES = {
+  year: "{year 1900-2099}",
+  monthDay: "{day 1-31} | {ordinal day 1-31}",
+  dayNumber: "{monthDay} | {day 1-31} ~ . [º | °]", // 5, 5th, 5., 1.º
+  nth: { "{ordinal nth 1-31} | {nth 1-5} ~ .": {}, "{last}": { nth: -1 } },
+  dateSeparator: "/ | - | ~ . [º | °] [{of}] | , &({year} | {ordinal day 1-31}) | {of} | {the}",
+  joinedSeparator: "~ (/ | - | .)",
+  /** Shapes that are a date wherever they stand. */
+  dateShape: [
+    "{monthDay} [{dateSeparator}] {month} [[{dateSeparator}] {year}]", // 5th of March 2027
+    "{month} [{dateSeparator}] {monthDay} [[{dateSeparator}] {year}]", // March 5, 2027
+    "{digits} (~ [/ | .] | {hyphenated}) {month} [{joinedSeparator}] ~ {twoDigits}", // 5-Mar-27
+    "{year} ({dateSeparator} | {hyphenated}) {month} {dateSeparator} {monthDay}", // 2027/Mar/5
+    "{year} {joinedSeparator} {digits} ({joinedSeparator} ~ {digits} | [/] {month})", // 2027-03-05
+    "{month} ~ - {year} ~ - {digits} | {digits} ~ - {year} {hyphenated} {month}", // Mar-2027-5
+    "{digits} / {digits} [/ ({year} | {twoDigits})]", // 5/3, 5/3/27
+    "{digits} (~ . | -) {digits} (~ . | -) {year}", // 5. 3. 2027
+    "{digits} ~ (. | -) ~ {digits} ~ (. | -) ~ {twoDigits}", // 5.3.27
+  ],
+  /** Shapes that are a date only after a lead-in or a weekday, or as the whole text. */
+  looseDateShape: [
+    "{digits} (~ . | - | {of}) {digits} [[{of}] {year}]", // 5.3, 5 del 3
+    "{digits} {digits} [{year} | {twoDigits}] | {digits} - {digits} - {twoDigits}", // 5 3 27
+  ],
+  looseDate: "{looseDateShape via chrono} [~ .] !{timeUnit} !(~ :)",
+  yearSuffix: [
+    "[' | {of}] &{twoDigits} {shortYear 13-99} &{end}", // '27
+    "[, | {of}] {century} {shortYear 10-99}", // twenty twenty-seven
+  ],
+  relativeMonth: {
+    "[{this} | {the}] {monthUnit}": { monthOffset: 0 },
+    "[{the}] ({next} {monthUnit} | {monthUnit} {next})": { monthOffset: 1 },
+  },
+  namedMonth: "{month} [[{of}] {year}] | {relativeMonth}",
+  calendarDate: [
+    "{dateShape via chrono} [{yearSuffix}]",
+    "{dayNumber} {of} {relativeMonth}", // 20th of next month
+    "{nth} ({anyWeekday} [{dayPart}] | {dayUnit}) ({of} | {in}) {namedMonth}", // last Monday in May
+  ],
+  weekdayAndDate: [
+    "{anyWeekday} [,] [{dateLeadIn}] [{the}] {calendarDate}", // Friday, 5 March
+    "{anyWeekday} [,] [{the}] &({digits} ~ . ~ {digits} ~ .) {looseDate}", // Fr, 5.3.
+    "{anyWeekday} [,] [{the}] {ordinal day 1-31} &{phraseEnd}", // Friday the 5th
+    "{anyWeekday} [,] ({the} [{dayUnit}] {dayNumber} | {day 13-31}) &{numberEnd}", // Friday 19
+    "{calendarDate} , {anyWeekday} &{boundary}", // March 5, Friday
+  ],
+} satisfies Record<string, RuleDefinition>;
+
+const RELATIVE_RULES = {
+  anyWeekday: "{weekday} | {shortWeekday}",
+  relativeDay: {
+    "{today}": { dayOffset: 0 },
+    "{tomorrow}": { dayOffset: 1 },
+    "{dayAfterTomorrow}": { dayOffset: 2 },
+    "{dayWithPart}": {},
+  },
+  nextWeek: { "{next} {weekUnit} | {weekUnit} {next}": { weekOffset: 1 } },
+  relativeWeek: { "{this} {weekUnit}": { weekOffset: 0 }, "{nextWeek}": {} },
+  count: "{count 1-999}",
+  dateSpan: {
+    "{count} {dayUnit}": { unitDays: 1 },
+    "{count} {weekUnit}": { unitDays: 7 },
+    "{count} {monthUnit}": { unitMonths: 1 },
+    "{count} {yearUnit}": { unitMonths: 12 },
+  },
+  singleDay: "{calendarDate} | {weekdayAndDate} | {relativeDay} | {weekday}",
+  shiftedDay: {
+    "{in} [{about}] {dateSpan} | {dateSpan} {later}": {}, // in 3 days
+    "[{in}] {dateSpan} {after} [{the}] {singleDay}": {}, // a week from Friday
+    "{relativeDay} {in} {dateSpan}": {}, // heute in einer Woche
+    "{dateSpan} {before} [{the}] {singleDay}": { isSubtracted: true },
+  },
+  rangeEndDate: "[{the}] [{anyWeekday as target}] {calendarDate as end}",
+  dayRange: [
+    "{singleDay} {rangeTo} [{the}] {singleDay as end}", // 30 May to 2 June
+    "{anyWeekday} {rangeTo} {anyWeekday as end}", // Mon-Fri
+    "[{anyWeekday}] {dayNumber} ({rangeTo} | {and}) {rangeEndDate}", // 12 to 14 March
+    "&{month} {calendarDate} ~ - ~ {digits} !{timeUnit} !(~ :) [[,] {year}]", // March 12-14
+  ],
+  weekdayOfWeek: [
+    "{anyWeekday} [,] [{of}] [{the}] {relativeWeek}", // Tuesday of next week
+    "{relativeWeek} [,] [{dateLeadIn}] {anyWeekday}", // next week on Tuesday
+    "{anyWeekday as target} [,] {shiftedDay}", // Tuesday in two weeks
+    "{shiftedDay} {dateLeadIn} {weekday as target}", // in two weeks on Tuesday
+    "{next} {weekday} | {weekday} {next} | {endOf} [{the} | {this}] {weekday}",
+  ],
+  edgeOfPeriod: {
+    "{endOf} [{the} | {this}] {dayUnit}": { dayOffset: 0 },
+    "{endOf} [{the} | {this}] {weekUnit}": { weekday: 5, includesToday: true },
+    "{endOf} [{the}] {nextWeek}": { weekday: 5 },
+    "{endOf} {namedMonth}": { nth: -1 },
+    "{endOf} [{the} | {this}] {yearUnit}": { month: 12, day: 31 },
+    "[{startOf} [{the}]] {nextWeek}": {},
+    "{startOf} {namedMonth}": { day: 1 },
+    "{next} {monthUnit} | {monthUnit} {next}": { monthOffset: 1, day: 1 },
+  },
+} satisfies Record<string, RuleDefinition>;
+
+export const DATE_RULES = {
+  ...CALENDAR_RULES,
+  ...RELATIVE_RULES,
+  day: {
+    "{dateIdiom} | {singleDay} | {shiftedDay} | [{rangeFrom}] {dayRange}": {},
+    "{weekdayOfWeek} | {edgeOfPeriod}": {},
+    "{this} {anyWeekday}": { includesToday: true },
+    "({this} | {next}) {weekend} | {weekend} {next}": { weekday: 6, includesToday: true },
+    // A repeat cannot hold "first Monday of every month", so it gives only the next such day.
+    "{nth} {anyWeekday} {of} {every} {monthUnit}": {},
+  },
+  /** "Sat" and "Do" are weekdays only where the words around them say so. */
+  supportedShortWeekday: [
+    "{shortWeekday} [,] &({timeAfterDate} | {dayPartPhrase} | {dayPart} | {at} {number})", // Sat 9am
+    "!{upperCase} {shortWeekday} &({end} | {duration} | {urgent})", // gym sat, but not "take the SAT"
+    "&{start} &{dotted} {shortWeekday}", // Sat. gym
+  ],
+  leadIn: {
+    "{deadlineLeadIn} [:] [{dateLeadIn}]": { role: "deadline" },
+    "{dateLeadIn}": {},
+    "{attributeLeadIn}": { role: "attribute" },
+  },
+  dateWithLeadIn: {
+    "[{leadIn}] [{the}] ({day} | {supportedShortWeekday} | {dayOfMonth})": {},
+    "!{of} {leadIn} !{upperCase} {shortWeekday} &{phraseEnd}": {}, // on sat
+    "&{start} [{the}] {looseDate} &{end}": {},
+    "{leadIn} [{the}] {weekend}": { weekday: 6, includesToday: true },
+    "[{leadIn}] ({relativeDay} | {weekday}) s": { role: "possessive" }, // Monday's
+  },
+  date: "[{dayPartPhrase}] {dateWithLeadIn} [{dayPartPhrase} | {dayPart}]",
+} satisfies Record<string, RuleDefinition>;

@@ -1,0 +1,56 @@
+import type { RuleDefinition } from "../grammar/fields";
+import { CONTEXT_RULES } from "./context-rules";
+import { DATE_RULES } from "./date-rules";
+import { DURATION_RULES, TIME_RULES } from "./time-rules";
+
+const RECURRENCE_RULES = {
+  interval: "{interval 1-99} [~ .] | {ordinal interval 1-99}",
+  period: {
+    "{dayUnit} | {dayPart}": { frequency: "daily" },
+    "{weekUnit} | {anyWeekday} [{dayPart}]": { frequency: "weekly" },
+    "{weekend}": { frequency: "weekly", weekday: 6 },
+    "{monthUnit}": { frequency: "monthly" },
+    "{yearUnit}": { frequency: "yearly" },
+  },
+  dayOfEveryMonth: [
+    "[{dateLeadIn}] [{the}] [{dayUnit}] {dayNumber} [{of}] {every} {monthUnit}", // the 1st of every month
+    "{every} {dayNumber} {of} [{the}] {monthUnit}", // every 1st of the month
+  ],
+  recurrence: {
+    "{every} [{interval}] {period} | {recurrenceIdiom}": {},
+    "{frequencyAdverb} &{phraseEnd}": {}, // weekly, but not "weekly report"
+    "{dayOfEveryMonth}": { frequency: "monthly" },
+    "{every} {calendarDate}": { frequency: "yearly" },
+  },
+} satisfies Record<string, RuleDefinition>;
+
+/**
+ * How every language combines its words, which are in languages/, into phrases. The syntax of the
+ * templates is in grammar/parse-template.ts.
+ */
+export const SHARED_RULES = {
+  ...DATE_RULES,
+  ...TIME_RULES,
+  ...DURATION_RULES,
+  ...RECURRENCE_RULES,
+  ...CONTEXT_RULES,
+  priority: "{urgent} | {important} &{phraseEnd} | {afterBoundary} &{upperCase} {important}",
+  /** Of two equally long matches, the earlier alternative wins. */
+  anyPhrase: {
+    "{recurrence}": { kind: "recurrence" },
+    "{context}": { kind: "context" },
+    "{date}": { kind: "date" },
+    "{time}": { kind: "time" },
+    "{duration}": { kind: "duration" },
+    "{priority}": { kind: "priority" },
+  },
+  phraseEdge: "{edge} !({afterDigits} {quantityUnit})",
+  /** The two rules at which matching starts. */
+  phrase: "{edge} {anyPhrase} {phraseEdge}",
+  phraseAfterDate: {
+    "{timeAfterDate} {phraseEdge}": { kind: "time" },
+    "{anyPhrase} {phraseEdge}": {},
+  },
+} satisfies Record<string, RuleDefinition>;
+
+export type SharedRuleName = keyof typeof SHARED_RULES;
