@@ -39,6 +39,10 @@ export const voiceScenarios: Record<string, Scenario> = {
   "purchase-pending": createStoreScenario({ nextError: "pending" }),
   "speech-one-task": createSpeechScenario({}, "Book the car service tomorrow"),
   "speech-silent": createSpeechScenario({}, ""),
+  "speech-asking": createSpeechScenario({
+    isPermitted: false,
+    requestPermission: () => new Promise(() => undefined),
+  }),
   "speech-denied": createSpeechScenario({ isPermitted: false }),
   "speech-unsupported-device": createSpeechScenario({
     locales: { installedLocales: [], downloadableLocales: [] },

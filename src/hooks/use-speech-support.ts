@@ -26,9 +26,15 @@ export async function refreshSpeechLocales(recognizer: SpeechRecognizer): Promis
 export function useSpeechSupport(locale: string): SpeechSupport | null {
   const { speechRecognizer } = useServices();
   const locales = useSpeechLocalesStore((state) => state.locales);
-  useEffect(() => void refreshSpeechLocales(speechRecognizer), [speechRecognizer]);
+  const support = locales === undefined ? null : getSpeechSupport(locales, locale);
+  const isAvailable = support?.status === "available";
+
+  // The query creates a recognizer for each system locale on iOS, so a known answer is reused.
+  useEffect(() => {
+    if (!isAvailable) void refreshSpeechLocales(speechRecognizer);
+  }, [isAvailable, speechRecognizer]);
   useForegroundEffect(() => void refreshSpeechLocales(speechRecognizer));
-  return locales === undefined ? null : getSpeechSupport(locales, locale);
+  return support;
 }
 
 export function useIsSpeechUnsupported(): boolean {

@@ -134,6 +134,19 @@ describe("recording", () => {
 });
 
 describe("permission and support", () => {
+  test("a permission that is granted after the tab was left starts no recording", async () => {
+    let grantPermission: (isGranted: boolean) => void;
+    const { speechRecognizer } = await renderSpeakTab({
+      isPermitted: false,
+      requestPermission: () => new Promise((resolve) => (grantPermission = resolve)),
+    });
+    await press("Start recording");
+    expect(screen.getByText(/^Allow the microphone to speak/)).toBeOnTheScreen();
+    await press("Type");
+    await act(async () => grantPermission(true));
+    expect(speechRecognizer.startedLocales).toEqual([]);
+  });
+
   test("a denied microphone shows the reason and a Settings link", async () => {
     const { runtime } = await renderSpeakTab({ isPermitted: false });
     await press("Start recording");

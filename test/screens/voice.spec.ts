@@ -23,6 +23,13 @@ test("Speak without words and without allowance", async ({ page }) => {
   await captureScreen(page, "speak-empty");
 });
 
+test("Speak while the system asks for the microphone", async ({ page }) => {
+  await openApp(page, { scenario: "speech-asking" });
+  await openSpeakTab(page);
+  await pressButton(page, "Start recording");
+  await captureScreen(page, "speak-asking");
+});
+
 test("Speak with the microphone denied", async ({ page }) => {
   await openApp(page, { scenario: "speech-denied" });
   await openSpeakTab(page);

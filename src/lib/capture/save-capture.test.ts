@@ -3,20 +3,10 @@ import { randomUUID } from "node:crypto";
 import { PRODUCT_IDS } from "@/domain/billing/plans";
 import { purchasePlan } from "@/lib/billing/subscription";
 
-import { InMemoryKeyValueStore } from "../../../test/fakes/InMemoryKeyValueStore";
+import { FaultyKeyValueStore } from "../../../test/fakes/FaultyKeyValueStore";
 import { loadTestRuntime, type TestRuntime } from "../../../test/support/load-test-runtime";
 import { ALLOWANCE_KEY } from "./allowance-counters";
 import { saveCapture } from "./save-capture";
-
-/** Rejects each write once `remainingWriteCount` has run out. */
-class FailingStore extends InMemoryKeyValueStore {
-  remainingWriteCount = Infinity;
-
-  protected override recordWrite(key: string) {
-    this.isFull = this.remainingWriteCount-- <= 0;
-    super.recordWrite(key);
-  }
-}
 
 function buildDrafts(count: number) {
   return Array.from({ length: count }, (_, index) => ({
@@ -27,7 +17,7 @@ function buildDrafts(count: number) {
 
 async function loadWithCounts(counts = {}) {
   const record = JSON.stringify({ scanSaved: 0, voiceSaved: 0, ...counts });
-  const storage = new FailingStore({ [ALLOWANCE_KEY]: record });
+  const storage = new FaultyKeyValueStore({ [ALLOWANCE_KEY]: record });
   return { storage, runtime: await loadTestRuntime({ services: { storage } }) };
 }
 
@@ -125,7 +115,7 @@ describe("the limit", () => {
 describe("failed writes", () => {
   test("a save whose task cannot be written rejects and counts nothing", async () => {
     const { runtime, storage } = await loadWithCounts();
-    storage.remainingWriteCount = 1;
+    storage.setFault({ kind: "failure", writeIndex: 1 });
     await expect(
       saveCapture(runtime, { source: "voice", drafts: buildDrafts(1) }),
     ).rejects.toThrow();
@@ -135,9 +125,9 @@ describe("failed writes", () => {
 
   test("a save whose counter cannot be written succeeds, and counts once over two restarts", async () => {
     const { runtime, storage } = await loadWithCounts();
-    storage.remainingWriteCount = 2;
+    storage.setFault({ kind: "failure", writeIndex: 2 });
     const { status } = await saveCapture(runtime, { source: "voice", drafts: buildDrafts(1) });
-    storage.remainingWriteCount = Infinity;
+    storage.setFault(undefined);
     const restartedRuntime = await restartApp(await restartApp(runtime));
     expect(status).toBe("saved");
     expect(restartedRuntime.tasks.getSnapshot()).toHaveLength(1);
@@ -145,7 +135,11 @@ describe("failed writes", () => {
   });
 
   // Three tasks take five writes: the pending save, each task, and the counters.
-  describe.each([0, 1, 2, 3, 4])("after %i of five writes", (writeCount) => {
+  const faults = (["failure", "interruption"] as const).flatMap((kind) =>
+    [0, 1, 2, 3, 4].map((writeIndex) => ({ kind, writeIndex })),
+  );
+
+  describe.each(faults)("after the $kind of write $writeIndex", (fault) => {
     test.each([
       ["voice", false, { scanSaved: 2, voiceSaved: 3 }],
       ["voice", true, { scanSaved: 2, voiceSaved: 3 }],
@@ -156,9 +150,9 @@ describe("failed writes", () => {
       async (source, hasRestart, expectedCounts) => {
         const { runtime, storage } = await loadWithCounts({ scanSaved: 2 });
         const capture = { source, drafts: buildDrafts(3) };
-        storage.remainingWriteCount = writeCount;
+        storage.setFault(fault);
         await saveCapture(runtime, capture).catch(() => undefined);
-        storage.remainingWriteCount = Infinity;
+        storage.setFault(undefined);
 
         await saveCapture(hasRestart ? await restartApp(runtime) : runtime, capture);
 

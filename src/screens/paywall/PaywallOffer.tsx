@@ -62,7 +62,9 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactNode {
       <PaywallHero reason={reason} />
       <View role={products.length > 0 ? "radiogroup" : undefined} style={styles.plans}>
         {products.length === 0 &&
-          BILLING_PERIODS.map((period) => <UnpricedPlan key={period} period={period} />)}
+          BILLING_PERIODS.map((period) => (
+            <UnpricedPlan key={period} period={period} isLoading={isLoading} />
+          ))}
         {products.map((product) => (
           <PlanOption
             key={product.id}

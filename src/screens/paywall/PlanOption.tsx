@@ -64,8 +64,10 @@ export function PlanOption({
   );
 }
 
+type UnpricedPlanProps = { period: BillingPeriod; isLoading: boolean };
+
 /** Holds the place of a plan whose price the store has not given. */
-export function UnpricedPlan({ period }: { period: BillingPeriod }): ReactNode {
+export function UnpricedPlan({ period, isLoading }: UnpricedPlanProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -75,7 +77,13 @@ export function UnpricedPlan({ period }: { period: BillingPeriod }): ReactNode {
         <AppText variant="bodyStrong" color="textSecondary">
           {t(`billing.${period}.name`)}
         </AppText>
-        <View style={styles.priceSkeleton} />
+        {isLoading ? (
+          <View style={styles.priceSkeleton} />
+        ) : (
+          <AppText variant="caption" color="textSecondary">
+            {t("billing.noPrice")}
+          </AppText>
+        )}
       </View>
     </View>
   );

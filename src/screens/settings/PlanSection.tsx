@@ -44,7 +44,7 @@ function ProPlanCard({ entitlement }: { entitlement: Entitlement }): ReactNode {
   const period = getBillingPeriod(entitlement.productId);
   const expiry = entitlement.expiresAt === null ? null : new Date(entitlement.expiresAt);
   return (
-    <Card isPadded>
+    <Card isPadded style={styles.proCard}>
       <View style={styles.header}>
         <AppText role="heading" variant="bodyStrong">
           {t("billing.proName")}
@@ -53,10 +53,12 @@ function ProPlanCard({ entitlement }: { entitlement: Entitlement }): ReactNode {
       </View>
       <AppText variant="caption" color="textSecondary">
         {t("billing.plan.unlimited")}
-        {expiry !== null &&
-          expiry > now &&
-          ` ${t("billing.plan.paidUntil", { date: formatDate(toLocalDate(expiry), "withYear") })}`}
       </AppText>
+      {expiry !== null && expiry > now && (
+        <AppText variant="caption" color="textSecondary">
+          {t("billing.plan.paidUntil", { date: formatDate(toLocalDate(expiry), "withYear") })}
+        </AppText>
+      )}
     </Card>
   );
 }
@@ -87,6 +89,7 @@ export function PlanSection(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  proCard: { gap: spacing.xs },
   freeCard: { paddingTop: spacing.sm, gap: spacing.xs },
   header: {
     flexDirection: "row",
