@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useColors } from "@/hooks/use-theme";
 import { radius, sizes, spacing, tones, type Tone } from "@/theme";
@@ -9,6 +9,8 @@ import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { IconButton } from "./IconButton";
+
+const MIN_TEXT_WIDTH = 110;
 
 type BannerProps = {
   tone: Tone;
@@ -23,6 +25,7 @@ type BannerProps = {
 export function Banner({ tone, icon, text, detail, action, onDismiss }: BannerProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       aria-live="polite"
@@ -34,7 +37,7 @@ export function Banner({ tone, icon, text, detail, action, onDismiss }: BannerPr
     >
       <Icon name={icon} color={tones[tone].foreground} />
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="callout">{text}</AppText>
           {detail !== undefined && (
             <AppText variant="caption" color="textSecondary">
@@ -69,6 +72,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginLeft: 10,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: spacing.sm },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   action: { maxWidth: "100%" },
 });

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   texts: { maxWidth: 320, gap: spacing.xs },
-  actions: { width: "100%", maxWidth: 280, gap: spacing.xs },
+  actions: { width: "100%", maxWidth: 280, gap: spacing.sm },
 });

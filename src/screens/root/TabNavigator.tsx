@@ -28,6 +28,8 @@ export function TabNavigator(): ReactNode {
         freezeOnBlur: true,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
+        // Like the system's own tab bar, this one keeps its size under large text.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
