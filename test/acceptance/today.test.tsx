@@ -92,6 +92,18 @@ describe("the day", () => {
     expect(screen.getByLabelText(/^Call plumber, 07:00–07:30/)).toBeOnTheScreen();
   });
 
+  test("the reload after a change of time zone waits until the open sheet is closed", async () => {
+    const { timeZoneMonitor } = (await renderApp({ tasks: [buildTask()] })).services;
+    await press("Find Time for Call plumber");
+
+    timeZoneMonitor.hasChanged = true;
+    await changeAppState("active");
+    expect(timeZoneMonitor.reloadCount).toBe(0);
+
+    await press("09:00–09:30, Today");
+    expect(timeZoneMonitor.reloadCount).toBe(1);
+  });
+
   test.each([
     ["2027-03-28", 0],
     ["2027-10-31", 2],

@@ -70,7 +70,13 @@ type PlacementCardProps = { placement: Placement; onChoose: (choice: ReshuffleCh
 export function PlacementCard({ placement, onChoose }: PlacementCardProps): ReactNode {
   const { t } = useTranslation();
   const { task, slot } = placement;
-  const options = task.scheduledStart === null ? NEW_TASK_CHOICES : MISSED_TASK_CHOICES;
+  const isUnplaced = placement.choice === "move" && slot === null;
+  const options = (task.scheduledStart === null ? NEW_TASK_CHOICES : MISSED_TASK_CHOICES).map(
+    ({ choice, labelKey }) => ({
+      choice,
+      label: t(isUnplaced && choice === "move" ? "reshuffle.choice.keep" : labelKey),
+    }),
+  );
 
   return (
     <Card stripeTone={priorityTones[task.priority]} style={styles.card}>
@@ -87,11 +93,11 @@ export function PlacementCard({ placement, onChoose }: PlacementCardProps): Reac
         </AppText>
       )}
       <ChipGroup>
-        {options.map(({ choice, labelKey }) => (
+        {options.map(({ choice, label }) => (
           <Chip
             key={choice}
-            label={t(labelKey)}
-            accessibilityLabel={`${t(labelKey)}, ${task.title}`}
+            label={label}
+            accessibilityLabel={`${label}, ${task.title}`}
             isSelected={choice === placement.choice}
             onPress={() => onChoose(choice)}
           />

@@ -16,6 +16,8 @@ import type { DayView } from "./use-day-view";
 /** The height that the illustration and its text need, for each unit of text scale. */
 const MIN_HEIGHT_FOR_ILLUSTRATION = 280;
 
+const BACKING_WIDTH = 250;
+
 type EmptyDayKind = "firstRun" | "freeDay" | "wasFree" | "unplanned" | "allDone" | "wasDone";
 
 export function getEmptyDayKind(
@@ -47,7 +49,7 @@ export function EmptyDayOverlay({ kind }: { kind: EmptyDayKind }): ReactNode {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[styles.overlay, { left: gutterWidth + spacing.lg }]}
     >
-      <View style={styles.backing}>
+      <View style={[styles.backing, { width: BACKING_WIDTH * fontScale }]}>
         {height >= MIN_HEIGHT_FOR_ILLUSTRATION * fontScale ? (
           <EmptyState title={text} />
         ) : (
@@ -87,7 +89,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   // The shadow in the surface colour fades the hour lines out around the text.
   backing: {
-    maxWidth: 360,
+    maxWidth: "100%",
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
     boxShadow: `0 0 12px 8px ${colors.surface}`,

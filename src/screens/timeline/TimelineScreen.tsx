@@ -22,6 +22,7 @@ import { DayHeader } from "./header/DayHeader";
 import { UnscheduledColumn } from "./unscheduled/UnscheduledColumn";
 import { UnscheduledTray } from "./unscheduled/UnscheduledTray";
 import { useDayView } from "./use-day-view";
+import { useTimeZoneReload } from "./use-time-zone-reload";
 
 function DayPlanner(): ReactNode {
   const styles = useStyles();
@@ -74,6 +75,7 @@ function DayPlanner(): ReactNode {
 }
 
 export function TimelineScreen(): ReactNode {
+  useTimeZoneReload();
   // A change of time zone moves the bounds of every day, so nothing memoized may outlive it.
   return <DayPlanner key={useNow().getTimezoneOffset()} />;
 }

@@ -1,7 +1,10 @@
 import { useEffect, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
+
+import { createThemedStyles } from "@/hooks/use-theme";
+import { radius } from "@/theme";
 
 import { clearDragSession, useDragController, useDragStore } from "./drag-context";
 
@@ -21,7 +24,7 @@ function isTaskDragged(taskId: string): boolean {
   return useDragStore.getState().session?.task.id === taskId;
 }
 
-/** Lifts its task after a long press. It stays in position, dimmed, while the preview moves. */
+/** Lifts its task after a long press. An outline keeps its position while the preview moves. */
 export function Draggable({
   taskId,
   mode,
@@ -30,6 +33,7 @@ export function Draggable({
   style,
   children,
 }: DraggableProps): ReactNode {
+  const styles = useStyles();
   const { pointer, beginDrag, dropTask } = useDragController();
   const isLifted = useDragStore((state) => state.session?.task.id === taskId);
 
@@ -59,11 +63,25 @@ export function Draggable({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={[style, isLifted && styles.lifted]}>
-        {children}
+      <View collapsable={false} style={style}>
+        <View collapsable={false} style={[styles.content, isLifted && styles.hidden]}>
+          {children}
+        </View>
+        {isLifted && <View style={styles.outline} />}
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ lifted: { opacity: 0.35 } });
+const useStyles = createThemedStyles((colors) => ({
+  content: { flexGrow: 1 },
+  hidden: { opacity: 0 },
+  outline: {
+    position: "absolute",
+    inset: 0,
+    borderRadius: radius.block,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.borderStrong,
+  },
+}));

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
@@ -62,6 +63,7 @@ function OverflowSheet({
           <EventRow key={key} event={event} calendars={calendars} />
         ),
       )}
+      <Button label={t("common.close")} variant="secondary" onPress={onClose} />
     </Sheet>
   );
 }

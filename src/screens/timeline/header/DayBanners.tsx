@@ -7,6 +7,7 @@ import { Banner } from "@/components/Banner";
 import { ReminderOffer } from "@/components/ReminderOffer";
 import { findMissedTasks } from "@/domain/scheduling/missed-tasks";
 import type { EventConflict } from "@/domain/scheduling/timeline-entries";
+import { truncateText } from "@/domain/task/task-text";
 import { openSheet } from "@/hooks/sheet-store";
 import type { CalendarState } from "@/hooks/use-calendar-events";
 import { useCalendarRemedies } from "@/hooks/use-calendar-remedies";
@@ -17,6 +18,7 @@ import { useTasks } from "@/hooks/use-tasks";
 import { SyncBanner } from "@/screens/sync/SyncBanner";
 
 const UNREADABLE_KEY = "unreadable";
+const MAX_QUOTED_TITLE_LENGTH = 28;
 
 /** Held in memory only, because an overlap's key is made from a calendar event. */
 const useDismissedKeysStore = create<{ keys: readonly string[] }>(() => ({ keys: [] }));
@@ -25,8 +27,29 @@ function dismissBanner(key: string): void {
   useDismissedKeysStore.setState(({ keys }) => ({ keys: [...keys, key] }));
 }
 
+function shortenTitle(title: string): string {
+  const prefix = truncateText(title, MAX_QUOTED_TITLE_LENGTH);
+  return prefix === title ? title : `${prefix.trimEnd()}…`;
+}
+
 function getConflictKey({ task, event }: EventConflict): string {
   return [task.id, task.scheduledStart, event.eventId].join();
+}
+
+function CalendarInvitation(): ReactNode {
+  const { t } = useTranslation();
+  const { calendarEnabled, isCalendarHintDismissed } = useSettings();
+  const updateSettings = useUpdateSettings();
+  if (calendarEnabled || isCalendarHintDismissed) return null;
+  return (
+    <Banner
+      tone="info"
+      icon="calendar-outline"
+      text={t("calendar.invitation")}
+      action={{ label: t("common.openSettings"), onPress: () => router.navigate("/settings") }}
+      onDismiss={() => void updateSettings({ isCalendarHintDismissed: true })}
+    />
+  );
 }
 
 type DayBannersProps = { calendar: CalendarState; conflicts: readonly EventConflict[] };
@@ -35,8 +58,6 @@ type DayBannersProps = { calendar: CalendarState; conflicts: readonly EventConfl
 export function DayBanners({ calendar, conflicts }: DayBannersProps): ReactNode {
   const { t } = useTranslation();
   const { unreadableCount } = useRuntime().tasks;
-  const { calendarEnabled, isCalendarHintDismissed } = useSettings();
-  const updateSettings = useUpdateSettings();
   const remedies = useCalendarRemedies(calendar.refresh);
   const dismissedKeys = useDismissedKeysStore((state) => state.keys);
   const missedCount = findMissedTasks(useTasks(), useNow()).length;
@@ -45,7 +66,6 @@ export function DayBanners({ calendar, conflicts }: DayBannersProps): ReactNode 
   const isUnreadableShown = unreadableCount > 0 && !dismissedKeys.includes(UNREADABLE_KEY);
   const hasProblem =
     missedCount > 0 || conflict !== undefined || calendar.error !== null || isUnreadableShown;
-  const isInvitationShown = !calendarEnabled && !isCalendarHintDismissed && !hasProblem;
 
   return (
     <>
@@ -66,8 +86,8 @@ export function DayBanners({ calendar, conflicts }: DayBannersProps): ReactNode 
           tone="warning"
           icon="warning-outline"
           text={t("timeline.overlap", {
-            task: conflict.task.title,
-            event: conflict.event.title || t("calendar.untitledEvent"),
+            task: shortenTitle(conflict.task.title),
+            event: shortenTitle(conflict.event.title) || t("calendar.untitledEvent"),
           })}
           action={{
             label: t("task.action.findTime"),
@@ -93,16 +113,7 @@ export function DayBanners({ calendar, conflicts }: DayBannersProps): ReactNode 
           onDismiss={() => dismissBanner(UNREADABLE_KEY)}
         />
       )}
-      {isInvitationShown && (
-        <Banner
-          tone="info"
-          icon="calendar-outline"
-          text={t("calendar.invitation")}
-          action={{ label: t("common.openSettings"), onPress: () => router.navigate("/settings") }}
-          onDismiss={() => void updateSettings({ isCalendarHintDismissed: true })}
-        />
-      )}
-      {!hasProblem && <ReminderOffer />}
+      {!hasProblem && <ReminderOffer fallback={<CalendarInvitation />} />}
     </>
   );
 }

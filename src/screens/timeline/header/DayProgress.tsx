@@ -12,6 +12,7 @@ import { useNow } from "@/hooks/use-now";
 import { useSettings } from "@/hooks/use-settings";
 import { spacing } from "@/theme";
 
+import { MAX_LABEL_FONT_SCALE } from "../grid/use-grid-metrics";
 import type { DayView } from "../use-day-view";
 
 export function DayProgress({ day, plan, calendar }: DayView): ReactNode {
@@ -29,7 +30,12 @@ export function DayProgress({ day, plan, calendar }: DayView): ReactNode {
 
   return (
     <View style={styles.row}>
-      <AppText variant="label" color={totalCount > 0 ? "primary" : "textSecondary"} isTabular>
+      <AppText
+        variant="label"
+        color={totalCount > 0 ? "primary" : "textSecondary"}
+        isTabular
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {totalCount > 0
           ? t("timeline.progress", { done: doneCount, total: totalCount })
           : t("timeline.taskCount", { count: 0 })}
@@ -41,7 +47,12 @@ export function DayProgress({ day, plan, calendar }: DayView): ReactNode {
         style={styles.bar}
       />
       {day.end > now && (
-        <AppText variant="caption" color="textSecondary" isTabular>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          isTabular
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        >
           {freeText}
         </AppText>
       )}
