@@ -65,7 +65,7 @@ module.exports = function withWidgets(config) {
   const androidWidget = {
     name: WIDGET_NAME,
     label: "@string/widget_name",
-    minWidth: "130dp",
+    minWidth: "140dp",
     minHeight: "110dp",
     targetCellWidth: 4,
     targetCellHeight: 2,

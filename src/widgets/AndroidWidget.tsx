@@ -22,7 +22,8 @@ import {
 import type { WidgetEntry } from "./widget-timeline";
 
 const VISIBLE_ROW_COUNT = 3;
-const MAX_ROW_HEIGHT = 52;
+const MAX_ROW_HEIGHT = 64;
+const MIN_HEIGHT_FOR_TWO_LINES = 36;
 const MIN_WIDTH_FOR_ALL_BUTTONS = 240;
 const MIN_WIDTH_FOR_PROGRESS = 300;
 
@@ -55,7 +56,7 @@ function Label({
 function CaptureLink({ button, layout }: { button: CaptureButton; layout: Layout }): ReactElement {
   const { colors, rowHeight } = layout;
   const isMain = button.tab === "type";
-  const discSize = Math.min(34, rowHeight);
+  const discSize = Math.min(34, rowHeight - 2);
   return (
     <FlexWidget
       clickAction="OPEN_URI"
@@ -83,11 +84,11 @@ function CaptureLink({ button, layout }: { button: CaptureButton; layout: Layout
 
 function TaskLine({ row, layout }: { row: WidgetRow; layout: Layout }): ReactElement {
   const { colors, rowHeight, isNarrow } = layout;
-  const isStacked = isNarrow && rowHeight >= 36;
+  const isStacked = isNarrow && rowHeight >= MIN_HEIGHT_FOR_TWO_LINES;
   const title = (
     <Label
       layout={layout}
-      text={row.title}
+      text={isNarrow && !isStacked ? row.summary : row.title}
       size={isNarrow ? 13 : 15}
       color={colors.textPrimary}
       isStrong

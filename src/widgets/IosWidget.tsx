@@ -85,7 +85,7 @@ export function IosWidget(
         />,
       )}
       <Text modifiers={[font({ size: 13, weight: "medium" }), lineLimit(1), privacySensitive()]}>
-        {row.isScheduled ? row.detail + " " + row.title : row.title}
+        {row.summary}
       </Text>
     </HStack>
   );

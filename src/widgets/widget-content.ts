@@ -14,7 +14,8 @@ export type WidgetRow = {
   title: string;
   /** The start time, "Missed", or the duration of an unscheduled task. */
   detail: string;
-  isScheduled: boolean;
+  /** For a widget with room for one short line: the title, after the start time or "Missed". */
+  summary: string;
   checkboxColor: ColorName;
   detailColor: ColorName;
   checkboxLabel: string;
@@ -49,11 +50,13 @@ function buildRow(
     task.scheduledStart === null
       ? formatters.formatDuration(task.durationMin)
       : formatters.formatTime(new Date(task.scheduledStart));
+  const detail = isMissed ? t("task.status.missed") : timeText;
   return {
     taskId: task.id,
     title: task.title,
-    detail: isMissed ? t("task.status.missed") : timeText,
-    isScheduled: task.scheduledStart !== null,
+    detail,
+    summary:
+      task.scheduledStart === null ? task.title : `${detail}${isMissed ? " ·" : ""} ${task.title}`,
     checkboxColor: isMissed ? "error" : tones[priorityTones[task.priority]].foreground,
     detailColor: isMissed ? "error" : "textSecondary",
     checkboxLabel: t("task.action.completeNamed", { title: task.title }),

@@ -1,6 +1,8 @@
+import { MAX_DURATION_MIN } from "@/domain/task/task";
+import { compareByDueDate } from "@/domain/task/task-order";
 import { getScheduledInterval } from "@/domain/task/task-status";
-import { getDayInterval, hasOverlap, type Interval } from "@/domain/time/interval";
-import { addDays, toLocalDate, type LocalDate } from "@/domain/time/local-date";
+import { addMinutes, getDayInterval, hasOverlap, type Interval } from "@/domain/time/interval";
+import { addDays, toInstant, toLocalDate, type LocalDate } from "@/domain/time/local-date";
 import type { Snapshot, SnapshotTask } from "@/lib/shared-store/snapshot";
 
 const DAY_COUNT = 14;
@@ -19,8 +21,14 @@ export type WidgetEntry = {
 
 type Block = Interval & { task: SnapshotTask };
 
-function getSortedBlocks(tasks: readonly SnapshotTask[]): Block[] {
+function getSortedBlocks(tasks: readonly SnapshotTask[], range: Interval): Block[] {
+  // Comparing strings spares two Date objects for each block outside the range.
+  const earliestStart = addMinutes(range.start, -MAX_DURATION_MIN).toISOString();
+  const latestStart = range.end.toISOString();
   return tasks
+    .filter(
+      ({ scheduledStart: start }) => start !== null && start > earliestStart && start < latestStart,
+    )
     .flatMap((task) => {
       const interval = getScheduledInterval(task);
       return interval === null ? [] : [{ ...interval, task }];
@@ -54,14 +62,19 @@ export function buildWidgetTimeline(
 ): { entries: WidgetEntry[]; end: Date } {
   const now = new Date(snapshot.createdAt);
   const today = toLocalDate(now);
-  const allBlocks = getSortedBlocks(snapshot.tasks);
+  const endDate = addDays(today, DAY_COUNT);
+  const range = { start: toInstant(today), end: toInstant(endDate) };
+  const allBlocks = getSortedBlocks(snapshot.tasks, range);
+  const allUnscheduledTasks = snapshot.tasks
+    .filter((task) => isUnscheduledOn(task, endDate))
+    .sort(compareByDueDate);
   const entries: WidgetEntry[] = [];
 
   for (let dayOffset = 0; dayOffset < DAY_COUNT; dayOffset += 1) {
     const date = addDays(today, dayOffset);
     const day = getDayInterval(date);
     const blocks = allBlocks.filter((block) => hasOverlap(block, day));
-    const unscheduledTasks = snapshot.tasks.filter((task) => isUnscheduledOn(task, date));
+    const unscheduledTasks = allUnscheduledTasks.filter((task) => isUnscheduledOn(task, date));
 
     for (const start of getChangeTimes(blocks, dayOffset === 0 ? { ...day, start: now } : day)) {
       if (entries.length === maxEntryCount) return { entries, end: start };
@@ -78,5 +91,5 @@ export function buildWidgetTimeline(
       });
     }
   }
-  return { entries, end: getDayInterval(addDays(today, DAY_COUNT)).start };
+  return { entries, end: range.end };
 }

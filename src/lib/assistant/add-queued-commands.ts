@@ -14,7 +14,10 @@ export function addQueuedCommands(snapshot: Snapshot, queue: readonly QueuedComm
     const { taskId } = command;
     const task = tasksById.get(taskId);
     if (command.type === "addTask" && task === undefined) {
-      tasksById.set(taskId, toSnapshotTask({ ...command.fields, id: taskId }));
+      tasksById.set(
+        taskId,
+        toSnapshotTask({ ...command.fields, id: taskId, createdAt: command.requestedAt }),
+      );
       addedCount += 1;
     } else if (command.type === "scheduleTask" && task !== undefined) {
       tasksById.set(taskId, { ...task, scheduledStart: command.scheduledStart });

@@ -1,3 +1,4 @@
+import { compareByDueDate } from "@/domain/task/task-order";
 import { getScheduledInterval } from "@/domain/task/task-status";
 import { normalizeForSearch } from "@/domain/task/task-text";
 import type { SnapshotTask } from "@/lib/shared-store/snapshot";
@@ -8,7 +9,7 @@ function splitWords(text: string): string[] {
 
 /**
  * The task whose title holds every word of `spokenTitle`, ignoring case, accents and punctuation.
- * An exact title wins, then a task that has no block ahead of it, then the order of `tasks`.
+ * An exact title wins, then a task that has no block ahead of it, then the one that is due first.
  */
 export function findMatchingTask<Candidate extends SnapshotTask>(
   tasks: readonly Candidate[],
@@ -25,7 +26,7 @@ export function findMatchingTask<Candidate extends SnapshotTask>(
   const exactMatches = matches.filter(
     (task) => splitWords(task.title).length === spokenWords.length,
   );
-  const candidates = exactMatches.length > 0 ? exactMatches : matches;
+  const candidates = (exactMatches.length > 0 ? exactMatches : matches).sort(compareByDueDate);
   const needsBlock = (task: Candidate): boolean => (getScheduledInterval(task)?.end ?? now) <= now;
   return candidates.find(needsBlock) ?? candidates[0];
 }

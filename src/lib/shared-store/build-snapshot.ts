@@ -1,5 +1,4 @@
 import type { Task } from "@/domain/task/task";
-import { compareByDueDate } from "@/domain/task/task-order";
 import { isTaskActive } from "@/domain/task/task-status";
 import { getDayInterval } from "@/domain/time/interval";
 import { toLocalDate } from "@/domain/time/local-date";
@@ -12,8 +11,8 @@ type SnapshotSources = Pick<Snapshot, "locale" | "settings" | "allowance" | "app
 };
 
 export function toSnapshotTask(task: SnapshotTask): SnapshotTask {
-  const { id, title, priority, dueDate, durationMin, scheduledStart } = task;
-  return { id, title, priority, dueDate, durationMin, scheduledStart };
+  const { id, title, priority, dueDate, durationMin, scheduledStart, createdAt } = task;
+  return { id, title, priority, dueDate, durationMin, scheduledStart, createdAt };
 }
 
 function countDoneToday(tasks: readonly Task[], now: Date): number {
@@ -29,7 +28,7 @@ export function buildSnapshot({ tasks, now, ...sources }: SnapshotSources): Snap
   return {
     ...sources,
     createdAt: now.toISOString(),
-    tasks: tasks.filter(isTaskActive).sort(compareByDueDate).map(toSnapshotTask),
+    tasks: tasks.filter(isTaskActive).map(toSnapshotTask),
     doneCount: countDoneToday(tasks, now),
   };
 }

@@ -12,6 +12,7 @@ const snapshotTaskSchema = sharedTaskSchema.pick({
   dueDate: true,
   durationMin: true,
   scheduledStart: true,
+  createdAt: true,
 });
 
 /** All that the widgets and the assistant know. It holds no notes and no calendar events. */
@@ -24,7 +25,7 @@ export const snapshotSchema = z.object({
   }),
   settings: settingsSchema,
   allowance: z.object({ counts: allowanceCountsSchema, entitlement: entitlementSchema }),
-  /** The tasks that are neither done nor deleted, in due-date order. */
+  /** The tasks that are neither done nor deleted, in no given order. */
   tasks: z.array(snapshotTaskSchema),
   /** The number of tasks completed on the local date of `createdAt`. */
   doneCount: z.int().min(0),

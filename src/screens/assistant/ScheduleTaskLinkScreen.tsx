@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { StackScreen } from "@/components/StackScreen";
-import { compareByDueDate } from "@/domain/task/task-order";
 import { isTaskActive } from "@/domain/task/task-status";
 import { truncateText } from "@/domain/task/task-text";
 import { MAX_TITLE_LENGTH } from "@/domain/task/task";
@@ -19,7 +18,7 @@ import { TodayRedirect } from "./TodayRedirect";
 /** Opens Find Time for the task that matches `title`. Its first slot is then one tap away. */
 export function ScheduleTaskLinkScreen({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
-  const activeTasks = useTasks().filter(isTaskActive).sort(compareByDueDate);
+  const activeTasks = useTasks().filter(isTaskActive);
   const task = findMatchingTask(activeTasks, title, useNow());
 
   if (task !== undefined) {
