@@ -57,24 +57,24 @@ export function getUnscheduledTasks(
     .sort(compareByDueDate);
 }
 
+function selectTasksInDays(tasks: readonly Task[], startDate: LocalDate, dayCount: number): Task[] {
+  const endDate = addDays(startDate, dayCount);
+  const start = toInstant(startDate).toISOString();
+  const end = toInstant(endDate).toISOString();
+  return tasks.filter(({ scheduledStart, dueDate }) =>
+    scheduledStart === null
+      ? dueDate !== null && dueDate >= startDate && dueDate < endDate
+      : scheduledStart >= start && scheduledStart < end,
+  );
+}
+
 /** For the 7 days from `firstDate`, how many tasks start on each or, unscheduled, are due on it. */
 export function countTasksInWeek(tasks: readonly Task[], firstDate: LocalDate): number[] {
-  const days = Array.from({ length: 7 }, (_, dayIndex) => {
-    const date = addDays(firstDate, dayIndex);
-    return { date, end: getDayInterval(date).end.toISOString(), taskCount: 0 };
-  });
-  const weekStart = toInstant(firstDate).toISOString();
-  const endDate = addDays(firstDate, 7);
-
-  for (const { deletedAt, scheduledStart, dueDate } of tasks) {
-    if (deletedAt !== null) continue;
-    let day;
-    if (scheduledStart !== null) {
-      if (scheduledStart >= weekStart) day = days.find(({ end }) => scheduledStart < end);
-    } else if (dueDate !== null && dueDate >= firstDate && dueDate < endDate) {
-      day = days.find(({ date }) => date === dueDate);
-    }
-    if (day) day.taskCount += 1;
-  }
-  return days.map(({ taskCount }) => taskCount);
+  const weekTasks = selectTasksInDays(tasks, firstDate, 7).filter(
+    (task) => task.deletedAt === null,
+  );
+  return Array.from(
+    { length: 7 },
+    (_, dayIndex) => selectTasksInDays(weekTasks, addDays(firstDate, dayIndex), 1).length,
+  );
 }
