@@ -1,5 +1,4 @@
 import type { Task } from "@/domain/task/task";
-import { isTaskActive } from "@/domain/task/task-status";
 import { getDayInterval } from "@/domain/time/interval";
 import { toLocalDate } from "@/domain/time/local-date";
 
@@ -15,20 +14,16 @@ export function toSnapshotTask(task: SnapshotTask): SnapshotTask {
   return { id, title, priority, dueDate, durationMin, scheduledStart, createdAt };
 }
 
-function countDoneToday(tasks: readonly Task[], now: Date): number {
-  const day = getDayInterval(toLocalDate(now));
-  const [start, end] = [day.start.toISOString(), day.end.toISOString()];
-  return tasks.filter(
-    ({ completedAt, deletedAt }) =>
-      deletedAt === null && completedAt !== null && completedAt >= start && completedAt < end,
-  ).length;
-}
-
 export function buildSnapshot({ tasks, now, ...sources }: SnapshotSources): Snapshot {
-  return {
-    ...sources,
-    createdAt: now.toISOString(),
-    tasks: tasks.filter(isTaskActive).map(toSnapshotTask),
-    doneCount: countDoneToday(tasks, now),
-  };
+  const day = getDayInterval(toLocalDate(now));
+  const [dayStart, dayEnd] = [day.start.toISOString(), day.end.toISOString()];
+  const activeTasks: SnapshotTask[] = [];
+  let doneCount = 0;
+  // One pass, because this runs after every edit and a long history does not fit the CPU's cache.
+  for (const task of tasks) {
+    if (task.deletedAt !== null) continue;
+    if (task.completedAt === null) activeTasks.push(toSnapshotTask(task));
+    else if (task.completedAt >= dayStart && task.completedAt < dayEnd) doneCount += 1;
+  }
+  return { ...sources, createdAt: now.toISOString(), tasks: activeTasks, doneCount };
 }
