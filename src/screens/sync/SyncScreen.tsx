@@ -11,7 +11,7 @@ import { useSyncStatus } from "@/hooks/use-sync-status";
 
 import { AccountSection } from "./AccountSection";
 import { AttentionSection } from "./AttentionSection";
-import { SyncIntroduction } from "./SyncIntroduction";
+import { PrivacySection } from "./PrivacySection";
 import { SyncStatusCard } from "./SyncStatusCard";
 import { useAccountActions, type AccountActions } from "./use-account-actions";
 
@@ -50,9 +50,23 @@ export function SyncScreen(): ReactNode {
   const { pauseCause, needsSignIn } = status;
   return (
     <StackScreen title={t("sync.title")} footer={needsSignIn && <SignInFooter {...actions} />}>
-      {pauseCause === "off" ? <SyncIntroduction /> : <SyncStatusCard status={status} />}
+      {pauseCause === "off" ? (
+        <View>
+          <EmptyState
+            icon="cloud-outline"
+            title={t("sync.intro.title")}
+            message={t("sync.intro.message")}
+          />
+        </View>
+      ) : (
+        <SyncStatusCard status={status} />
+      )}
       <AttentionSection />
-      {pauseCause !== "off" && pauseCause !== "signedOut" && <AccountSection {...actions} />}
+      {pauseCause === "off" || pauseCause === "signedOut" ? (
+        <PrivacySection />
+      ) : (
+        <AccountSection {...actions} />
+      )}
     </StackScreen>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
@@ -25,8 +24,10 @@ export function SyncStatusCard({ status }: { status: SyncStatus }): ReactNode {
   const { t } = useTranslation();
   const { icon, tone, title, detail, lastSyncedText } = useSyncSummary(status);
   const { pauseCause, needsSignIn, isSyncing, syncNow } = status;
-  const message =
-    pauseCause === null ? detail : `${detail} ${t(`sync.advice.${ADVICE_BY_CAUSE[pauseCause]}`)}`;
+  const advice = pauseCause && t(`sync.advice.${ADVICE_BY_CAUSE[pauseCause]}`);
+  const message = advice
+    ? [`${detail} ${advice}`, lastSyncedText].filter(Boolean).join("\n")
+    : detail;
 
   return (
     <Card>
@@ -38,11 +39,6 @@ export function SyncStatusCard({ status }: { status: SyncStatus }): ReactNode {
             isBusy={isSyncing}
             onPress={syncNow}
           />
-        )}
-        {lastSyncedText !== undefined && (
-          <AppText variant="caption" color="textSecondary" isCentered>
-            {lastSyncedText}
-          </AppText>
         )}
       </EmptyState>
     </Card>

@@ -6,7 +6,7 @@ import { useConfirm } from "@/hooks/use-confirm";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { TaskTransfer } from "@/lib/sync/session";
 
-export type AccountActionName = "signIn" | "switchAccount" | "signOut" | "eraseAccount";
+type AccountActionName = "signIn" | "switchAccount" | "signOut" | "eraseAccount";
 
 export type AccountActions = {
   runningAction: AccountActionName | null;
