@@ -88,7 +88,7 @@ function TaskLine({ row, layout }: { row: WidgetRow; layout: Layout }): ReactEle
   const title = (
     <Label
       layout={layout}
-      text={isNarrow && !isStacked ? row.summary : row.title}
+      text={row.title}
       size={isNarrow ? 13 : 15}
       color={colors.textPrimary}
       isStrong

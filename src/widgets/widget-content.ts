@@ -14,7 +14,7 @@ export type WidgetRow = {
   title: string;
   /** The start time, "Missed", or the duration of an unscheduled task. */
   detail: string;
-  /** For a widget with room for one short line: the title, after the start time or "Missed". */
+  /** For the iOS lock screen: the title, after the start time or "Missed". */
   summary: string;
   checkboxColor: ColorName;
   detailColor: ColorName;
