@@ -33,7 +33,8 @@ async function restoreText(runtime: TestRuntime, text: string, includesDeleted =
   await restoreTasks(runtime.tasks, (await readBackup(text)).tasks, { includesDeleted });
 }
 
-const toSharedTasks = (tasks: readonly Task[]) => tasks.map((task) => sharedTaskSchema.parse(task));
+const indexById = (tasks: readonly Task[]) =>
+  Object.fromEntries(tasks.map((task) => [task.id, sharedTaskSchema.parse(task)]));
 
 test("export followed by restore is the identity", async () => {
   const instantArbitrary = fc
@@ -66,7 +67,7 @@ test("export followed by restore is the identity", async () => {
     fc.asyncProperty(fc.uniqueArray(taskArbitrary, { selector: ({ id }) => id }), async (tasks) => {
       const newDevice = await loadTestRuntime();
       await restoreText(newDevice, await exportText(await loadTestRuntime({ tasks })));
-      expect(toSharedTasks(newDevice.tasks.getSnapshot())).toEqual(toSharedTasks(tasks));
+      expect(indexById(newDevice.tasks.getSnapshot())).toEqual(indexById(tasks));
     }),
     { seed: 1 },
   );
