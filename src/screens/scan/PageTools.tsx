@@ -1,11 +1,11 @@
 import Slider from "@react-native-community/slider";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Chip, ChipGroup } from "@/components/Chip";
+import { Chip } from "@/components/Chip";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { LIGHTING_RANGES, NO_EDITS, rotatePage } from "@/domain/scan/page-edits";
@@ -86,32 +86,35 @@ export function PageTools({
   return (
     <View>
       <View style={styles.toolRow}>
-        <View style={styles.chips}>
-          <ChipGroup>
-            <Chip
-              label={t("scan.crop")}
-              icon="crop"
-              tone="primary"
-              isSelected={isCropping}
-              isMultiSelect
-              onPress={onToggleCrop}
-            />
-            <Button
-              variant="surface"
-              isCompact
-              label={t("scan.rotate")}
-              icon="refresh"
-              onPress={() => editPage(page.id, rotatePage(page.edits))}
-            />
-            <Button
-              variant="surface"
-              isCompact
-              label={t("scan.reset")}
-              icon="arrow-undo-outline"
-              onPress={resetPage}
-            />
-          </ChipGroup>
-        </View>
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.tools}
+        >
+          <Chip
+            label={t("scan.crop")}
+            icon="crop"
+            tone="primary"
+            isSelected={isCropping}
+            isMultiSelect
+            onPress={onToggleCrop}
+          />
+          <Button
+            variant="surface"
+            isCompact
+            label={t("scan.rotate")}
+            icon="refresh"
+            onPress={() => editPage(page.id, rotatePage(page.edits))}
+          />
+          <Button
+            variant="surface"
+            isCompact
+            label={t("scan.reset")}
+            icon="arrow-undo-outline"
+            onPress={resetPage}
+          />
+        </ScrollView>
         <IconButton
           icon="trash-outline"
           label={t("scan.deletePage")}
@@ -128,8 +131,8 @@ export function PageTools({
 }
 
 const styles = StyleSheet.create({
-  toolRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xs },
-  chips: { flex: 1 },
+  toolRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  tools: { alignItems: "center", gap: 6 },
   sliderRow: {
     flexDirection: "row",
     flexWrap: "wrap",

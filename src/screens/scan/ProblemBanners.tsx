@@ -44,7 +44,7 @@ function ProblemBanner({
           ? { label: t("common.openSettings"), onPress: () => void openSystemSettings() }
           : undefined
       }
-      onDismiss={isDenied ? undefined : () => dismissProblem(code)}
+      onDismiss={() => dismissProblem(code)}
     />
   );
 }
