@@ -31,6 +31,10 @@ describe("dates", () => {
     ["en-US", "Report 3/4", "2027-03-04"],
     ["en-GB", "Report 3/4", "2027-04-03"],
     ["en-GB", "Return by l5 March 2O27", "2027-03-15"],
+    ["en-US", "Rent due March 5 $900", "2027-03-05"],
+    ["en-US", "Clean room 03/05/2027 each floor", "2027-03-05"],
+    ["en-US", "Quiz 2 March 5", "2027-03-05"],
+    ["de-DE", "Kurs Montag 14 bis 16 Uhr", "2027-02-15"],
     ["de-DE", "Steuer bis 31.07.", "2027-07-31"],
     ["de-DE", "13. - 15. Juli Messe", "2027-07-13"],
     ["de-DE", "Bericht uebermorgen", "2027-02-12"],
@@ -47,6 +51,7 @@ describe("dates", () => {
     "Decide on tiles",
     "Paint 2nd floor hallway",
     "Buy sun cream",
+    "Call May 3 times",
     "Buy 1/2 kg of butter",
     "Drop keys at 12 Elm Street",
     "Party April 31",
@@ -171,8 +176,11 @@ describe("repeats", () => {
     });
   });
 
-  test("an adjective is no repeat", () => {
-    expect(parse("Send the weekly report").recurrence).toBeNull();
+  test.each([
+    ["en-US", "Send the weekly report"],
+    ["es-ES", "Dentista martes 9:30"],
+  ])("in %s, %j does not repeat", (locale, text) => {
+    expect(parse(text, { locale }).recurrence).toBeNull();
   });
 
   test("a second weekday, which a repeat cannot hold, stays in the title", () => {

@@ -49,7 +49,8 @@ function dropTrailingWords(passage: Passage, isDropped: boolean[]): void {
   let canDangle = !grammar.language.isVerbLast;
   for (let index = tokens.length - 1; index >= 0; index -= 1) {
     canDangle ||= isDropped[index] === true;
-    const isDangling = canDangle && hasRuleAt(passage, "functionWord", index);
+    const isDangling =
+      canDangle && tokens[index]?.gap !== "hyphen" && hasRuleAt(passage, "functionWord", index);
     if (!isDropped[index] && !isPunctuation(tokens[index]) && !isDangling) return;
     isDropped[index] = true;
   }

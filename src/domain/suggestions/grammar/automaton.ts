@@ -17,7 +17,7 @@ import type { Token } from "./tokenize";
  */
 
 /** `endIndex` is the index of the first token after the match. */
-export type Match = { endIndex: number; fields: Fields };
+type Match = { endIndex: number; fields: Fields };
 
 /** An immutable linked list, which paths share. */
 type List<Item> = { item: Item; rest: List<Item> } | undefined;

@@ -34,7 +34,7 @@ const CLOSING_BRACKETS: Record<string, string> = { "(": ")", "[": "]" };
 const SEQUENCE_ENDS = ["|", ")", "]"];
 
 /** `vocabulary` collects the words that the templates name. */
-export type TemplateScope = { getPattern: (ruleName: string) => Pattern; vocabulary: Set<string> };
+type TemplateScope = { getPattern: (ruleName: string) => Pattern; vocabulary: Set<string> };
 
 function parseWords(lexeme: string, vocabulary: Set<string>): Pattern {
   const words = foldText(lexeme).split(WORD_JOINER);

@@ -15,6 +15,8 @@ const DIGIT_SEPARATORS = [".", ",", "/", "-", ":"];
 /** Symbols that join the parts of an address or identifier: "monday.com", "report_friday". */
 const IDENTIFIER_SYMBOLS = [".", "_", "@", "/", "\\", "="];
 
+const YEAR = /^20\d\d$/;
+
 const anyNumber = createToken(NUMBER_KEY);
 const anyWord = createChoice([createToken(WORD_KEY), anyNumber]);
 
@@ -68,6 +70,7 @@ export const TERMINALS: Record<string, Pattern> = {
     ({ tokens }, index) => !isInnerSymbol(tokens, index),
     [END_KEY, SYMBOL_KEY],
   ),
+  monthFirst: createCheck(({ isMonthFirst }) => isMonthFirst),
   edge: createCheck(({ tokens }, index) => isEdge(tokens, index)),
   joined: createCheck(({ tokens }, index) => tokens[index]?.gap === "none"),
   hyphenated: createCheck(
@@ -77,5 +80,11 @@ export const TERMINALS: Record<string, Pattern> = {
   afterBoundary: createCheck(
     ({ tokens }, index) => (tokens[index - 1]?.kind ?? "symbol") === "symbol",
   ),
-  afterDigits: createCheck(({ tokens }, index) => tokens[index - 1]?.kind === "digits"),
+  /** After digits that could be an amount, unlike the end of "15:30" or "5 March 2027". */
+  afterAmount: createCheck(({ tokens }, index) => {
+    const previous = tokens[index - 1];
+    return (
+      previous?.kind === "digits" && !YEAR.test(previous.text) && tokens[index - 2]?.text !== ":"
+    );
+  }),
 };

@@ -33,8 +33,8 @@ export const ENGLISH: Language = {
     in: "in | within",
     this: "this [coming] | the current | current",
     linkWord: `at | on | in | for | with | to | and | or | about | around | from | until | by | then | so | but
-      | if | please | sharp | ish | this | next | every | is | it | i | we | that | because | before
-      | after | no | not | actually | also | oh | works | instead | re | called | titled | named`,
+      | if | please | sharp | ish | this | next | every | is | it | i | we | that | because | before | after | no
+      | not | actually | also | oh | works | instead | re | called | titled | named`,
     today: `today | todays | later today | eod | cob | close of business | for the day
       | ([right | just] now | at (the moment | this time)) &{end}`,
     tomorrow: `tomorrow | tomorrows | tmrw | tmr | tmw | tomoz | tommorrow | tomorow | tommorow
@@ -128,8 +128,8 @@ export const ENGLISH: Language = {
     night: "night | nite",
     dayPartLeadIn: "in the [early | late] | early | late | at",
     morningActivity: "breakfast | wake | alarm | get up | sunrise | school run | morning",
-    eveningActivity: `dinner | supper | drinks | party | pub | movie | cinema | concert | bed | bedtime
-      | evening | night`,
+    eveningActivity: `dinner | supper | drinks | party | pub | movie | cinema | concert | bed | bedtime | evening
+      | night`,
     rangeFrom: "from | between",
     rangeTo:
       "- | to | until | untill | till | til | through | thru | (but | and) before | &{hyphenated}",
@@ -165,7 +165,7 @@ export const ENGLISH: Language = {
       "every fortnight": { frequency: "weekly", interval: 2 },
       "every quarter": { frequency: "monthly", interval: 3 },
       "once (a | per) {period}": {},
-      "[on] {habitualWeekday} [{dayPart}]": { frequency: "weekly" },
+      "[on] !{weekday} {habitualWeekday} [{dayPart}]": { frequency: "weekly" },
     },
     frequencyAdverb: {
       "daily | everyday | nightly": { frequency: "daily" },
@@ -176,104 +176,116 @@ export const ENGLISH: Language = {
       "yearly | annually": { frequency: "yearly" },
     },
     urgent: `[it's | its | it is | this is] [very | really | super] (urgent | urgently) | asap | a s a p
-      | as soon as (possible | i can | you can) | (high | highest | top) (priority | prio)
-      | priority [:] high | immediately | right away | straight away | time (sensitive | critical)`,
+      | as soon as (possible | i can | you can) | (high | highest | top) (priority | prio) | priority [:] high
+      | immediately | right away | straight away | time (sensitive | critical)`,
     important: "[it's | its | it is | this is] [very | really | super] (important | critical)",
     negation:
       "not | non | no [need | longer] | isn't | isnt | nothing | never | (doesn't | don't) (need | have)",
     dateNegation: "not | instead of | rather than | except",
-    negationFiller: `that | so | too | very | really | super | at all | to (do | be [done]) | it | this
-      | needed | required | a | especially | particularly | exactly`,
-    numberLabel: `chapter | chapters | ch | page | pages | p | pp | pg | section | sections | problem
-      | problems | question | questions | exercise | exercises | ex | lesson | unit | units | step
-      | steps | verse | verses | slide | slides | figure | version | v | ios | android | python | node
-      | size | sizes | room | rm | suite | apt | flat | gate | platform | level | floor | aisle | seat
-      | seats | row | route | highway | number | # | ref | ext | season | episode | episodes | grade
-      | grades | ages | age | aged | year | week | score | scored | rated | ratio | scale | $ | £ | €`,
-    quantityUnit: `% | € | $ | £ | ° | " | ~ (l | g | k | x) | kg | kgs | mg | ml | cl | km | cm | mm | lb | lbs
-      | oz | gal | gb | mb | kwh | mph | ft | tsp | tbsp | inch | inches | mile | miles | cup | cups
-      | pound | pounds | gallon | pint | litre | liter | litres | liters | kilo | kilos | dozen | percent
-      | dollars | bucks | quid | euro | euros | eur | usd | gbp | people | persons | guests | kids | times
-      | degrees | stars | pages | reps | sets | each | per | off | tank | price | size | scale | ratio`,
-    streetWord: `street | st | road | rd | avenue | ave | lane | drive | boulevard | blvd | way | close
-      | court | place | terrace | crescent | square`,
+    negationFiller: `that | so | too | very | really | super | at all | to (do | be [done]) | it | this | needed
+      | required | a | especially | particularly | exactly`,
+    numberLabel: `chapter | chapters | ch | page | pages | p | pp | pg | section | sections | problem | problems
+      | question | questions | exercise | exercises | ex | lesson | unit | units | step | steps | verse | verses
+      | slide | slides | figure | version | v | ios | android | python | node | size | sizes | room | rm | suite
+      | apt | flat | gate | platform | level | floor | aisle | seat | seats | row | route | highway | number | #
+      | ref | ext | season | episode | episodes | grade | grades | ages | age | aged | year | week | score
+      | scored | rated | ratio | scale | $ | £ | €`,
+    quantityUnit: `% | (€ | $ | £) !(~ {digits}) | ° | " | ~ (l | g | k | x) | kg | kgs | mg | ml | cl | km | cm | mm | lb | lbs
+      | oz | gal | gb | mb | kwh | mph | ft | tsp | tbsp | inch | inches | mile | miles | cup | cups | pound
+      | pounds | gallon | pint | litre | liter | litres | liters | kilo | kilos | dozen | percent | dollars
+      | bucks | quid | euro | euros | eur | usd | gbp | people | persons | guests | times | degrees | stars
+      | pages | reps | sets | each | per | tank | scale | ratio`,
+    streetWord: `street | st | road | rd | avenue | ave | lane | drive | boulevard | blvd | way | close | court
+      | place | terrace | crescent | square`,
     honorific: "mr | mrs | ms | miss | dr | prof | aunt | auntie | uncle",
     namePrefix: "mr | mrs | ms | miss | dr | black | cyber | ruby | tgi | manic | usa | freaky",
-    pastPhrase: `[from | on] (yesterday [s] | last [{anyWeekday} | {dayPart} | {weekUnit} | {weekend}]
-        [,] [{the}] [{calendarDate}]) [{clockTime}]
+    pastPhrase: `[from | on] (yesterday [s] | last [{anyWeekday} | {dayPart} | {weekUnit}
+      | {weekend}] [,] [{the}] [{calendarDate}]) [{clockTime}]
       | (since | dated | past | previous) [{the}] {singleDay} | day before yesterday
-      | ((i | we | you | he | she | they) (got | bought | met | discussed | sent | ordered | took | had | made)
-        | was due | arrived | happened) [on] [{the}] {singleDay}
-      | (notes | minutes | receipt | receipts | photos | pictures | email | invoice | letter | leftovers
-        | recording | feedback | referral) (from | of) [{the}] {singleDay} !{rangeTo}`,
+      | ((i | we | you | he | she | they) (got | bought | met | discussed | sent
+      | ordered | took | had | made) | was due | arrived | happened) [on] [{the}] {singleDay}
+      | (notes | minutes | receipt | receipts | photos | pictures | email | invoice
+      | letter | leftovers | recording | feedback | referral) (from | of) [{the}] {singleDay} !{rangeTo}`,
     ago: "ago | late | overdue",
-    falsePhrase: `urgent care | good (morning | afternoon | evening | night) | sunday (times | paper | roast | school | best)
-      | (friday night lights | saturday night (live | fever)) | (today | tonight) (show | programme)
-      | !{start} &{capitalized} the &{capitalized} day after tomorrow | tomorrow never | 60 &{capitalized} minutes
-      | fourth of july !{phraseEnd} !{number} | midnight (blue | snack | oil) | high noon | {number} may (be | have | not | need) | 7 - 11 | 9 / 11
-      | (read | study | memorize) &{capitalized} {word} {digits} ~ : ~ {numberCluster} !{meridiem}
-      | some sun | {digits} ~ (a | p) !(~ m) | daily (mail | show | telegraph) | {number} a side | 1 ~ : ~ 1`,
+    falsePhrase: `urgent care | good (morning | afternoon | evening | night)
+      | sunday (times | paper | roast | school | best) | (friday night lights | saturday night (live | fever))
+      | (today | tonight) (show | programme) | !{start} &{capitalized} the &{capitalized} day after tomorrow
+      | tomorrow never | 60 &{capitalized} minutes | fourth of july !{phraseEnd} !{number}
+      | midnight (blue | snack | oil) | high noon | {number} may (be | have | not | need) | 7 - 11 | 9 / 11
+      | (read | study | memorize) &{capitalized} {word} {digits} ~ : ~ {numberCluster} !{meridiem} | some sun
+      | {digits} ~ (a | p) !(~ m) | daily (mail | show | telegraph) | {number} a side | 1 ~ : ~ 1`,
     correction: `[no | oh] wait [no] | no | sorry | i mean | actually | make (that | it) | or rather
       | scratch that | (moved | rescheduled | postponed | changed) to`,
     moveVerb:
       "move | moved | reschedule | rescheduled | postpone | postponed | push | change | changed | shift",
   },
   documentRules: {
-    referenceLabel: `(statement | invoice | bill | billing | issue | order | letter | notice | print | document
-        | purchase | transaction | effective | reading | tax | report) date | date of (birth | issue | invoice
-        | letter | service | notice | purchase) | dob | born | dated | issued | printed | published | posted | updated
-      | revised | received | generated | period | valid from | as of | as at | effective [from] | founded | established
-      | term dates | cover (starts | runs)`,
+    referenceLabel: `(statement | invoice | bill | billing | issue | order | letter | notice
+      | print | document | purchase | transaction | effective | reading | tax | report) date
+      | date of (birth | issue | invoice | letter | service | notice | purchase) | dob | born | dated | issued
+      | printed | published | posted | updated | revised | received | generated | period | valid from | as of
+      | as at | effective [from] | founded | established | term dates | cover (starts | runs)`,
     deadlineCue: `due | deadline | by | before | no later than | expires | expire | expiry | expiration | closes
       | closing date | last day | payable | within | rsvp | renew | return | submit`,
-    openingHoursCue: `(opening | office | business | store | shop | surgery | clinic | library | visiting | lobby)
-        (hours | times) | hours : | open !(house | day | evening | mic | morning | the | a | an) | closed | customer (care | service)
-      | m [-] f | helpline | hotline | reception`,
-    pastTense: `was | were | had | held !(on | in | at) | took | came | went | raised | won | joined | attended | placed
-      | finished | ended | began | started | opened | received | sent | made | paid | thank | thanks | last | ago | since`,
-    noActionCue: `no (further action | action | payment) | (do not | don't) need to | nothing (further | to pay | to do)
-      | ingredients | next (statement | bill | [meter] reading) | for (your records | information only) | (takes | take | comes into) effect | paid in full | (has been | is) (cancelled | canceled)
-      | (tax | financial) year | (runs | valid | covered) (from | until | through) | (will | to) (increase | rise | change)`,
+    openingHoursCue: `(opening | office | business | store | shop | surgery | clinic | library
+      | visiting | lobby) (hours | times) | hours : | open !(house | day | evening | mic | morning | the | a | an)
+      | closed | customer (care | service) | m [-] f | helpline | hotline | reception`,
+    pastTense: `was | were | had | held !(on | in | at) | took | came | went | raised | won | joined | attended
+      | placed | finished | ended | began | started | opened | received | sent | made | paid | thank | thanks
+      | last | ago | since`,
+    noActionCue: `no (further action | action | payment) | (do not | don't) need to
+      | nothing (further | to pay | to do) | ingredients | next (statement | bill | [meter] reading)
+      | for (your records | information only) | (takes | take | comes into) effect | paid in full
+      | (has been | is) (cancelled | canceled) | (tax | financial) year
+      | (runs | valid | covered) (from | until | through) | (will | to) (increase | rise | change)`,
     receiptCue: "subtotal | cashier | change due | for shopping",
     greeting: "dear | to whom it may concern | (hi | hello) [{word}] [{word}] [,] &{end}",
-    closing: `yours (sincerely | faithfully | truly) | sincerely | see you | [kind | warm | best] regards | [with] best wishes
-      | thank you for (shopping | your (purchase | order | business | payment | visit))`,
-    actionHeading: `to do | todo | to dos | todos | tasks | task list | action | actions | action (items | points) | next steps
-      | checklist | check list | follow ups | reminders | errands | chores | homework | jobs | shopping | groceries
-      | what you need to do | packing list | don't forget`,
-    fieldLabel: `date | dates | time | when | day | owner | who | action | task | item | due | status | deadline | tbd | tbc
-      | tba | location | where | venue | starts | start | by | what | notes | re | subject | none | from | important | arrival
-      | assignment | event | description | activity | details`,
+    closing: `yours (sincerely | faithfully | truly) | sincerely | see you | [kind | warm | best] regards
+      | [with] best wishes | thank you for (shopping | your (purchase | order | business | payment | visit))`,
+    actionHeading: `to do | todo | to dos | todos | tasks | task list | action | actions | action (items | points)
+      | next steps | checklist | check list | follow ups | reminders | errands | chores | homework | jobs
+      | shopping | groceries | what you need to do | packing list | don't forget`,
+    fieldLabel: `date | dates | time | when | day | owner | who | action | task | item | due | status | deadline
+      | tbd | tbc | tba | location | where | venue | starts | start | by | what | notes | re | subject | none
+      | from | important | arrival | assignment | event | description | activity | details`,
     paymentWord:
       "pay | payment | amount | balance | total | bill | invoice | payable | paid | minimum",
-    eventWord: `appointment | meeting | visit | trip | interview | exam | test | hearing | inspection | concert | party
-      | wedding | birthday | delivery | reservation | booking | conference | workshop | class | clinic | summons | checkup`,
+    eventWord: `appointment | meeting | visit | trip | interview | exam | test | hearing | inspection | concert
+      | party | wedding | birthday | delivery | reservation | booking | conference | workshop | class | clinic
+      | summons | checkup`,
     pronoun: "this | it | these | they | them | that | him",
-    actionVerb: `call | phone | ring | text | email | message | reply | respond | contact | ask | tell | remind | invite | thank
-      | buy | get | grab | order | pick | collect | fetch | drop | take | bring | return | send | post | mail | ship | deliver
-      | pay | transfer | deposit | renew | cancel | book | schedule | reschedule | reserve | confirm | register | sign | apply
-      | submit | file | fill | complete | finish | start | write | draft | read | review | check | update | print | scan | upload
-      | prepare | prep | plan | organize | organise | arrange | sort | tidy | clean | wash | vacuum | hoover | iron | mow | water
-      | feed | walk | cook | bake | make | defrost | empty | put | pack | unpack | wrap | fix | repair | replace | change | install
-      | paint | charge | descale | go | see | meet | visit | drive | study | practice | practise | revise | do | find | look | chase
-      | follow | set | back | refill | move | hang | sell | donate | give | share | research | talk | speak | watch | hand | attend
-      | top | fold | sweep | trim | measure | download | forward | clear | throw | swap | redirect | notify | provide`,
+    actionVerb: `call | phone | ring | text | email | message | reply | respond | contact | ask | tell | remind
+      | invite | thank | buy | get | grab | order | pick | collect | fetch | drop | take | bring | return | send
+      | post | mail | ship | deliver | pay | transfer | deposit | renew | cancel | book | schedule | reschedule
+      | reserve | confirm | register | sign | apply | submit | file | fill | complete | finish | start | write
+      | draft | read | review | check | update | print | scan | upload | prepare | prep | plan | organize
+      | organise | arrange | sort | tidy | clean | wash | vacuum | hoover | iron | mow | water | feed | walk
+      | cook | bake | make | defrost | empty | put | pack | unpack | wrap | fix | repair | replace | change
+      | install | paint | charge | descale | go | see | meet | visit | drive | study | practice | practise
+      | revise | do | find | look | chase | follow | set | back | refill | move | hang | sell | donate | give
+      | share | research | talk | speak | watch | hand | attend | top | fold | sweep | trim | measure | download
+      | forward | clear | throw | swap | redirect | notify | provide`,
     clearVerb: `buy | pay | send | renew | cancel | submit | collect | pick up | drop off
       | (call | ring | text | email) !{phraseEnd} | {actionVerb} (the | my | a | some)`,
     assignment: "(to | will | should | : | -) {actionVerb}",
     subordinator: "if | that | because | when | whether | so | say | says | said | what",
-    taskOpener: `remind me (to | about | that) | (don't | dont | do not | [i | we] (mustn't | must not | can't)) (let me forget | forget) [to | about] | remember to | be sure to
-      | [i | we | i'll | you | you'll | you will] [also | still | really] (need | have | want) to | (i | we | you) [also] (must | should) [really | probably]
-      | [i've | we've | i | we] (got to | gotta) | make sure (to | i | you) | [can you | could you] please | kindly
-      | we (ask | request) that you | (i | we) [also] (have | need) | (i've | we've) got | we're out of | there's | there will be | i'd like to`,
-    filler:
-      "uh | um | er | erm | oh | ok | okay | right | so | well | yeah | [{number} things] first | let me (think | see) | let's see | at some point | hey | alright | and | also | then | finally",
-    taskSeparator: `[and] then | [and] also | oh and | and oh | [and] after that | [and] (finally | lastly) | [and] plus
-      | [and] (second | third | fourth) &({the} | {taskOpener} | {actionVerb} | i | we) | [and] (secondly | thirdly)
-      | [and] what else | one more thing | another thing | and afterwards`,
-    functionWord: `the | a | an | of | to | for | by | on | at | in | and | or | with | from | your | our | is | are | be | will
-      | than | before | until | that | which | has | been | must | between | its | their | i | we | my`,
-    schedulingVerb: `[will be | is | are | has been | have been | is being] (held | scheduled | booked | planned | arranged | set)
-      | [will] (take | takes) place | (is | are) due | will be | (starts | begins | starting | beginning)`,
+    taskOpener: `remind me (to | about | that)
+      | (don't | dont | do not | [i | we] (mustn't | must not | can't)) (let me forget | forget) [to | about]
+      | remember to | be sure to | [i | we | i'll | you | you'll | you will] [also | still | really] (need
+      | have | want) to | (i | we | you) [also] (must | should) [really | probably]
+      | [i've | we've | i | we] (got to | gotta) | make sure (to | i | you) | [can you | could you] please
+      | kindly | we (ask | request) that you | (i | we) [also] (have | need) | (i've | we've) got | we're out of
+      | there's | there will be | i'd like to`,
+    filler: `uh | um | er | erm | oh | ok | okay | right | so | well | yeah | [{number} things] first
+      | let me (think | see) | let's see | at some point | hey | alright | and | also | then | finally`,
+    taskSeparator: `[and] then | [and] also | oh and | and oh | [and] after that | [and] (finally | lastly)
+      | [and] plus | [and] (second | third | fourth) &({the} | {taskOpener} | {actionVerb} | i | we)
+      | [and] (secondly | thirdly) | [and] what else | one more thing | another thing | and afterwards`,
+    functionWord: `the | a | an | of | to | for | by | on | at | in | and | or | with | from | your | our | is
+      | are | be | will | than | before | until | that | which | has | been | must | between | its | their | i
+      | we | my`,
+    schedulingVerb: `[will be | is | are | has been | have been | is being] (held | scheduled
+      | booked | planned | arranged | set) | [will] (take | takes) place | (is | are) due | will be
+      | (starts | begins | starting | beginning)`,
   },
 };

@@ -29,10 +29,10 @@ export const FRENCH: Language = {
     and: "et",
     in: "dans | d'ici | sous",
     this: "ce | cette | cet",
-    linkWord:
-      "à | au | avec | chez | pour | vers | et | ou | entre | dès | avant | après | non | euh | c'est | il | je",
-    today:
-      "aujourd'hui | aujourdhui | auj | ajd | ce jour | dans la journée | (maintenant | en ce moment) &{end}",
+    linkWord: `à | au | avec | chez | pour | vers | et | ou | entre | dès | avant | après | non
+      | euh | c'est | il | je`,
+    today: `aujourd'hui | aujourdhui | auj | ajd | ce jour | dans la journée
+      | (maintenant | en ce moment) &{end}`,
     tomorrow: "demain | 2 ~ main | lendemain | (jour | journée) (suivant | d'après)",
     dayAfterTomorrow: "après-demain | surlendemain",
     dayWithPart: { "{this} {dayPart} | ce &midi": { dayOffset: 0 } },
@@ -67,7 +67,8 @@ export const FRENCH: Language = {
       "(jour de | à) noël": { month: 12, day: 25 },
     },
     at: "à | vers | dès | à partir de",
-    clockTime: "(avant | jusqu'à) {hourMarkClock} | {hour 13-23} à {bareClock as end} &{end}",
+    clockTime:
+      "(avant | jusqu'à) {hourMarkClock} | {hour 13-23} à {bareClock as end} &{end} | de {digitalClock}",
     timeLeadIn: "pour | avant | après | jusqu'à",
     about: "environ | à peu près | au moins | les",
     notHour: "un | une | neuf | !{digits} {number} !({rangeTo} | {and} | {dayPartPhrase})",
@@ -119,73 +120,95 @@ export const FRENCH: Language = {
       mensuellement: { frequency: "monthly" },
       annuellement: { frequency: "yearly" },
     },
-    urgent: `[c'est] [très] (urgent | urgente | urgents | urgentes | prioritaire) | (en | d | de toute) urgence | urgemment
-      | au plus (vite | tôt) | dès que possible | le plus (vite | tôt | rapidement) possible | tout de suite | immédiatement
+    urgent: `[c'est] [très] (urgent | urgente | urgents | urgentes | prioritaire)
+      | (en | d | de toute) urgence | urgemment | au plus (vite | tôt) | dès que possible
+      | le plus (vite | tôt | rapidement) possible | tout de suite | immédiatement
       | sans (délai | tarder) | haute priorité | priorité [:] haute | en priorité`,
     important: "[c'est] [très] (important | importante)",
     negation: "pas | rien | sans | plus",
     dateNegation: "pas | sauf | au lieu de",
     negationFiller: "très | si | trop | vraiment | du tout | d | de | forcément",
-    numberLabel: `chapitre | chapitres | chap | exercice | exercices | exos | leçon | salle | chambre | porte | quai | voie | ligne
-      | bus | taille | pointure | n ° | no | numéro | article | tome | épisode | saison | étage | note`,
-    quantityUnit:
-      "mètres | grammes | personnes | fois | pouces | degrés | tasse | cuillère | baguette | verre | pour cent | ans !{later}",
+    numberLabel: `chapitre | chapitres | chap | exercice | exercices | exos | leçon | salle
+      | chambre | porte | quai | voie | ligne | bus | taille | pointure | n ° | no | numéro
+      | article | tome | épisode | saison | étage | note`,
+    quantityUnit: `mètres | grammes | personnes | fois | pouces | degrés | tasse | cuillère
+      | baguette | verre | pour cent | ans !{later}`,
     streetWord: "rue | avenue | boulevard | chemin | impasse | allée",
     honorific: "m | mme | monsieur | madame",
-    namePrefix: "mme | monsieur | madame | (rue | avenue | place | boulevard | quai | journal) du",
-    pastPhrase: `[d | de] (hier | avant-hier) [{dayPart}] [{clockTime}] | [de | du] [{the}] ({weekday} | semaine | {weekend}) ({last} | passé | passée)
-      | (depuis | daté du | datée du | en date du | acheté | commandé | reçu | reçue) [{the}] {singleDay} | il y a ({dateSpan} | {timeSpan})
-      | (compte rendu | notes | photos | facture | courrier | lettre | mail | relevé | ticket) {of} {singleDay} !{rangeTo}`,
-    falsePhrase: `mardi gras | un mars | (prendre | composer | appeler) le {digits} &({end} | pour | jusqu'à | à {word}) | (de | du) midi | midi libre | (trousse | sortie | numéro | contact | kit | fonds) d'urgence | 20 &{capitalized} minutes
-      | [{leadIn}] [{the}] (mer | jeu) !{number} !{at} !(&{dotted}) | &{capitalized} sam !{number} | (repas | pause) de midi`,
-    correction:
-      "[ah | euh] non [attends | plutôt | pardon] | pardon | plutôt | enfin | je veux dire | (reporté | reportée | déplacé) (à | au)",
+    namePrefix: `&{dotted} m | mme | monsieur | madame
+      | (rue | avenue | place | boulevard | quai | journal) du`,
+    pastPhrase: `[d | de] (hier | avant-hier) [{dayPart}] [{clockTime}]
+      | [de | du] [{the}] ({weekday} | semaine | {weekend}) ({last} | passé | passée)
+      | (depuis | daté du | datée du | en date du | acheté | commandé | reçu | reçue) [{the}] {singleDay}
+      | il y a ({dateSpan} | {timeSpan})
+      | (compte rendu | notes | photos | facture | courrier | lettre | mail | relevé
+      | ticket) {of} {singleDay} !{rangeTo}`,
+    falsePhrase: `mardi gras | un mars
+      | (prendre | composer | appeler) le {digits} &({end} | pour | jusqu'à | à {word})
+      | (de | du) midi | midi libre | (trousse | sortie | numéro | contact | kit | fonds) d'urgence
+      | 20 &{capitalized} minutes | [{leadIn}] [{the}] (mer | jeu) !{number} !{at} !(&{dotted})
+      | &{capitalized} sam !{number} | (repas | pause) de midi`,
+    correction: `[ah | euh] non [attends | plutôt | pardon] | pardon | plutôt | enfin | je veux dire
+      | (reporté | reportée | déplacé) (à | au)`,
     moveVerb:
       "déplacer | déplacé | décaler | décalé | reporter | reporté | reportée | avancer | repousser",
   },
   documentRules: {
-    referenceLabel: `date (de | d | du) [la] (facture | facturation | émission | naissance | commande | achat | édition | relevé | effet)
-      | (né | née | émis | émise | édité | éditée | établi | établie | fait | reçu | reçue | remis | remise | publié | imprimé | délivré) le
-      | (mis | mise) à jour | période | fondée`,
-    deadlineCue:
-      "avant | au plus tard | date limite | échéance | jusqu'au | d'ici | expire | dernier délai | pour le | sous",
-    openingHoursCue:
-      "horaires | ouvert | ouverte | ouverts | ouverture | fermé | permanence | permanences | accueil | joignable | service client",
-    pastTense: `(a | ont | avez | avons | avait) (été | eu | reçu | participé | permis | réuni | fait) | était | étaient | s'est
-      | merci (pour | à | d'avoir) | remercions | depuis | dernier | dernière | lors`,
-    noActionCue: `aucune (action | démarche) | rien à (faire | payer | régler) | (entre | entrera | entreront) en vigueur | à conserver
-      | pour information | (prochain | prochaine) (relevé | facture) | ingrédients | acquittée | (prend | prendra) effet`,
+    referenceLabel: `date (de | d | du) [la] (facture | facturation | émission | naissance | commande
+      | achat | édition | relevé | effet)
+      | (né | née | émis | émise | édité | éditée | établi | établie | fait | reçu
+      | reçue | remis | remise | publié | imprimé | délivré) le | (mis | mise) à jour | période
+      | fondée`,
+    deadlineCue: `avant | au plus tard | date limite | échéance | jusqu'au | d'ici | expire
+      | dernier délai | pour le | sous`,
+    openingHoursCue: `horaires | ouvert | ouverte | ouverts | ouverture | fermé | permanence
+      | permanences | accueil | joignable | service client`,
+    pastTense: `(a | ont | avez | avons | avait) (été | eu | reçu | participé | permis
+      | réuni | fait) | était | étaient | s'est | merci (pour | à | d'avoir) | remercions | depuis
+      | dernier | dernière | lors`,
+    noActionCue: `aucune (action | démarche) | rien à (faire | payer | régler)
+      | (entre | entrera | entreront) en vigueur | à conserver | pour information
+      | (prochain | prochaine) (relevé | facture) | ingrédients | acquittée
+      | (prend | prendra) effet`,
     receiptCue: "ticket de caisse | caisse {digits} | rendu monnaie | de votre (visite | achat)",
     greeting: "cher | chère | chers | chères | (madame | monsieur | bonjour) [{word}] [{word}] ,",
-    closing:
-      "cordialement | merci et à | veuillez agréer | [meilleures | sincères] salutations | bien à vous | merci de votre (visite | achat)",
-    actionHeading: `à faire | tâches | actions | liste | courses | prochaines étapes | devoirs | à prévoir | pense-bête
-      | à ne pas oublier | plan d'action`,
-    fieldLabel:
-      "heure | horaire | quand | qui | quoi | lieu | échéance | responsable | tâche | objet | limite | délai | événement | activité | à définir | au plus tard",
-    paymentWord:
-      "payer | paiement | régler | règlement | montant | facture | solde | somme | prélèvement | cotisation",
-    eventWord:
-      "rendez-vous | rdv | réunion | consultation | sortie | examen | entretien | visite | convocation | assemblée | livraison | fête | anniversaire",
+    closing: `cordialement | merci et à | veuillez agréer | [meilleures | sincères] salutations
+      | bien à vous | merci de votre (visite | achat)`,
+    actionHeading: `à faire | tâches | actions | liste | courses | prochaines étapes | devoirs
+      | à prévoir | pense-bête | à ne pas oublier | plan d'action`,
+    fieldLabel: `heure | horaire | quand | qui | quoi | lieu | échéance | responsable | tâche
+      | objet | limite | délai | événement | activité | à définir | au plus tard`,
+    paymentWord: `payer | paiement | régler | règlement | montant | facture | solde | somme
+      | prélèvement | cotisation`,
+    eventWord: `rendez-vous | rdv | réunion | consultation | sortie | examen | entretien | visite
+      | convocation | assemblée | livraison | fête | anniversaire`,
     pronoun: "il !faut | elle | celui-ci | celle-ci | ils | elles",
-    actionVerb: `appeler | rappeler | téléphoner | acheter | racheter | payer | régler | envoyer | renvoyer | écrire | répondre
-      | réserver | commander | prendre | passer | aller | chercher | récupérer | déposer | rendre | rapporter | apporter | emmener
-      | amener | faire | finir | terminer | préparer | ranger | nettoyer | laver | sortir | arroser | tondre | réparer | changer
-      | renouveler | résilier | annuler | confirmer | signer | remplir | imprimer | lire | relire | réviser | vérifier | demander
-      | contacter | relancer | prévenir | inscrire | mettre | vider | poster | donner | retourner | organiser | rédiger | voir
-      | j'appelle | j'achète | j'envoie | j'aille | je (passe | fasse | prenne | paie | réserve | récupère)`,
+    actionVerb: `appeler | rappeler | téléphoner | acheter | racheter | payer | régler | envoyer
+      | renvoyer | écrire | répondre | réserver | commander | prendre | passer | aller | chercher
+      | récupérer | déposer | rendre | rapporter | apporter | emmener | amener | faire | finir
+      | terminer | préparer | ranger | nettoyer | laver | sortir | arroser | tondre | réparer
+      | changer | renouveler | résilier | annuler | confirmer | signer | remplir | imprimer | lire
+      | relire | réviser | vérifier | demander | contacter | relancer | prévenir | inscrire | mettre
+      | vider | poster | donner | retourner | organiser | rédiger | voir | j'appelle | j'achète
+      | j'envoie | j'aille | je (passe | fasse | prenne | paie | réserve | récupère)`,
     clearVerb: "{actionVerb}",
     assignment: "doit | se charge | s'occupe",
     subordinator: "si | que | qu | quand",
-    taskOpener: `[il] (faut | faudra | faudrait) [aussi] [que | qu] | (je | on) (dois | doit | devrais | vais) [aussi] | rappelle-moi [de | d]
-      | (penser | pense | pensez) [aussi] à | (ne pas oublier | n'oublie pas | n'oubliez pas) [de | d] | merci (de | d) [bien vouloir] [nous]
-      | veuillez [nous] | et de &{actionVerb} | nous vous invitons à [nous] | prière de | nous vous (prions | demandons | remercions) (de | d) [bien vouloir] [nous] | je pense à | j'ai | vous devez`,
+    taskOpener: `[il] (faut | faudra | faudrait) [aussi] [que | qu]
+      | (je | on) (dois | doit | devrais | vais) [aussi] | rappelle-moi [de | d]
+      | (penser | pense | pensez) [aussi] à
+      | (ne pas oublier | n'oublie pas | n'oubliez pas) [de | d]
+      | merci (de | d) [bien vouloir] [nous] | veuillez [nous] | et (de | d) &{actionVerb}
+      | nous vous invitons à [nous] | prière de
+      | nous vous (prions | demandons | remercions) (de | d) [bien vouloir] [nous] | je pense à
+      | j'ai | vous devez`,
     filler: "euh | alors | bon | ben | donc | ah | et | puis | aussi | d'abord | voilà",
-    taskSeparator:
-      "[et] (puis | ensuite | enfin) [aussi] | et (aussi | après !demain) | ah [oui] et | [et] (autre chose | deuxièmement | troisièmement) | après ça | aussi",
-    functionWord: `le | la | les | l | un | une | de | du | des | d | à | au | aux | et | ou | pour | avant | en | dans | sur | par
-      | avec | est | sont | sera | votre | vos | que | qui | je | j | nous | vous`,
-    schedulingVerb:
-      "(aura | auront | a) lieu | se (tiendra | déroulera | tiendront) | (est | sont) (prévu | prévue | prévus | fixé | fixée)",
+    taskSeparator: `[et] (puis | ensuite | enfin) [aussi] | et (aussi | après !demain) | ah [oui] et
+      | [et] (autre chose | deuxièmement | troisièmement) | après ça | aussi`,
+    functionWord: `le | la | les | l | un | une | de | du | des | d | à | au | aux | et | ou | pour
+      | avant | en | dans | sur | par | avec | est | sont | sera | votre | vos | que | qui | je | j
+      | nous | vous`,
+    schedulingVerb: `(aura | auront | a) lieu | se (tiendra | déroulera | tiendront)
+      | (est | sont) (prévu | prévue | prévus | fixé | fixée)`,
   },
 };

@@ -29,7 +29,7 @@ export const GERMAN: Language = {
   months: `januar|jan|jänner, februar|feb|febr, märz|mär|mrz, april|apr, mai, juni|jun, juli|jul,
     august|aug, september|sep|sept, oktober|okt, november|nov, dezember|dez`,
   weekdays: WEEKDAYS,
-  shortWeekdays: "so|son, mo|mon, di|die, mi|mit, do|don, fr|fre, sa|sam",
+  shortWeekdays: "so, mo, di, mi, do, fr, sa",
   habitualWeekdays: "sonntags, montags, dienstags, mittwochs, donnerstags, freitags, samstags",
   abbreviations: "nr tg ca bzw ggf evtl inkl zzgl usw str std hr fam kap bzgl wg spät med dipl",
   numbers: {
@@ -55,15 +55,16 @@ export const GERMAN: Language = {
     and: "und",
     in: "im | innerhalb [von | der nächsten] | binnen",
     this: "diese | diesen | dieser | dieses | diesem",
-    linkWord: `um | am | im | mit | bei | beim | zum | zur | zu | und | oder | für | nach | ins | auf | an
-      | bis | ab | gegen | noch | mal | bitte | wegen | {the} | das | ist | sein | muss | nein | äh`,
+    linkWord: `um | am | im | mit | bei | beim | zum | zur | zu | und | oder | für | nach | ins
+      | auf | an | bis | ab | gegen | noch | mal | bitte | wegen | {the} | das | ist | sein | muss
+      | nein | äh`,
     today: "heute | heut | heutigen tag | am ende des tages | [genau] jetzt &{end}",
     tomorrow: "morgen | morgigen tag",
     dayAfterTomorrow: "übermorgen",
     dayWithPart: { ...Object.fromEntries(listCompoundDays()), "heute {dayPart}": { dayOffset: 0 } },
     dateLeadIn: "am | an | ab [dem] | zum",
-    deadlineLeadIn:
-      "[spätestens | fällig] bis [spätestens] [zum | zur | einschließlich] | spätestens | fällig | vor",
+    deadlineLeadIn: `[spätestens | fällig] bis [spätestens] [zum | zur | einschließlich]
+      | spätestens | fällig | vor`,
     attributeLeadIn: "für | von",
     dayUnit: "tag | tage | tagen | tages | tg",
     weekUnit: "woche | wochen",
@@ -71,7 +72,8 @@ export const GERMAN: Language = {
     yearUnit: "jahr | jahre | jahren | jahres",
     weekend: "wochenende",
     calendarDate: "{ordinal day 1-31} {ordinal month 1-12} [{year}]",
-    next: "[in der] (nächste | nächsten | nächster | nächstes | kommende | kommenden | kommender | kommendes)",
+    next: `[in der] (nächste | nächsten | nächster | nächstes | kommende | kommenden
+      | kommender | kommendes)`,
     last: "letzte | letzten | letzter | letztem",
     endOf: "ende",
     startOf: "anfang",
@@ -79,10 +81,10 @@ export const GERMAN: Language = {
     after: "nach | ab",
     before: "vor | vorher | früher",
     count: { "eine | einer | einem | einen": { count: 1 }, "ein paar": { count: 2 } },
-    dayOfMonth: `(am | zum | bis [zum] | den) ({day 1-31} ~ . | {ordinal day 1-31}) &({phraseEnd} | !{capitalized} {word})
-      | (am | zum | bis [zum] | den) {day 13-31} ~ . | &({digits} ~ . ~ {digits} ~ . !(~ {digits})) {looseDate}
-      | (am | zum | bis [zum] | den | {anyWeekday} [,]) &({digits} ~ . {digits}) {looseDate}
-      `,
+    dayOfMonth: `(am | zum | bis [zum] | den) ({day 1-31} ~ . | {ordinal day 1-31}) &({phraseEnd}
+      | !{capitalized} {word}) | (am | zum | bis [zum] | den) {day 13-31} ~ .
+      | &({digits} ~ . ~ {digits} ~ . !(~ {digits})) {looseDate}
+      | (am | zum | bis [zum] | den | {anyWeekday} [,]) &({digits} ~ . {digits}) {looseDate}`,
     dateIdiom: {
       "(übernächste | übernächsten | übernächster) (woche | {weekday})": { weekOffset: 2 },
       "{weekday} [in der] (übernächste | übernächsten | übernächster) woche": { weekOffset: 2 },
@@ -169,73 +171,93 @@ export const GERMAN: Language = {
       vierteljährlich: { frequency: "monthly", interval: 3 },
       jährlich: { frequency: "yearly" },
     },
-    urgent: `[(es | das) ist | ist] [sehr | ganz] (dringend | eilig | wichtig) | dringende | dringender | dringendes
-      | dringenden | [es] eilt | sofort | umgehend | unverzüglich | schnellstens | schnellstmöglich | baldmöglichst
-      | so (schnell | bald) wie möglich | (hohe | höchste) (priorität | prio)`,
+    urgent: `[(es | das) ist | ist] [sehr | ganz] (dringend | eilig | wichtig) | dringende
+      | dringender | dringendes | dringenden | [es] eilt | sofort | umgehend | unverzüglich
+      | schnellstens | schnellstmöglich | baldmöglichst | so (schnell | bald) wie möglich
+      | (hohe | höchste) (priorität | prio)`,
     negation: "nicht | nichts | kein | keine",
     dateNegation: "nicht | statt | außer",
     negationFiller: "so | sehr | ganz | mehr | besonders | wirklich | allzu",
-    numberLabel: `kapitel | kap | seite | seiten | s | aufgabe | aufgaben | übung | übungen | abschnitt | lektion
-      | folie | folien | raum | zimmer | gleis | nr | nummer | größe | klasse | band | folge | staffel | § | note | kw`,
-    quantityUnit:
-      "prozent | stück | gramm | meter | zoll | personen | leute | grad | seiten | pfund | tasse | cent",
+    numberLabel: `kapitel | kap | seite | seiten | s | aufgabe | aufgaben | übung | übungen
+      | abschnitt | lektion | folie | folien | raum | zimmer | gleis | nr | nummer | größe | klasse
+      | band | folge | staffel | § | note | kw`,
+    quantityUnit: `prozent | stück | gramm | meter | zoll | personen | leute | grad | seiten | pfund
+      | tasse | cent`,
     streetWord: "straße | str",
     honorific: "herr | herrn | frau",
     namePrefix:
       "herr | herrn | frau | familie | onkel | tante | straße des | platz des | (bild | welt) am",
-    pastPhrase: `[von] (gestern | vorgestern) [{dayPart}] [{clockTime}] | [am] {singleDay} (gekauft | bestellt | besprochen | bekommen) (habe | haben | hat) | seit [dem] {singleDay}
-      | ({last} | vergangenen | vergangene | vorigen | vorige | letztes) ({weekday} | woche | {weekend}) [{clockTime}]
+    pastPhrase: `[von] (gestern | vorgestern) [{dayPart}] [{clockTime}]
+      | [am] {singleDay} (gekauft | bestellt | besprochen | bekommen) (habe | haben | hat)
+      | seit [dem] {singleDay}
+      | ({last} | vergangenen | vergangene | vorigen | vorige | letztes) ({weekday}
+      | woche | {weekend}) [{clockTime}]
       | vom [{anyWeekday} [,]] ({calendarDate} | {looseDate} | {weekday}) !{rangeTo}
       | (protokoll | notizen | fotos | mail | reste) von {singleDay} | vor ({dateSpan} | {timeSpan})`,
-    falsePhrase: `(guten | gute | schönen | einen | den [ganzen]) {dayPart} | ein {month} | heute (show | journal) | (zu | zum) mittag
-      | {number} ~ : ~ {number} (gewonnen | verloren) | !{start} (die | mit | so | son) &{end} | (am | für) (die | mit | so)`,
-    correction:
-      "[ach] nein [warte | doch] | nee | äh | ich meine | quatsch | sondern | [doch] lieber | besser | verschoben auf",
+    falsePhrase: `(guten | gute | schönen | einen | den [ganzen]) {dayPart} | ein {month}
+      | heute (show | journal) | (zu | zum) mittag | {number} ~ : ~ {number} (gewonnen | verloren)
+      | !{start} so &{end} | für so`,
+    correction: `[ach] nein [warte | doch] | nee | äh | ich meine | quatsch | sondern
+      | [doch] lieber | besser | verschoben auf`,
     moveVerb: "verschieben | verschoben | verlegen | verlegt | umbuchen",
   },
   documentRules: {
-    referenceLabel: `rechnungsdatum | belegdatum | bestelldatum | lieferdatum | leistungsdatum | ausstellungsdatum | geburtsdatum
-      | kaufdatum | druckdatum | ablesedatum | buchungsdatum | geboren | geb | stand | ausgestellt | gedruckt | erstellt
-      | veröffentlicht | aktualisiert | eingegangen | zeitraum | abrechnungszeitraum | leistungszeitraum | versicherungszeitraum
+    referenceLabel: `rechnungsdatum | belegdatum | bestelldatum | lieferdatum | leistungsdatum
+      | ausstellungsdatum | geburtsdatum | kaufdatum | druckdatum | ablesedatum | buchungsdatum
+      | geboren | geb | stand | ausgestellt | gedruckt | erstellt | veröffentlicht | aktualisiert
+      | eingegangen | zeitraum | abrechnungszeitraum | leistungszeitraum | versicherungszeitraum
       | vertragsbeginn | versicherungsbeginn | laufzeit | gültig ab | gegründet`,
-    deadlineCue: `bis | spätestens | fällig | fälligkeit | frist | zahlbar | zahlungsziel | abgabe | anmeldeschluss
-      | einsendeschluss | abgabetermin | fälligkeitsdatum | endet | läuft | innerhalb`,
-    openingHoursCue: `öffnungszeiten | sprechzeiten | sprechstunde | sprechstunden | bürozeiten | geschäftszeiten
-      | servicezeiten | geöffnet | geschlossen | erreichbar | erreichen | sekretariat`,
-    pastTense: `war | waren | wurde | wurden | hatte | hatten | fand | fanden | kam | kamen | dank | danke | danken | seit
-      | erhalten | eingegangen | gefunden | teilgenommen | stattgefunden | gewonnen`,
-    noActionCue: `nichts [weiter] (zu tun | tun | unternehmen | veranlassen) | (für ihre | zu ihren) unterlagen | in kraft | nächste (rechnung | abrechnung) | zutaten
-      | (gilt | gelten) ab | (erhöht | ändert | ändern) sich | (dankend | bereits) (erhalten | bezahlt)`,
+    deadlineCue: `bis | spätestens | fällig | fälligkeit | frist | zahlbar | zahlungsziel | abgabe
+      | anmeldeschluss | einsendeschluss | abgabetermin | fälligkeitsdatum | endet | läuft
+      | innerhalb`,
+    openingHoursCue: `öffnungszeiten | sprechzeiten | sprechstunde | sprechstunden | bürozeiten
+      | geschäftszeiten | servicezeiten | geöffnet | geschlossen | erreichbar | erreichen
+      | sekretariat`,
+    pastTense: `war | waren | wurde | wurden | hatte | hatten | fand | fanden | kam | kamen | dank
+      | danke | danken | seit | erhalten | eingegangen | gefunden | teilgenommen | stattgefunden
+      | gewonnen`,
+    noActionCue: `nichts [weiter] (zu tun | tun | unternehmen | veranlassen)
+      | (für ihre | zu ihren) unterlagen | in kraft | nächste (rechnung | abrechnung) | zutaten
+      | (gilt | gelten) ab | (erhöht | ändert | ändern) sich
+      | (dankend | bereits) (erhalten | bezahlt)`,
     receiptCue: "kassenbon | kassenzettel | rückgeld | für ihren einkauf",
     greeting: "(liebe | lieber | liebes) &{capitalized} | sehr (geehrte | geehrter) | guten tag",
-    closing: `[mit] (freundlichen | herzlichen | besten | sportlichen) grüßen | (viele | herzliche | freundliche | liebe | beste) grüße
-      | für ihren (einkauf | besuch)`,
-    actionHeading: `aufgaben | aufgabenliste | zu erledigen | erledigen | erledigungen | checkliste | einkaufsliste | packliste
-      | nächste schritte | maßnahmen | offene punkte | hausaufgaben | nicht vergessen | besorgungen`,
-    fieldLabel: `datum | uhrzeit | zeit | wann | wer | was | wo | ort | aufgabe | frist | fällig | beginn | zuständig | offen
-      | verantwortlich | betreff | uhr | termin | spätestens | veranstaltung | thema`,
-    paymentWord: `zahlbar | zahlung | zahlen | betrag | rechnung | rechnungsbetrag | gesamtbetrag | überweisen | zahlungsziel
-      | nachzahlung | summe | beitrag | fälligkeit`,
-    eventWord: `termin | termine | besprechung | sitzung | treffen | untersuchung | prüfung | ausflug | elternabend | einladung
-      | feier | versammlung | wartung | ablesung | lieferung | geburtstag`,
+    closing: `[mit] (freundlichen | herzlichen | besten | sportlichen) grüßen
+      | (viele | herzliche | freundliche | liebe | beste) grüße | für ihren (einkauf | besuch)`,
+    actionHeading: `aufgaben | aufgabenliste | zu erledigen | erledigen | erledigungen | checkliste
+      | einkaufsliste | packliste | nächste schritte | maßnahmen | offene punkte | hausaufgaben
+      | nicht vergessen | besorgungen`,
+    fieldLabel: `datum | uhrzeit | zeit | wann | wer | was | wo | ort | aufgabe | frist | fällig
+      | beginn | zuständig | offen | verantwortlich | betreff | uhr | termin | spätestens
+      | veranstaltung | thema`,
+    paymentWord: `zahlbar | zahlung | zahlen | betrag | rechnung | rechnungsbetrag | gesamtbetrag
+      | überweisen | zahlungsziel | nachzahlung | summe | beitrag | fälligkeit`,
+    eventWord: `termin | termine | besprechung | sitzung | treffen | untersuchung | prüfung
+      | ausflug | elternabend | einladung | feier | versammlung | wartung | ablesung | lieferung
+      | geburtstag`,
     pronoun: "er | es | dieser | diese | dies | dieses | ihn",
-    actionVerb: `anrufen | kaufen | einkaufen | besorgen | holen | abholen | bringen | wegbringen | zurückbringen | bezahlen
-      | zahlen | überweisen | schreiben | schicken | senden | abschicken | abgeben | zurückgeben | einreichen | buchen
-      | bestellen | reservieren | kündigen | verlängern | beantragen | anmelden | putzen | waschen | aufräumen | gießen
-      | mähen | füttern | kochen | backen | packen | reparieren | wechseln | tanken | machen | ausmachen | vereinbaren
-      | erledigen | lesen | lernen | üben | prüfen | vorbereiten | rausstellen | rausbringen | gehen | fahren | fragen
-      | unterschreiben | ausfüllen | drucken | erstellen | organisieren | klären | einholen | ruf | kauf | hol | bring`,
+    actionVerb: `anrufen | kaufen | einkaufen | besorgen | holen | abholen | bringen | wegbringen
+      | zurückbringen | bezahlen | zahlen | überweisen | schreiben | schicken | senden | abschicken
+      | abgeben | zurückgeben | einreichen | buchen | bestellen | reservieren | kündigen
+      | verlängern | beantragen | anmelden | putzen | waschen | aufräumen | gießen | mähen | füttern
+      | kochen | backen | packen | reparieren | wechseln | tanken | machen | ausmachen | vereinbaren
+      | erledigen | lesen | lernen | üben | prüfen | vorbereiten | rausstellen | rausbringen | gehen
+      | fahren | fragen | unterschreiben | ausfüllen | drucken | erstellen | organisieren | klären
+      | einholen | ruf | kauf | hol | bring`,
     clearVerb: "ruf | kauf | hol",
     assignment: "(: | -) {word} | kümmert sich | übernimmt",
     subordinator: "dass | ob | weil | wenn",
-    taskOpener: `[bitte] (erinnere | erinner) mich [daran | an] | (ich | wir) (muss | müssen | sollte | sollten | will | möchte) [noch | auch]
-      | (muss | müssen | sollte) (ich | wir) [noch | auch] | nicht vergessen | (denk | denken sie) [bitte] (daran | dran | an)
-      | bitte | wir bitten (sie | euch) | (ich habe | habe ich | hab ich | ich brauche) [noch]`,
+    taskOpener: `[bitte] (erinnere | erinner) mich [daran | an]
+      | (ich | wir) (muss | müssen | sollte | sollten | will | möchte) [noch | auch]
+      | (muss | müssen | sollte) (ich | wir) [noch | auch] | nicht vergessen
+      | (denk | denken sie) [bitte] (daran | dran | an) | bitte | wir bitten (sie | euch)
+      | (ich habe | habe ich | hab ich | ich brauche) [noch]`,
     filler: "äh | ähm | also | ach | ja | so | okay | und | dann | noch | zuerst | erstens | erst",
-    taskSeparator:
-      "[und] (dann | danach | außerdem | anschließend | zuletzt | zum schluss) | und (auch | noch) | ach (ja | und) | [und] (zweitens | drittens | noch (was | etwas))",
-    functionWord: `der | die | das | den | dem | des | ein | eine | einen | einem | und | oder | am | um | im | zum | zur | bis
-      | für | von | vom | mit | auf | an | zu | ist | sind | wird | ihre | ihren | ihrem | bei | spätestens | ich | wir`,
+    taskSeparator: `[und] (dann | danach | außerdem | anschließend | zuletzt | zum schluss)
+      | und (auch | noch) | ach (ja | und) | [und] (zweitens | drittens | noch (was | etwas))`,
+    functionWord: `der | die | das | den | dem | des | ein | eine | einen | einem | und | oder | am
+      | um | im | zum | zur | bis | für | von | vom | mit | auf | an | zu | ist | sind | wird | ihre
+      | ihren | ihrem | bei | spätestens | ich | wir`,
     schedulingVerb: "findet | finden | statt | stattfinden | geplant | vorgesehen",
   },
 };

@@ -28,8 +28,8 @@ export const SPANISH: Language = {
     and: "y",
     in: "en | dentro de | de aquí a | en (un | el) plazo de",
     this: "este | esta",
-    linkWord: `a | al | con | en | para | por | y | o | de | del | el | desde | hasta | sobre | que | es | tengo | hay
-      | sin | mejor | perdón | digo`,
+    linkWord: `a | al | con | en | para | por | y | o | de | del | el | desde | hasta | sobre | que
+      | es | tengo | hay | sin | mejor | perdón | digo`,
     today: "hoy [mismo] | este día | (ahora | ahorita | en este momento) &{end}",
     tomorrow: "mañana | mñn | día siguiente",
     dayAfterTomorrow: "pasado mañana",
@@ -53,7 +53,7 @@ export const SPANISH: Language = {
     before: "antes [{of}]",
     count: { "un par de": { count: 2 }, "unos | unas": { count: 3 } },
     dayOfMonth: `(el | del) [día] ({day 1-31} [~ . º] | &{digits} {ordinal day 1-31}) &{numberEnd} !({of} {word} !{boundary} !{of})
-      | (el | del) día {day 1-31} | día {day 1-31} &{numberEnd} | {weekday} {day 1-31} &{numberEnd}
+      | (el | del) día {day 1-31} | día {day 1-31} &{numberEnd} | {weekday} {day 1-31} &{dayNumberEnd}
       | (el | en | del) [día] {looseDate} &{numberEnd}`,
     day: "{next} [día] ({calendarDate} | {weekdayAndDate})",
     dateIdiom: {
@@ -62,14 +62,16 @@ export const SPANISH: Language = {
       "día de navidad": { month: 12, day: 25 },
       nochevieja: { month: 12, day: 31 },
     },
-    at: "(a | al | para | sobre | hacia | desde | hasta | a eso de | a partir de | antes de | después de | son | es) (las | la &(una | 1))",
+    at: `(a | al | para | sobre | hacia | desde | hasta | a eso de | a partir de
+      | antes de | después de | son | es) (las | la &(una | 1))`,
     timeLeadIn: "las | a | al | antes del",
     about: "unos | unas | aproximadamente | como | al menos",
     clockWord: "en punto",
     notHour: "un",
-    digitalClock:
-      "&({hour 9-12} h !{of} | {hour 13-23} horas !{of}) {hourMarkClock} | {hour} ~ (: | .) ~ {minute} horas",
+    digitalClock: `&({hour 9-12} h !{of} | {hour 13-23} horas !{of}) {hourMarkClock}
+      | {hour} ~ (: | .) ~ {minute} horas`,
     clockTime: "(las | la) {hour 1-12} {minuteSuffix} &{numberEnd}",
+    timeAfterDate: "&({hour 7-8} h !{of}) {hourMarkClock}",
     noon: "mediodía | medio día",
     midnight: "medianoche | media noche",
     minuteSuffix: {
@@ -122,73 +124,86 @@ export const SPANISH: Language = {
       mensualmente: { frequency: "monthly" },
       anualmente: { frequency: "yearly" },
     },
-    urgent: `[es] [muy] (urgente | urgentes | prioritario | prioritaria) | urgentemente | urge | con urgencia | cuanto antes
-      | lo (antes | más pronto | más rápido) posible | inmediatamente | de inmediato | ahora mismo | ya mismo | alta prioridad
-      | prioridad [:] (alta | máxima) | corre prisa`,
+    urgent: `[es] [muy] (urgente | urgentes | prioritario | prioritaria) | urgentemente | urge
+      | con urgencia | cuanto antes | lo (antes | más pronto | más rápido) posible | inmediatamente
+      | de inmediato | ahora mismo | ya mismo | alta prioridad | prioridad [:] (alta | máxima)
+      | corre prisa`,
     important: "[es] [muy] importante",
     negation: "nada | sin",
     dateNegation: "en (vez | lugar) de | excepto | salvo",
     negationFiller: "es | muy | tan | nada | hace falta | hacerlo",
-    numberLabel: `capítulo | capítulos | cap | página | páginas | pág | págs | ejercicio | ejercicios | tema | temas | lección | aula
-      | sala | habitación | puerta | piso | planta | talla | línea | autobús | número | núm | nº | n º | apartado | versión | temporada`,
-    quantityUnit:
-      "litro | litros | metros | gramos | personas | veces | grados | pulgadas | taza | docena | pesos | por ciento",
+    numberLabel: `capítulo | capítulos | cap | página | páginas | pág | págs | ejercicio
+      | ejercicios | tema | temas | lección | aula | sala | habitación | puerta | piso | planta
+      | talla | línea | autobús | número | núm | nº | n º | apartado | versión | temporada`,
+    quantityUnit: `litro | litros | metros | gramos | personas | veces | grados | pulgadas | taza
+      | docena | pesos | por ciento`,
     streetWord: "calle",
     honorific: "sr | sra | dra | don | doña",
-    namePrefix:
-      "sr | sra | señor | señora | don | doña | tío | santo | san | (calle | avenida | avda | plaza | colegio) [del | de]",
-    pastPhrase: `[de] (ayer | anteayer | antier | anoche) [{dayPartPhrase}] [{clockTime}] | hace ({dateSpan} | {timeSpan})
-      | [{of}] [{the}] (({weekday} | semana | {weekend}) (pasado !mañana | pasada) | (pasado | pasada) ({weekday} | {calendarDate} | semana | {weekend}))
-      | (acta | apuntes | notas | fotos | factura | carta | correo | recibo | ticket) {of} {singleDay} !{rangeTo} | (con fecha [de] | (compré | recibí | pedí | hablamos | llegó) [{the}]) {singleDay}`,
-    falsePhrase: `(turno | horario) de mañana | media mañana | (a | con) &{capitalized} (domingo | {shortWeekday}) | 20 &{capitalized} minutos | un {month} | (coger | tomar) el {digits} !{of} | para {count 2-12} &{dayWithPart} | hoy en día | viernes santo
-      | [{leadIn}] (el | la | del | al) mar !{number} | (mi | vi) &{end} | {leadIn} mi`,
-    correction:
-      "no [espera | mejor | perdón] | perdón | mejor [dicho] | digo | sino | quiero decir | (aplazado | aplazada | se traslada) (a | al)",
+    namePrefix: `sr | sra | señor | señora | don | doña | tío | santo | san
+      | (calle | avenida | avda | plaza | colegio) [del | de]`,
+    pastPhrase: `[de] (ayer | anteayer | antier | anoche) [{dayPartPhrase}] [{clockTime}]
+      | hace ({dateSpan} | {timeSpan})
+      | [{of}] [{the}] (({weekday} | semana | {weekend}) (pasado !mañana | pasada)
+      | (pasado | pasada) ({weekday} | {calendarDate} | semana | {weekend}))
+      | (acta | apuntes | notas | fotos | factura | carta | correo | recibo | ticket) {of} {singleDay} !{rangeTo}
+      | (con fecha [de] | (compré | recibí | pedí | hablamos | llegó) [{the}]) {singleDay}`,
+    falsePhrase: `(turno | horario) de mañana | media mañana
+      | (a | con) &{capitalized} (domingo | {shortWeekday}) | 20 &{capitalized} minutos | un {month}
+      | (coger | tomar) el {digits} !{of} | para {count 2-12} &{dayWithPart} | hoy en día
+      | viernes santo | [{leadIn}] (el | la | del | al) mar !{number} | (mi | vi) &{end}
+      | {leadIn} mi`,
+    correction: `no [espera | mejor | perdón] | perdón | mejor [dicho] | digo | sino | quiero decir
+      | (aplazado | aplazada | se traslada) (a | al)`,
     moveVerb: "mover | cambiar | aplazar | posponer | retrasar | adelantar | traslada | aplaza",
   },
   documentRules: {
-    referenceLabel: `fecha de [la] (factura | emisión | nacimiento | expedición | compra | pedido | lectura | efecto | alta) | fecha factura
-      | emitido | emitida | publicado | publicada | actualizado | impreso | expedido | recibido | periodo | fundado
-      `,
-    deadlineCue:
-      "antes | hasta | plazo | fecha límite | vence | vencimiento | último día | a más tardar | caduca | finaliza",
-    openingHoursCue:
-      "horario | horarios | abierto | abierta | abrimos | cerrado | atención al (cliente | público) | atendemos | l [a] v",
-    pastTense: `fue | fueron | tuvo | hubo | celebró | celebrada | celebrado | realizó | terminó | asistieron | participaron | recibimos
-      | (hemos | ha | han) (recibido | sido) | gracias | agradecemos | pasado | pasada`,
-    noActionCue: `no (tiene que | necesita | es necesario) (hacer | realizar) | (entra | entrará | entrarán) en vigor
-      | próxima (lectura | factura) | vigencia | a título informativo | ingredientes | pagado | pagada`,
+    referenceLabel: `fecha de [la] (factura | emisión | nacimiento | expedición | compra | pedido
+      | lectura | efecto | alta) | fecha factura | emitido | emitida | publicado | publicada
+      | actualizado | impreso | expedido | recibido | periodo | fundado`,
+    deadlineCue: `antes | hasta | plazo | fecha límite | vence | vencimiento | último día
+      | a más tardar | caduca | finaliza`,
+    openingHoursCue: `horario | horarios | abierto | abierta | abrimos | cerrado
+      | atención al (cliente | público) | atendemos | l [a] v`,
+    pastTense: `fue | fueron | tuvo | hubo | celebró | celebrada | celebrado | realizó | terminó
+      | asistieron | participaron | recibimos | (hemos | ha | han) (recibido | sido) | gracias
+      | agradecemos | pasado | pasada`,
+    noActionCue: `no (tiene que | necesita | es necesario) (hacer | realizar)
+      | (entra | entrará | entrarán) en vigor | próxima (lectura | factura) | vigencia
+      | a título informativo | ingredientes | pagado | pagada`,
     receiptCue: "factura simplificada | le atendió | por su compra",
-    greeting:
-      "estimado | estimada | estimados | estimadas | querido | querida | queridos | queridas | muy (señor | señores)",
-    closing:
-      "atentamente | [reciba | reciban] un [cordial] saludo | saludos | cordialmente | gracias por su (compra | visita)",
-    actionHeading: `tareas | pendientes | pendiente | por hacer | (cosas | qué) [que | por] hacer | lista | acciones | acuerdos
-      | próximos pasos | deberes | recados | no olvidar`,
-    fieldLabel:
-      "fecha | hora | día | cuándo | quién | lugar | responsable | tarea | acción | plazo | límite | asunto | actividad | evento | pendiente | vencimiento | vence",
+    greeting: `estimado | estimada | estimados | estimadas | querido | querida | queridos | queridas
+      | muy (señor | señores)`,
+    closing: `atentamente | [reciba | reciban] un [cordial] saludo | saludos | cordialmente
+      | gracias por su (compra | visita)`,
+    actionHeading: `tareas | pendientes | pendiente | por hacer | (cosas | qué) [que | por] hacer
+      | lista | acciones | acuerdos | próximos pasos | deberes | recados | no olvidar`,
+    fieldLabel: `fecha | hora | día | cuándo | quién | lugar | responsable | tarea | acción | plazo
+      | límite | asunto | actividad | evento | pendiente | vencimiento | vence`,
     paymentWord:
       "pagar | pago | importe | factura | recibo | abonar | abone | cuota | cargo | saldo",
-    eventWord:
-      "cita | reunión | consulta | excursión | examen | entrevista | visita | junta | revisión | entrega | fiesta | cumpleaños | partido",
+    eventWord: `cita | reunión | consulta | excursión | examen | entrevista | visita | junta
+      | revisión | entrega | fiesta | cumpleaños | partido`,
     pronoun: "esta | este | esto | ello",
-    actionVerb: `llamar | comprar | pagar | enviar | mandar | escribir | responder | contestar | reservar | pedir | recoger | llevar
-      | traer | devolver | entregar | ir | pasar | hacer | terminar | acabar | preparar | ordenar | limpiar | lavar | sacar | regar
-      | arreglar | reparar | cambiar | renovar | cancelar | confirmar | firmar | rellenar | imprimir | leer | estudiar | repasar
-      | revisar | preguntar | avisar | poner | tender | planchar | buscar | presentar | solicitar | organizar | actualizar | dar
-      | echar | tirar | felicitar | visitar | llama | recoge`,
+    actionVerb: `llamar | comprar | pagar | enviar | mandar | escribir | responder | contestar
+      | reservar | pedir | recoger | llevar | traer | devolver | entregar | ir | pasar | hacer
+      | terminar | acabar | preparar | ordenar | limpiar | lavar | sacar | regar | arreglar
+      | reparar | cambiar | renovar | cancelar | confirmar | firmar | rellenar | imprimir | leer
+      | estudiar | repasar | revisar | preguntar | avisar | poner | tender | planchar | buscar
+      | presentar | solicitar | organizar | actualizar | dar | echar | tirar | felicitar | visitar
+      | llama | recoge`,
     clearVerb: "{actionVerb}",
     assignment: "debe | se (encarga | encargará | ocupa)",
     subordinator: "si | que | porque | cuando",
-    taskOpener: `(tengo | tenemos | hay | tendré) que | debo | necesito | quiero | (recuérdame | recordar | recuerde | recuerden) [que]
-      | (acordarme | acuérdate) de | (no olvidar | no olvides | no olvide | no olviden | que no se me olvide) | por favor [,]
+    taskOpener: `(tengo | tenemos | hay | tendré) que | debo | necesito | quiero
+      | (recuérdame | recordar | recuerde | recuerden) [que] | (acordarme | acuérdate) de
+      | (no olvidar | no olvides | no olvide | no olviden | que no se me olvide) | por favor [,]
       | [le | les | os] (rogamos | pedimos | recordamos | informamos [de]) [que] | tengo`,
     filler: "eh | bueno | pues | vale | a ver | ah | y | luego | también | primero | oye",
-    taskSeparator:
-      "[y] (luego | también | además | después !{of} | por último) | ah y | y aparte | [y] otra cosa",
-    functionWord: `el | la | los | las | un | una | de | del | a | al | y | o | para | por | en | con | antes | hasta | es | son
-      | será | su | sus | que | se | próximo`,
-    schedulingVerb:
-      "(tendrá | tendrán) lugar | se (celebrará | realizará | llevará a cabo) | (está | queda) (prevista | previsto | programada | fijada) | será",
+    taskSeparator: `[y] (luego | también | además | después !{of} | por último) | ah y | y aparte
+      | [y] otra cosa`,
+    functionWord: `el | la | los | las | un | una | de | del | a | al | y | o | para | por | en
+      | con | antes | hasta | es | son | será | su | sus | que | se | próximo`,
+    schedulingVerb: `(tendrá | tendrán) lugar | se (celebrará | realizará | llevará a cabo)
+      | (está | queda) (prevista | previsto | programada | fijada) | será`,
   },
 };

@@ -8,7 +8,7 @@ const LAST_NIGHT_HOUR = 4;
 const ACTIVITY_HOURS = [4, 5, 6, 7, 8, 9];
 
 /** What decides between morning and evening when the time itself does not. */
-export type ClockHints = {
+type ClockHints = {
   dayPart?: DayPart;
   likelyMeridiem?: Fields["likelyMeridiem"];
   lastAfternoonHour: number;
@@ -17,7 +17,7 @@ export type ClockHints = {
 };
 
 /** Both in minutes. `length` is set for a range. */
-export type ResolvedTime = { minuteOfDay: number; length: number | undefined };
+type ResolvedTime = { minuteOfDay: number; length: number | undefined };
 
 function getHour({ hour, compactTime = 0 }: Fields): number {
   return hour ?? Math.floor(compactTime / 100);

@@ -38,7 +38,7 @@ function isWeekdayRange({ fields }: PhraseMatch): boolean {
 
 function isWeeklyHours({ kind, fields }: PhraseMatch): boolean {
   const isWeekday = fields.weekday !== undefined && fields.day === undefined;
-  return kind === "time" || (kind !== "context" && isWeekday);
+  return kind === "time" || kind === "recurrence" || (kind === "date" && isWeekday);
 }
 
 /** The index from which the times and weekdays of `sentence` are opening hours. */

@@ -17,7 +17,8 @@ export const CONTEXT_RULES = {
   ...ENDING_RULES,
   clusterPart: "~ (. | , | / | - | :) ~ {digits}",
   numberCluster: "{number} [{clusterPart} [{clusterPart} [{clusterPart}]]]", // 2.10.3
-  numberRange: "{numberCluster} [({rangeTo} | {and}) {numberCluster}]",
+  numericDate: "{digits} {clusterPart} {joinedSeparator} ~ {year}",
+  numberRange: "!{numericDate} {numberCluster} [({rangeTo} | {and}) {numberCluster}]",
   smallFraction: "{count 1-3} ~ / ~ {count 2-8}",
   falseNumber: [
     "{numberLabel} [. | : | #] !{digitalClock} {numberRange} !{timeUnit} !({month} !{number})", // pages 5-10

@@ -7,10 +7,13 @@ const CALENDAR_RULES = {
   nth: { "{ordinal nth 1-31} | {nth 1-5} ~ .": {}, "{last}": { nth: -1 } },
   dateSeparator: "/ | - | ~ . [º | °] [{of}] | , &({year} | {ordinal day 1-31}) | {of} | {the}",
   joinedSeparator: "~ (/ | - | .)",
+  /** The 2 of "Quiz 2 March 5", where months come first. */
+  itemNumber:
+    "{monthFirst} {day 1-31} !{hyphenated} !~ {month} {monthDay} !{timeUnit} !(~ (: | . {digits}))",
   /** Shapes that are a date wherever they stand. */
   dateShape: [
-    "{monthDay} [{dateSeparator}] {month} [[{dateSeparator}] {year}]", // 5th of March 2027
-    "{month} [{dateSeparator}] {monthDay} [[{dateSeparator}] {year}]", // March 5, 2027
+    "!{itemNumber} {monthDay} [{dateSeparator}] {month} [[{dateSeparator}] {year}]", // 5 March 2027
+    "{month} [{dateSeparator}] {monthDay} !({month} !{number}) [[{dateSeparator}] {year}]", // March 5, 2027
     "{digits} (~ [/ | .] | {hyphenated}) {month} [{joinedSeparator}] ~ {twoDigits}", // 5-Mar-27
     "{year} ({dateSeparator} | {hyphenated}) {month} {dateSeparator} {monthDay}", // 2027/Mar/5
     "{year} {joinedSeparator} {digits} ({joinedSeparator} ~ {digits} | [/] {month})", // 2027-03-05
@@ -39,11 +42,13 @@ const CALENDAR_RULES = {
     "{dayNumber} {of} {relativeMonth}", // 20th of next month
     "{nth} ({anyWeekday} [{dayPart}] | {dayUnit}) ({of} | {in}) {namedMonth}", // last Monday in May
   ],
+  /** The 14 of "Montag 14 bis 16 Uhr" is an hour. */
+  dayNumberEnd: "!(!{at} {rangeTo} {number}) {numberEnd}",
   weekdayAndDate: [
     "{anyWeekday} [,] [{dateLeadIn}] [{the}] {calendarDate}", // Friday, 5 March
     "{anyWeekday} [,] [{the}] &({digits} ~ . ~ {digits} ~ .) {looseDate}", // Fr, 5.3.
     "{anyWeekday} [,] [{the}] {ordinal day 1-31} &{phraseEnd}", // Friday the 5th
-    "{anyWeekday} [,] ({the} [{dayUnit}] {dayNumber} | {day 13-31}) &{numberEnd}", // Friday 19
+    "{anyWeekday} [,] ({the} [{dayUnit}] {dayNumber} | {day 13-31}) &{dayNumberEnd}", // Friday 19
     "{calendarDate} , {anyWeekday} &{boundary}", // March 5, Friday
   ],
 } satisfies Record<string, RuleDefinition>;
@@ -125,7 +130,7 @@ export const DATE_RULES = {
     "!{of} {leadIn} !{upperCase} {shortWeekday} &{phraseEnd}": {}, // on sat
     "&{start} [{the}] {looseDate} &{end}": {},
     "{leadIn} [{the}] {weekend}": { weekday: 6, includesToday: true },
-    "[{leadIn}] ({relativeDay} | {weekday}) s": { role: "possessive" }, // Monday's
+    "[{leadIn}] ({relativeDay} | {weekday} | {edgeOfPeriod}) s": { role: "possessive" }, // Monday's
   },
   date: "[{dayPartPhrase}] {dateWithLeadIn} [{dayPartPhrase} | {dayPart}]",
 } satisfies Record<string, RuleDefinition>;

@@ -44,7 +44,7 @@ export const SHARED_RULES = {
     "{duration}": { kind: "duration" },
     "{priority}": { kind: "priority" },
   },
-  phraseEdge: "{edge} !({afterDigits} {quantityUnit})",
+  phraseEdge: "{edge} !({afterAmount} {quantityUnit})",
   /** The two rules at which matching starts. */
   phrase: "{edge} {anyPhrase} {phraseEdge}",
   phraseAfterDate: {
