@@ -19,9 +19,9 @@ type BusySources = {
 /** Timed events and the blocks of tasks that are neither done nor deleted, in no given order. */
 export function getBusyIntervals({ tasks, events, excludedTaskIds }: BusySources): BusyInterval[] {
   const excludedIds = new Set(excludedTaskIds);
-  const busyIntervals: BusyInterval[] = events
-    .filter((event) => !event.allDay && event.end > event.start)
-    .map(({ start, end, title }) => ({ start, end, title }));
+  const busyIntervals: BusyInterval[] = events.filter(
+    (event) => !event.allDay && event.end.getTime() > event.start.getTime(),
+  );
   for (const task of tasks) {
     if (!isTaskActive(task) || excludedIds.has(task.id)) continue;
     const interval = getScheduledInterval(task);

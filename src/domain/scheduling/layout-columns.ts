@@ -1,7 +1,7 @@
 /** A half-open span, in minutes from the start of the day. */
 export type Span = { startMin: number; endMin: number };
 
-export type ColumnCell<Item> = Span & {
+type ColumnCell<Item> = Span & {
   /** One item, or the several that share the last column because they do not fit side by side. */
   items: [Item, ...Item[]];
   /** Fractions of the available width. */
