@@ -92,3 +92,13 @@ test("a removed calendar", async ({ page }) => {
   await page.getByRole("switch", { name: "Work" }).click();
   await captureScreen(page, "settings-calendars");
 });
+
+test("a slow calendar, and a day that is all done", async ({ page }) => {
+  await openApp(page, { scenario: "sample-day,calendar-slow" });
+  await pressButton(page, "Find Time for Pay the water bill");
+  await captureScreen(page, "find-time-loading");
+  await closeSheet(page);
+  await selectDay(page, /^Thursday/);
+  await page.getByRole("checkbox", { name: "Complete Prepare slides" }).click();
+  await captureScreen(page, "today-all-done");
+});
