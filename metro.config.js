@@ -8,4 +8,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// expo-router's native tabs, which the app does not use, would add a 1 MB icon font on Android.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = "true";
+
 module.exports = config;
