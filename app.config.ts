@@ -23,6 +23,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // The backup rules include SharedPreferences, where scheduled reminders keep task titles.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
