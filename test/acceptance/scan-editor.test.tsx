@@ -15,7 +15,7 @@ import {
 } from "../support/scan-app";
 import { inspectImage } from "../support/scan-images";
 
-afterEach(() => jest.restoreAllMocks());
+const decodeImage = Skia.Image.MakeImageFromEncoded.bind(Skia.Image);
 
 /** The editor on real Skia, with one page for each width. */
 async function openEditor(widths: number[]) {
@@ -48,9 +48,8 @@ async function moveSlider(label: string, percentage: number) {
 /** Counts the images that Skia has decoded and not yet freed. */
 function trackDecodedImages() {
   const counts = { current: 0, peak: 0, total: 0 };
-  const decode = Skia.Image.MakeImageFromEncoded.bind(Skia.Image);
   jest.spyOn(Skia.Image, "MakeImageFromEncoded").mockImplementation((data) => {
-    const image = decode(data)!;
+    const image = decodeImage(data)!;
     const dispose = image.dispose.bind(image);
     counts.total += 1;
     counts.current += 1;

@@ -5,7 +5,7 @@ import type { Page } from "@playwright/test";
 
 import { pressButton } from "./app";
 
-export type UploadFile = { name: string; mimeType: string; buffer: Buffer };
+type UploadFile = { name: string; mimeType: string; buffer: Buffer };
 
 export function buildUpload(name: string, content: Buffer | string): UploadFile {
   return { name, mimeType: "application/octet-stream", buffer: Buffer.from(content) };
