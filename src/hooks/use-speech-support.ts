@@ -29,11 +29,14 @@ export function useSpeechSupport(locale: string): SpeechSupport | null {
   const support = locales === undefined ? null : getSpeechSupport(locales, locale);
   const isAvailable = support?.status === "available";
 
-  // The query creates a recognizer for each system locale on iOS, so a known answer is reused.
+  // An available language is not checked again: the query creates system recognizers, and on
+  // Android it would run beside the recording that follows the permission dialog.
   useEffect(() => {
     if (!isAvailable) void refreshSpeechLocales(speechRecognizer);
   }, [isAvailable, speechRecognizer]);
-  useForegroundEffect(() => void refreshSpeechLocales(speechRecognizer));
+  useForegroundEffect(() => {
+    if (!isAvailable) void refreshSpeechLocales(speechRecognizer);
+  });
   return support;
 }
 

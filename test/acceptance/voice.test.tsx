@@ -147,6 +147,21 @@ describe("permission and support", () => {
     expect(speechRecognizer.startedLocales).toEqual([]);
   });
 
+  test("a recording goes on when the app returns from the permission dialog", async () => {
+    const { runtime, speechRecognizer } = await renderSpeakTab();
+    await speakText(runtime, "Buy stamps");
+    speechRecognizer.locales = null;
+    await changeAppState("active");
+    expect(speechRecognizer.isListening).toBe(true);
+  });
+
+  test("a failed support check can be repeated", async () => {
+    const { speechRecognizer } = await renderSpeakTab({ locales: null });
+    speechRecognizer.locales = { installedLocales: ["en-GB"], downloadableLocales: [] };
+    await press("Try again");
+    expect(screen.getByLabelText("Start recording")).toBeOnTheScreen();
+  });
+
   test("a denied microphone shows the reason and a Settings link", async () => {
     const { runtime } = await renderSpeakTab({ isPermitted: false });
     await press("Start recording");

@@ -36,6 +36,10 @@ test("Android has no backend for Google's usage reports", () => {
   assert.match(readNativeFile(MANIFEST_PATH), /TransportBackendDiscovery" tools:node="remove"/);
 });
 
+test("Android's cloud backup is off", () => {
+  assert.match(readNativeFile(MANIFEST_PATH), /android:allowBackup="false"/);
+});
+
 test("iOS explains its use of the microphone", () => {
   assert.match(
     readNativeFile("ios/Fernday/Info.plist"),

@@ -37,7 +37,7 @@ const ICONS: Record<Topic, IconName> = {
 function TopicRow({ topic }: { topic: Topic }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible style={styles.row}>
+    <View accessible tabIndex={0} style={styles.row}>
       <Icon name={ICONS[topic]} />
       <View style={styles.texts}>
         <AppText variant="bodyMedium">{t(`privacy.topics.${topic}.title`)}</AppText>

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 
 import { AppText } from "@/components/AppText";
@@ -15,6 +15,7 @@ const HEIGHT = 4 * typography.input.lineHeight;
 type TranscriptProps = { text: string; placeholder: string };
 
 export function Transcript({ text, placeholder }: TranscriptProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const { phrases } = parseTaskText(text, { now: useNow(), locale: useRecognitionLocale() });
   return (
@@ -24,7 +25,7 @@ export function Transcript({ text, placeholder }: TranscriptProps): ReactNode {
       onContentSizeChange={() => {
         if (text !== "") scrollViewRef.current?.scrollToEnd();
       }}
-      style={styles.frame}
+      style={[styles.frame, { height: HEIGHT * fontScale }]}
       contentContainerStyle={styles.content}
     >
       <AppText variant="input" color={text === "" ? "textSecondary" : "textPrimary"} isCentered>
@@ -35,6 +36,6 @@ export function Transcript({ text, placeholder }: TranscriptProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 0, height: HEIGHT },
+  frame: { flexGrow: 0 },
   content: { flexGrow: 1, justifyContent: "center", paddingHorizontal: spacing.md },
 });
