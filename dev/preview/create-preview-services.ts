@@ -4,13 +4,13 @@ import { randomUUID } from "expo-crypto";
 
 import type { SecureStore } from "@/lib/services/secure-store";
 import type { Services } from "@/lib/services/services";
-import { getDeviceLocale } from "@/platform/device-locale";
 
 import { FakeCalendarReader } from "../../test/fakes/FakeCalendarReader";
 import { FakeTimeZoneMonitor } from "../../test/fakes/FakeTimeZoneMonitor";
 import { FakeSharedStore } from "../../test/fakes/FakeSharedStore";
 import { FakeBillingService } from "../FakeBillingService";
 import { FakeNotifications } from "../../test/fakes/FakeNotifications";
+import { getPreviewLocale } from "./get-preview-locale";
 import { showPreviewDialog } from "./preview-dialog";
 import { previewTextFiles } from "./preview-text-files";
 import { createPreviewSyncServices } from "./preview-sync-services";
@@ -42,7 +42,7 @@ export function createPreviewServices(): Services {
     ...createPreviewSyncServices(),
     calendarReader: new FakeCalendarReader(),
     timeZoneMonitor: new FakeTimeZoneMonitor(),
-    getDeviceLocale,
+    getDeviceLocale: getPreviewLocale,
     showDialog: showPreviewDialog,
     playHaptic: () => undefined,
     scan: createPreviewScanServices(),
