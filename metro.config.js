@@ -11,4 +11,7 @@ config.transformer.getTransformOptions = async () => ({
 // expo-router's native tabs, which the app does not use, would add a 1 MB icon font on Android.
 process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = "true";
 
+// An export inlines this variable, and Metro's cache would keep the value of an earlier export.
+config.cacheVersion += process.env.EXPO_PUBLIC_SYNC_URL ?? "";
+
 module.exports = config;
