@@ -34,6 +34,11 @@ function getSearchText(task: Task): string {
   return searchText;
 }
 
+/** Does the work of a first search ahead of it. */
+export function prepareSearch(tasks: readonly Task[]): void {
+  tasks.forEach(getSearchText);
+}
+
 /** The tasks whose title or notes hold every word of `query`, ignoring case and accents. */
 export function searchTasks(tasks: readonly Task[], query: string): readonly Task[] {
   const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);

@@ -8,8 +8,10 @@ export function compareIsoValues(first: string | null, second: string | null): n
   return first < second ? -1 : 1;
 }
 
+type OrderedFields = Pick<Task, "dueDate" | "scheduledStart" | "createdAt">;
+
 /** By due date with undated tasks last, then by scheduled start, then oldest first. */
-export function compareByDueDate(first: Task, second: Task): number {
+export function compareByDueDate(first: OrderedFields, second: OrderedFields): number {
   return (
     compareIsoValues(first.dueDate, second.dueDate) ||
     compareIsoValues(first.scheduledStart, second.scheduledStart) ||

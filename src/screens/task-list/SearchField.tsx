@@ -8,9 +8,9 @@ import { IconButton } from "@/components/IconButton";
 import { createThemedStyles, useColors } from "@/hooks/use-theme";
 import { fonts, sizes, spacing, typography } from "@/theme";
 
-type SearchFieldProps = { query: string; onChange: (query: string) => void };
+type SearchFieldProps = { query: string; onChange: (query: string) => void; onFocus: () => void };
 
-export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ query, onChange, onFocus }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -28,6 +28,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
         returnKeyType="search"
         value={query}
         onChangeText={onChange}
+        onFocus={onFocus}
         style={styles.input}
       />
       {query !== "" && (

@@ -13,6 +13,7 @@ import type { Task } from "@/domain/task/task";
 import {
   filterTasks,
   insertDueGroups,
+  prepareSearch,
   searchTasks,
   TASK_FILTERS,
   type DueGroup,
@@ -46,7 +47,12 @@ export function TaskListScreen(): ReactNode {
         <AppText role="heading" variant="title" style={styles.title}>
           {t("common.tabs.tasks")}
         </AppText>
-        <SearchField query={query} onChange={setQuery} />
+        <SearchField
+          query={query}
+          onChange={setQuery}
+          // While the keyboard slides in, so that the first letter is not delayed.
+          onFocus={() => prepareSearch(tasks)}
+        />
         <SegmentedPicker
           options={TASK_FILTERS.map((value) => ({ value, label: t(`task.status.${value}`) }))}
           value={filter}
@@ -72,7 +78,8 @@ export function TaskListScreen(): ReactNode {
         }
         ListEmptyComponent={<EmptyList filter={filter} isSearching={query.trim() !== ""} />}
         initialNumToRender={12}
-        windowSize={5}
+        // Mounting rows is most of the cost of a change of filter.
+        windowSize={3}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layoutStyles.column, styles.list]}
