@@ -19,6 +19,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: "Fernday saves the pages that you export to your photos.",
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -103,6 +106,7 @@ const config: ExpoConfig = {
       },
     ],
     "./plugins/with-tesseract-data",
+    "./plugins/with-scene-lifecycle",
     "./plugins/with-storage-limit",
     "./plugins/with-widgets",
     "./plugins/with-app-intents",

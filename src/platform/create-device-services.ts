@@ -13,7 +13,7 @@ import { getDeviceLocale } from "./device-locale";
 import { showDialog } from "./dialogs";
 import { playHaptic } from "./haptics";
 import { createDeviceNotifications } from "./notifications";
-import { deviceTextFiles } from "./text-files";
+import { createDeviceTextFiles } from "./text-files";
 import { deviceIdentityProvider } from "./identity/identity-provider";
 import { deviceScanServices } from "./scan/scan-services";
 import { deviceSecureStore } from "./secure-store";
@@ -43,7 +43,7 @@ export function createDeviceServices(): Services {
     playHaptic,
     scan: deviceScanServices,
     notifications: createDeviceNotifications(getDeviceLocale),
-    textFiles: deviceTextFiles,
+    textFiles: createDeviceTextFiles(),
     openSystemSettings: openSettings,
     openUrl: async (url) => {
       await openURL(url);
