@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { openSettings, openURL } from "expo-linking";
@@ -12,6 +11,7 @@ import { createDeviceConnectivity } from "./connectivity";
 import { getDeviceLocale } from "./device-locale";
 import { showDialog } from "./dialogs";
 import { playHaptic } from "./haptics";
+import { deviceKeyValueStore } from "./key-value-store";
 import { createDeviceNotifications } from "./notifications";
 import { createDeviceTextFiles } from "./text-files";
 import { deviceIdentityProvider } from "./identity/identity-provider";
@@ -26,7 +26,7 @@ import { createTimeZoneMonitor } from "./time-zone";
 export function createDeviceServices(): Services {
   return {
     appVersion: Constants.expoConfig?.version ?? "",
-    storage: AsyncStorage,
+    storage: deviceKeyValueStore,
     billing: storeBillingService,
     speechRecognizer: deviceSpeechRecognizer,
     secureStore: deviceSecureStore,
