@@ -22,3 +22,7 @@ test("iOS gives Fernday's own reason for the camera and for photos", () => {
   assert.match(infoPlist, /NSCameraUsageDescription<\/key>\s*<string>Fernday photographs/);
   assert.match(infoPlist, /NSPhotoLibraryUsageDescription<\/key>\s*<string>Fernday reads/);
 });
+
+test("iOS has the usage string without which the share sheet's Save Image crashes", () => {
+  assert.match(readNativeFile("ios/Fernday/Info.plist"), /NSPhotoLibraryAddUsageDescription/);
+});
