@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
 
-import { deviceTextFiles } from "./text-files";
+import { createDeviceTextFiles } from "./text-files";
 
 const mockTextsByUri = new Map<string, string>();
 
@@ -24,6 +24,8 @@ jest.mock("expo-file-system", () => {
   }
   return { File: Entry, Directory: Entry, Paths: { cache: { uri: "file:///cache" } } };
 });
+
+const deviceTextFiles = createDeviceTextFiles();
 
 function pickFile(uri: string, size = 4) {
   const assets = [{ uri, size, name: "tasks.csv", lastModified: 0 }];
@@ -71,4 +73,12 @@ test("sharing replaces the previous backup in the cache", async () => {
 
   expect([...mockTextsByUri]).toEqual([["file:///cache/backup/new.json", "2"]]);
   expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toBe("file:///cache/backup/new.json");
+});
+
+test("a shared backup is deleted at the next launch", async () => {
+  await deviceTextFiles.shareJsonFile({ name: "old.json", text: "1" });
+
+  createDeviceTextFiles();
+
+  expect(mockTextsByUri.size).toBe(0);
 });

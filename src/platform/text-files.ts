@@ -4,6 +4,8 @@ import { shareAsync } from "expo-sharing";
 
 import type { PickedTextFile, TextFiles } from "@/lib/services/text-files";
 
+const BACKUP_DIRECTORY_NAME = "backup";
+
 async function pickFile(maxByteCount: number): Promise<PickedTextFile> {
   // Android reads the chosen document in place, so a huge one is refused without being copied.
   const { assets } = await getDocumentAsync({
@@ -20,16 +22,31 @@ async function pickFile(maxByteCount: number): Promise<PickedTextFile> {
   }
 }
 
-export const deviceTextFiles: TextFiles = {
-  pickFile: (maxByteCount) => pickFile(maxByteCount).catch(() => ({ status: "unreadable" })),
+function deleteBackupDirectory(): void {
+  const directory = new Directory(Paths.cache, BACKUP_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
 
-  async shareJsonFile({ name, text }) {
-    // An Android app may read the file after the sheet has closed, so it stays until the next one.
-    const directory = new Directory(Paths.cache, "backup");
-    if (directory.exists) directory.delete();
-    directory.create();
-    const file = new File(directory, name);
-    file.write(text);
-    await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
-  },
+const shareJsonFile: TextFiles["shareJsonFile"] = async ({ name, text }) => {
+  deleteBackupDirectory();
+  const file = new File(Paths.cache, BACKUP_DIRECTORY_NAME, name);
+  file.create({ intermediates: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
 };
+
+/**
+ * An Android app may read a shared backup after the sheet has closed, so the file stays until the
+ * next export or this call at the next launch. It must not outlast the tasks that it holds.
+ */
+export function createDeviceTextFiles(): TextFiles {
+  try {
+    deleteBackupDirectory();
+  } catch {
+    // A file that cannot be deleted must not stop the launch. The next one tries again.
+  }
+  return {
+    pickFile: (maxByteCount) => pickFile(maxByteCount).catch(() => ({ status: "unreadable" })),
+    shareJsonFile,
+  };
+}
