@@ -23,6 +23,7 @@ beforeEach(() => {
   process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID = "client-id";
   const data = { idToken: "token", user: { email: "ignored@example.com" } };
   presentExplicitSignIn.mockResolvedValue({ type: "success", data });
+  signOut.mockResolvedValue(undefined);
 });
 
 test("Google gets the hash, and the app gets the raw nonce and no profile", async () => {
@@ -36,6 +37,12 @@ test("the profile that the library stores is deleted at once", async () => {
   await googleIdentityProvider.signIn();
 
   expect(signOut).toHaveBeenCalledTimes(1);
+});
+
+test("a sign-in counts when Credential Manager cannot clear its state", async () => {
+  signOut.mockRejectedValue(new Error("SIGN_OUT_FAILED"));
+
+  expect(await googleIdentityProvider.signIn()).toMatchObject({ status: "signedIn" });
 });
 
 test.each([

@@ -18,8 +18,9 @@ async function signIn(): Promise<IdentityResult> {
     GoogleOneTapSignIn.configure({ webClientId, nonce: nonceHash });
     const { type, data } = await GoogleOneTapSignIn.presentExplicitSignIn();
     if (data === null) return { status: type === "cancelled" ? "cancelled" : "unavailable" };
-    // The library has stored the account's name and e-mail address, which signOut deletes.
-    await GoogleOneTapSignIn.signOut();
+    // The library has stored the account's name and e-mail address, which signOut deletes first.
+    // It can reject only afterwards, in Credential Manager, and the token is valid all the same.
+    await GoogleOneTapSignIn.signOut().catch(() => undefined);
     return { status: "signedIn", idToken: data.idToken, nonce };
   } catch {
     return { status: "unavailable" };
