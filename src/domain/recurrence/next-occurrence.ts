@@ -7,16 +7,20 @@ import {
   isUserTimestamp,
   withdrawDerivedTask,
 } from "@/domain/task/derived-task";
-import { taskFieldsSchema, type Recurrence, type Task } from "@/domain/task/task";
+import { getReplacementId } from "@/domain/task/replacement-id";
+import { taskFieldsSchema, type GetTask, type Recurrence, type Task } from "@/domain/task/task";
 import { toClockTime, toInstant, toLocalDate, type LocalDate } from "@/domain/time/local-date";
 
 import { getNextDueDate } from "./get-next-due-date";
 
-type GetTask = (id: string) => Task | undefined;
-
 /** Every device must derive the same id, so this function can never change. */
 export function getNextOccurrenceId(taskId: string): string {
   return createUuidV5("next-occurrence", taskId);
+}
+
+function findNextOccurrence(getTask: GetTask, task: Task): Task | undefined {
+  const id = getNextOccurrenceId(task.id);
+  return getTask(id) ?? getTask(getReplacementId(id));
 }
 
 /** Later than both the task's own date and its completion, so a late completion adds no backlog. */
@@ -34,13 +38,13 @@ function canRevive({ deletedAt, completedAt }: Task, previousCompletedAt: string
 function createNextOccurrence(getTask: GetTask, task: Task, stamp: EditStamp): Task | undefined {
   const { recurrence, completedAt, scheduledStart } = task;
   if (recurrence === null || completedAt === null || task.deletedAt !== null) return undefined;
-  const id = getNextOccurrenceId(task.id);
-  const storedTask = getTask(id);
+  const storedTask = findNextOccurrence(getTask, task);
   if (storedTask !== undefined && !canRevive(storedTask, completedAt)) return undefined;
   const dueDate = getNextOccurrenceDate(task, recurrence, completedAt);
   // A series ends with the year 9999.
   if (!taskFieldsSchema.shape.dueDate.safeParse(dueDate).success) return undefined;
 
+  const id = getNextOccurrenceId(task.id);
   const { source, title, notes, priority, durationMin } = task;
   const nextStart = scheduledStart && toInstant(dueDate, toClockTime(scheduledStart)).toISOString();
   const draft = { id, source, title, notes, priority, durationMin, recurrence, dueDate };
@@ -66,7 +70,7 @@ export function updateNextOccurrence(
     return nextTask && wasReopened(task) ? { ...nextTask, isRestored: true } : nextTask;
   }
   if (editedTask.completedAt !== null) return undefined;
-  const nextTask = getTask(getNextOccurrenceId(task.id));
+  const nextTask = findNextOccurrence(getTask, task);
   if (nextTask?.deletedAt !== null || hasUserEdits(nextTask)) return undefined;
   // Dated at the completion that it takes back, so that undoing the reopening revives it.
   return withdrawDerivedTask(nextTask, task.completedAt, stamp);

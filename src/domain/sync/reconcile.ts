@@ -1,12 +1,19 @@
-import { pickChangedFields } from "@/domain/task/edit-task";
+import type { EditStamp } from "@/domain/task/create-task";
+import { hasUserEdits, isWithdrawn } from "@/domain/task/derived-task";
+import { editTask, pickChangedFields } from "@/domain/task/edit-task";
 import { getReplacementId } from "@/domain/task/replacement-id";
-import { sharedTaskSchema, TASK_FIELD_NAMES, type SharedTask, type Task } from "@/domain/task/task";
+import {
+  sharedTaskSchema,
+  TASK_FIELD_NAMES,
+  type GetTask,
+  type SharedTask,
+  type Task,
+} from "@/domain/task/task";
 
 import { findConflictText } from "./conflict";
 import { isPending } from "./pending-tasks";
 import type { PulledChanges, PushResult } from "./sync-messages";
-
-type GetTask = (id: string) => Task | undefined;
+import { isExpiredTombstone } from "./tombstones";
 
 type LocalChanges = { tasks: Task[]; removedIds: string[] };
 
@@ -29,13 +36,21 @@ function isSameVersion(localTask: Task, serverTask: SharedTask): boolean {
   );
 }
 
-/** A pending task is left alone: the push that follows merges it on the server. */
+/**
+ * A pending task is left alone, since the push that follows merges it on the server. The exception
+ * is an Undo that would withdraw a task which the user has edited on another device.
+ */
+function shouldAdopt(localTask: Task | undefined, serverTask: SharedTask): boolean {
+  if (localTask === undefined) return true;
+  if (!isPending(localTask)) return !isSameVersion(localTask, serverTask);
+  return isWithdrawn(localTask) && !hasUserEdits(localTask) && hasUserEdits(serverTask);
+}
+
 export function reconcilePull(getTask: GetTask, pulled: PulledChanges): LocalChanges {
   return {
     tasks: pulled.tasks.flatMap((serverTask) => {
       const task = getTask(serverTask.id);
-      const isKept = task !== undefined && (isPending(task) || isSameVersion(task, serverTask));
-      return isKept ? [] : [adoptServerTask(task, serverTask)];
+      return shouldAdopt(task, serverTask) ? [adoptServerTask(task, serverTask)] : [];
     }),
     removedIds: pulled.purgedIds.filter((id) => {
       const task = getTask(id);
@@ -44,9 +59,23 @@ export function reconcilePull(getTask: GetTask, pulled: PulledChanges): LocalCha
   };
 }
 
+function isRestoredHere(task: Task): boolean {
+  return task.isRestored === true && task.deletedAt === null;
+}
+
+/**
+ * The server counts a tombstone's age from its upload, so it can hold one that this device has
+ * purged. A restore outranks that tombstone, as it does a purged one.
+ */
+function reconcileMergedTask(task: Task, serverTask: SharedTask, stamp: EditStamp): Task {
+  const mergedTask = adoptServerTask(task, serverTask);
+  const shouldRestore = isRestoredHere(task) && isExpiredTombstone(serverTask, stamp.instant);
+  return shouldRestore ? editTask(mergedTask, { deletedAt: null }, stamp) : mergedTask;
+}
+
 /** A task that the user restored moves to its replacement id, where the server merges it. */
 function reconcilePurgedTask(getTask: GetTask, task: Task): LocalChanges {
-  if (!task.isRestored || task.deletedAt !== null) return { tasks: [], removedIds: [task.id] };
+  if (!isRestoredHere(task)) return { tasks: [], removedIds: [task.id] };
 
   const id = getReplacementId(task.id);
   const existingTask = getTask(id);
@@ -59,7 +88,11 @@ function reconcilePurgedTask(getTask: GetTask, task: Task): LocalChanges {
 type Push = { sentTasks: readonly Task[]; results: readonly PushResult[] };
 
 /** `results` answers `sentTasks` by index. A task that changed after it was sent stays pending. */
-export function reconcilePush(getTask: GetTask, { sentTasks, results }: Push): LocalChanges {
+export function reconcilePush(
+  getTask: GetTask,
+  { sentTasks, results }: Push,
+  stamp: EditStamp,
+): LocalChanges {
   const changes: LocalChanges = { tasks: [], removedIds: [] };
   sentTasks.forEach((sentTask, taskIndex) => {
     const result = results[taskIndex];
@@ -74,7 +107,9 @@ export function reconcilePush(getTask: GetTask, { sentTasks, results }: Push): L
     // Tasks are immutable, so any write since the push has replaced the object.
     if (task !== sentTask) return;
     if (result.status === "saved") changes.tasks.push(adoptServerTask(task, toSharedTask(task)));
-    if (result.status === "merged") changes.tasks.push(adoptServerTask(task, result.task));
+    if (result.status === "merged") {
+      changes.tasks.push(reconcileMergedTask(task, result.task, stamp));
+    }
     if (result.status === "invalid") {
       changes.tasks.push({ ...task, rejectionMessage: result.message });
     }

@@ -2,7 +2,7 @@ import { updateNextOccurrence } from "@/domain/recurrence/next-occurrence";
 
 import type { EditStamp } from "./create-task";
 import { editTask, pickChangedFields } from "./edit-task";
-import type { Task, TaskFields } from "./task";
+import type { GetTask, Task, TaskFields } from "./task";
 
 export type TaskEdit = { id: string; changes: Partial<TaskFields> };
 
@@ -15,13 +15,13 @@ type EditResult = {
 
 /** `edits` holds at most one edit a task. An edit of a task that no longer exists is skipped. */
 export function applyTaskEdits(
-  getTask: (id: string) => Task | undefined,
+  getTask: GetTask,
   edits: readonly TaskEdit[],
   stamp: EditStamp,
 ): EditResult {
   const changedTasksById = new Map<string, Task>();
   const undoEdits: TaskEdit[] = [];
-  const getCurrentTask = (id: string): Task | undefined => changedTasksById.get(id) ?? getTask(id);
+  const getCurrentTask: GetTask = (id) => changedTasksById.get(id) ?? getTask(id);
 
   for (const { id, changes } of edits) {
     const task = getCurrentTask(id);

@@ -3,7 +3,7 @@
 // edit, so a copy that reaches the server late overwrites nothing that the user changed.
 import { createTask, type EditStamp, type TaskDraft } from "./create-task";
 import { editTask } from "./edit-task";
-import { TASK_FIELD_NAMES, type Task } from "./task";
+import { TASK_FIELD_NAMES, type SharedTask, type Task } from "./task";
 
 const LOWEST_TIMESTAMP = "1970-01-01T00:00:00.000Z";
 const FIRST_USER_TIMESTAMP = "1971-01-01T00:00:00.000Z";
@@ -13,7 +13,7 @@ export function isUserTimestamp(timestamp: string): boolean {
   return timestamp >= FIRST_USER_TIMESTAMP;
 }
 
-export function hasUserEdits(task: Task): boolean {
+export function hasUserEdits(task: SharedTask): boolean {
   return CONTENT_FIELD_NAMES.some((name) => isUserTimestamp(task.fieldUpdatedAt[name]));
 }
 
@@ -52,4 +52,9 @@ export function createDerivedTask(
 /** Takes back the creation of `task`. */
 export function withdrawDerivedTask(task: Task, deletedAt: string, stamp: EditStamp): Task {
   return editTask(task, { deletedAt }, getExistenceStamp(stamp));
+}
+
+/** The creation of `task` was taken back, as opposed to a deletion by the user. */
+export function isWithdrawn(task: SharedTask): boolean {
+  return task.deletedAt !== null && !isUserTimestamp(task.fieldUpdatedAt.deletedAt);
 }

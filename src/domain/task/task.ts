@@ -65,3 +65,4 @@ export type TaskFieldName = keyof TaskFields;
 export type TaskSource = Task["source"];
 export type Priority = Task["priority"];
 export type Recurrence = z.infer<typeof recurrenceSchema>;
+export type GetTask = (id: string) => Task | undefined;

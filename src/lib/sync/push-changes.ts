@@ -45,7 +45,7 @@ export async function pushChanges(
     ]);
     sentTasks.forEach((task) => attemptedTasks.add(task));
     const results = await api.push({ epoch, tasks: sentTasks.map(toSharedTask) });
-    await tasks.write(() => reconcilePush(tasks.getTask, { sentTasks, results }));
+    await tasks.write((stamp) => reconcilePush(tasks.getTask, { sentTasks, results }, stamp));
     isQuotaExceeded ||= results.some(({ status }) => status === "quotaExceeded");
   }
 

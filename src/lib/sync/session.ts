@@ -1,3 +1,4 @@
+import { findForeignTombstoneIds } from "@/domain/sync/tombstones";
 import type { ApiTypes } from "@/lib/api/response-schemas";
 import { createSessionApi, type SessionApi } from "@/lib/api/sync-api";
 import { SyncError } from "@/lib/api/sync-error";
@@ -54,7 +55,14 @@ export async function startSession(
     await cursor.update((current) => ({ ...current, since: null }));
     await tasks.write(() => ({ removedIds: tasks.getSnapshot().map((task) => task.id) }));
   }
-  if (accountId !== account.getSnapshot().accountId) await resetSync(context, null);
+  const previousAccountId = account.getSnapshot().accountId;
+  if (accountId !== previousAccountId) {
+    const hasEverSynced = previousAccountId !== null;
+    await tasks.write(() => ({
+      removedIds: findForeignTombstoneIds(tasks.getSnapshot(), { hasEverSynced }),
+    }));
+    await resetSync(context, null);
+  }
   await services.secureStore.setItem(SESSION_TOKEN_KEY, sessionToken);
   await account.update(() => ({ mode: "on", accountId }));
 }

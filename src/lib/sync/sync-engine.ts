@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { findExpiredTombstoneIds, isPending } from "@/domain/sync/pending-tasks";
+import { isPending } from "@/domain/sync/pending-tasks";
+import { findExpiredTombstoneIds } from "@/domain/sync/tombstones";
 import { createSession, createSessionApi } from "@/lib/api/sync-api";
 import { getSyncFailure, SyncError, type SyncFailure } from "@/lib/api/sync-error";
 import type { Observable } from "@/lib/storage/observable-value";

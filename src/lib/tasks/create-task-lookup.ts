@@ -1,10 +1,10 @@
 import { getStableId } from "@/domain/task/replacement-id";
-import type { Task } from "@/domain/task/task";
+import type { GetTask } from "@/domain/task/task";
 
 import type { TaskRepository } from "./task-repository";
 
 /** Returns a look-up by id that also finds a task which sync saved again under a replacement id. */
-export function createTaskLookup(tasks: TaskRepository): (id: string) => Task | undefined {
+export function createTaskLookup(tasks: TaskRepository): GetTask {
   const idsByStableId = new Map<string, string>();
   for (const { id, deletedAt } of tasks.getSnapshot()) {
     const stableId = getStableId(id);

@@ -181,6 +181,31 @@ describe("restoring", () => {
     expect(getTitles(second.tasks.getSnapshot())).toEqual(["Call plumber"]);
   });
 
+  test("brings back a task that this device has purged and the server has not", async () => {
+    const { fixture, first, second, id, text } = await createBackedUpDevices();
+    await deleteTask(first, id);
+    fixture.advanceTime(40 * DAY_MS);
+    await syncDevices(first, first, first);
+    expect(first.tasks.getTask(id)).toBeUndefined();
+
+    await restoreText(first, text);
+    await syncDevices(first, second);
+
+    expect(getTitles(second.tasks.getSnapshot())).toEqual(["Call plumber"]);
+  });
+
+  test("on a new phone leaves the account's recent deletion", async () => {
+    const { fixture, first, id, text } = await createBackedUpDevices();
+    await deleteTask(first, id);
+    await syncDevices(first);
+    const newDevice = await fixture.loadDevice();
+
+    await restoreText(newDevice, text);
+    await syncDevices(newDevice);
+
+    expect(getTitles(newDevice.tasks.getSnapshot())).toEqual([]);
+  });
+
   test("brings back a task whose deletion was purged, once", async () => {
     const { fixture, first, second, id, text } = await createBackedUpDevices();
     await deleteTask(first, id);

@@ -10,7 +10,14 @@ import { readCsv } from "@/lib/import/read-csv";
 
 import { InMemoryKeyValueStore } from "../../fakes/InMemoryKeyValueStore";
 import { loadTestRuntime, type TestRuntime } from "../../support/load-test-runtime";
-import { editTask, getTitles, HOUR_MS, syncDevices, SyncFixture } from "../sync/sync-devices";
+import {
+  editTask,
+  getTitles,
+  HOUR_MS,
+  signIn,
+  syncDevices,
+  SyncFixture,
+} from "../sync/sync-devices";
 
 const NOW = new Date("2027-02-10T08:00");
 const readFixture = (name: string) => readFileSync(`test/fixtures/import/${name}`, "utf8");
@@ -95,6 +102,33 @@ test("importing the same file on a second device neither duplicates nor overwrit
 
   expect(countTasks(second)).toBe(4);
   expect(second.tasks.getTask(id)?.title).toBe("Edited");
+});
+
+test("Undo after a sync removes the import from every device", async () => {
+  const fixture = new SyncFixture();
+  const [first, second] = [await fixture.loadDevice(), await fixture.loadDevice()];
+  const undo = await importText(first, TICKTICK);
+  await syncDevices(first, second);
+
+  await undo?.();
+  await syncDevices(first, second);
+
+  expect(countTasks(second)).toBe(0);
+});
+
+test("an import that a new phone undid leaves the account's import of the same file", async () => {
+  const fixture = new SyncFixture();
+  const [device, newDevice] = [await fixture.loadDevice(), await fixture.loadSignedOutDevice()];
+  await importText(device, TICKTICK);
+  await syncDevices(device);
+  fixture.advanceTime(HOUR_MS);
+  const undo = await importText(newDevice, TICKTICK);
+  await undo?.();
+
+  await signIn(newDevice);
+  await syncDevices(newDevice, device);
+
+  expect([countTasks(device), countTasks(newDevice)]).toEqual([4, 4]);
 });
 
 test.each(["todoist.csv", "ticktick.csv", "backup-version-1.json"])(

@@ -36,6 +36,15 @@ const reopenTask = () => editTask(device, id, { completedAt: null, scheduledStar
 const getOpenTasks = (owner = device) => owner.tasks.getSnapshot().filter(isTaskActive);
 const getOpenDates = (owner = device) => getOpenTasks(owner).map(({ dueDate }) => dueDate);
 
+async function purgeNextOccurrence() {
+  const undo = await completeTask(device, id);
+  await undo();
+  await syncDevices(device);
+  fixture.advanceTime(40 * DAY_MS);
+  fixture.server.purgeTombstones();
+  await syncDevices(device);
+}
+
 describe("completing a repeating task", () => {
   test("creates the next one with the same content", async () => {
     await editTask(device, id, { notes: "Side door", priority: "high", durationMin: 45 });
@@ -176,13 +185,29 @@ describe("taking a completion back", () => {
     expect(getOpenTasks()).toEqual([]);
   });
 
-  test("and completing after the server's purge continues the series", async () => {
+  test("keeps a next occurrence that another device has edited meanwhile", async () => {
+    await completeTask(device, id);
+    await syncDevices(device, otherDevice);
+    await editTask(otherDevice, nextId, { notes: "Bring the key" });
+    await reopenTask();
+
+    await syncDevices(otherDevice, device, otherDevice);
+
+    expect(getOpenTasks(otherDevice)).toMatchObject([{ id }, { notes: "Bring the key" }]);
+  });
+
+  test("removes a next occurrence that was saved under a replacement id", async () => {
+    await purgeNextOccurrence();
     const undo = await completeTask(device, id);
+    await syncDevices(device);
+
     await undo();
-    await syncDevices(device);
-    fixture.advanceTime(40 * DAY_MS);
-    fixture.server.purgeTombstones();
-    await syncDevices(device);
+
+    expect(getOpenTasks()).toMatchObject([{ id }]);
+  });
+
+  test("and completing after the server's purge continues the series", async () => {
+    await purgeNextOccurrence();
 
     await completeTask(device, id);
     await syncDevices(device, device, otherDevice);

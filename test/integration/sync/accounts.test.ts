@@ -2,6 +2,7 @@ import { SESSION_TOKEN_KEY } from "@/lib/sync/session";
 
 import {
   addTask,
+  deleteTask,
   getTitles,
   restartDevice,
   signIn,
@@ -104,6 +105,15 @@ describe("a different account", () => {
     await syncDevices(device);
 
     expect(getServerTitles(OTHER_SUBJECT)).toEqual(["Call plumber"]);
+  });
+
+  test("does not get the text of deleted tasks", async () => {
+    await deleteTask(device, await addTask(device, "Private note"));
+
+    await signIn(device, OTHER_SUBJECT, "add");
+    await syncDevices(device);
+
+    expect(fixture.server.getTasks(OTHER_SUBJECT)).toMatchObject([{ title: "Call plumber" }]);
   });
 
   test("replaces the device's tasks when the user removes them", async () => {

@@ -1,10 +1,13 @@
 import { randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
 
 import { toSharedTask } from "@/domain/sync/reconcile";
 import { editTask } from "@/domain/task/edit-task";
 import type { Task, TaskFields } from "@/domain/task/task";
 import type { ApiTypes } from "@/lib/api/response-schemas";
 import { createSession, createSessionApi } from "@/lib/api/sync-api";
+import { importRows } from "@/lib/import/import-rows";
+import { readCsv } from "@/lib/import/read-csv";
 import type { SyncServer } from "@/lib/services/sync-server";
 
 import { InMemorySyncServer } from "../../InMemorySyncServer";
@@ -42,6 +45,13 @@ describe.each([
       api.push({ epoch, tasks: tasks as ApiTypes["SyncTask"][] });
     const push = (...tasks: Task[]) => pushRaw(tasks.map(toSharedTask));
     return { subject, accountId, api, epoch, push, pushRaw };
+  }
+
+  async function loadDevice() {
+    const services = { syncServer: server as unknown as InMemorySyncServer };
+    const device = await loadTestRuntime({ services });
+    await signIn(device, account.subject);
+    return device;
   }
 
   beforeAll(async () => {
@@ -179,13 +189,22 @@ describe.each([
     expect((await api.pull(null)).tasks).toEqual([]);
   });
 
+  test("carries imported tasks and next occurrences, whose stamps are in 1970", async () => {
+    const [first, second] = [await loadDevice(), await loadDevice()];
+    const text = readFileSync("test/fixtures/import/ticktick.csv", "utf8");
+    await importRows(first, (await readCsv(text, new Date(EARLIER))).rows);
+    const { id } = first.tasks.getSnapshot().find(({ recurrence }) => recurrence !== null)!;
+    await first.tasks.editTasks([{ id, changes: { completedAt: LATER } }]);
+
+    await syncDevices(first, second);
+
+    expect(second.tasks.getSnapshot()).toHaveLength(5);
+    expect(new Set(second.tasks.getSnapshot())).toEqual(new Set(first.tasks.getSnapshot()));
+  });
+
   test("carries 1,200 tasks from one engine to another", async () => {
-    const services = { syncServer: server as unknown as InMemorySyncServer };
-    const first = await loadTestRuntime({ services });
-    const second = await loadTestRuntime({ services });
+    const [first, second] = [await loadDevice(), await loadDevice()];
     await addTasks(first, 1200);
-    await signIn(first, account.subject);
-    await signIn(second, account.subject);
 
     await syncDevices(first, second);
 
