@@ -5,6 +5,7 @@ import { AppState } from "react-native";
 import { reconcileReminders } from "@/lib/reminders/reconcile-reminders";
 import type { ReminderSettings } from "@/lib/reminders/reminder-state";
 
+import { createDebouncer } from "./create-debouncer";
 import { closeSheet } from "./sheet-store";
 import { useObservable } from "./use-observable";
 import { useRuntime } from "./use-runtime";
@@ -19,23 +20,16 @@ export function useReminderEffects(): void {
   const tappedTaskId = useObservable(runtime.reminders.tappedTaskId);
 
   useEffect(() => {
-    let timeout: ReturnType<typeof setTimeout> | undefined;
-    const reconcileNow = (): void => {
-      clearTimeout(timeout);
-      void reconcileReminders(runtime);
-    };
-    const reconcileSoon = (): void => {
-      clearTimeout(timeout);
-      // Timers do not run in the background.
-      if (AppState.currentState === "background") reconcileNow();
-      else timeout = setTimeout(reconcileNow, RECONCILE_DELAY_MS);
-    };
-    const unsubscribeTasks = runtime.tasks.subscribe(reconcileSoon);
-    const unsubscribeSettings = runtime.reminders.settings.subscribe(reconcileSoon);
-    const subscription = AppState.addEventListener("change", reconcileSoon);
-    reconcileSoon();
+    const { schedule, cancel } = createDebouncer(
+      () => void reconcileReminders(runtime),
+      RECONCILE_DELAY_MS,
+    );
+    const unsubscribeTasks = runtime.tasks.subscribe(schedule);
+    const unsubscribeSettings = runtime.reminders.settings.subscribe(schedule);
+    const subscription = AppState.addEventListener("change", schedule);
+    schedule();
     return () => {
-      clearTimeout(timeout);
+      cancel();
       unsubscribeTasks();
       unsubscribeSettings();
       subscription.remove();

@@ -4,6 +4,7 @@ import { AppState } from "react-native";
 
 import { refreshSharedStore } from "@/lib/shared-store/refresh-shared-store";
 
+import { createDebouncer } from "./create-debouncer";
 import { showMessage } from "./message-store";
 import { useRuntime } from "./use-runtime";
 
@@ -17,31 +18,24 @@ export function useSharedStoreRefresh(): void {
   const reportUnsaved = useEffectEvent(() => showMessage({ text: t("assistant.unsaved") }));
 
   useEffect(() => {
-    let publishTimeout: ReturnType<typeof setTimeout> | undefined;
     const refresh = (): void => {
-      clearTimeout(publishTimeout);
       refreshSharedStore(runtime).then(
         ({ unsavedCount }) => unsavedCount > 0 && reportUnsaved(),
         // The commands stay queued, and the next change or foreground tries again.
         () => undefined,
       );
     };
-    const scheduleRefresh = (): void => {
-      clearTimeout(publishTimeout);
-      // Android runs no timers while the app is in the background.
-      if (AppState.currentState === "background") refresh();
-      else publishTimeout = setTimeout(refresh, PUBLISH_DELAY_MS);
-    };
+    const { schedule, runNow, cancel } = createDebouncer(refresh, PUBLISH_DELAY_MS);
 
-    refresh();
+    runNow();
     const { tasks, settings, allowance, entitlement, services } = runtime;
-    const appStateSubscription = AppState.addEventListener("change", refresh);
+    const appStateSubscription = AppState.addEventListener("change", runNow);
     const unsubscribers = [
-      services.sharedStore.subscribeToCommands(refresh),
-      ...[tasks, settings, allowance, entitlement].map((state) => state.subscribe(scheduleRefresh)),
+      services.sharedStore.subscribeToCommands(runNow),
+      ...[tasks, settings, allowance, entitlement].map((state) => state.subscribe(schedule)),
     ];
     return () => {
-      clearTimeout(publishTimeout);
+      cancel();
       appStateSubscription.remove();
       unsubscribers.forEach((unsubscribe) => unsubscribe());
     };

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { createDerivedTask } from "@/domain/task/derived-task";
 import type { Task } from "@/domain/task/task";
 import { addMinutes } from "@/domain/time/interval";
 import { toLocalDate } from "@/domain/time/local-date";
@@ -28,6 +29,13 @@ test("a block is announced the lead time before it starts, and not on its due da
 test("a block that was planned within the lead time is announced at its start", () => {
   const task = buildTask({ scheduledStart: toIsoInstant("2027-02-10T08:05") });
   task.fieldUpdatedAt.scheduledStart = NOW.toISOString();
+
+  expect(getFireTimes([task])).toEqual([new Date("2027-02-10T08:05")]);
+});
+
+test("a block that was imported within the lead time is announced at its start", () => {
+  const draft = buildTask({ scheduledStart: toIsoInstant("2027-02-10T08:05") });
+  const task = createDerivedTask(draft, undefined, { instant: NOW.toISOString(), deviceId: "a" });
 
   expect(getFireTimes([task])).toEqual([new Date("2027-02-10T08:05")]);
 });

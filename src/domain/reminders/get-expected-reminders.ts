@@ -38,7 +38,9 @@ function getFireTime(task: Task, taskTime: string, options: ReminderOptions): Da
   const start = new Date(task.scheduledStart);
   const leadTime = addMinutes(start, -options.leadMin);
   // A block that was planned at shorter notice than the lead time is announced when it starts.
-  return leadTime > new Date(task.fieldUpdatedAt.scheduledStart) ? leadTime : start;
+  // The timestamp of an imported or repeated block is in 1970, so its creation counts too.
+  const plannedInstants = [task.fieldUpdatedAt.scheduledStart, task.createdAt];
+  return plannedInstants.every((instant) => leadTime > new Date(instant)) ? leadTime : start;
 }
 
 /** The task's one reminder, whether or not its time has passed. */

@@ -1,19 +1,23 @@
 import { getTaskTime, SNOOZE_DURATION_MIN } from "@/domain/reminders/get-expected-reminders";
 import { addMinutes } from "@/domain/time/interval";
+import { runBackgroundRefresh } from "@/lib/background/run-background-refresh";
 import type { Runtime } from "@/lib/runtime/runtime";
 import type { NotificationResponse, Notifications } from "@/lib/services/notifications";
+import { applyCommand } from "@/lib/shared-store/apply-command";
+import { refreshSharedStore } from "@/lib/shared-store/refresh-shared-store";
 
 import { getNotificationTaskId } from "./notification-id";
-import { reconcileReminders } from "./reconcile-reminders";
 
 function findTaskTime({ tasks }: Runtime, taskId: string): string | null {
   const task = tasks.getTask(taskId);
   return task ? getTaskTime(task) : null;
 }
 
-function snoozeTask(runtime: Runtime, taskId: string, taskTime: string): Promise<void> {
+async function snoozeTask(runtime: Runtime, taskId: string): Promise<void> {
+  const taskTime = findTaskTime(runtime, taskId);
+  if (taskTime === null) return;
   const until = addMinutes(runtime.services.getNow(), SNOOZE_DURATION_MIN).toISOString();
-  return runtime.reminders.settings.update((settings) => {
+  await runtime.reminders.settings.update((settings) => {
     const currentSnoozes = Object.entries(settings.snoozesByTaskId).filter(
       ([id, snooze]) => snooze.taskTime === findTaskTime(runtime, id),
     );
@@ -32,13 +36,15 @@ async function handleNotificationResponse(
   const taskId = getNotificationTaskId(notificationId);
   if (action === "open") return runtime.reminders.tappedTaskId.set(taskId);
 
-  const taskTime = findTaskTime(runtime, taskId);
-  if (taskTime !== null && action === "snooze") await snoozeTask(runtime, taskId, taskTime);
-  if (taskTime !== null && action === "complete") {
-    const completedAt = runtime.services.getNow().toISOString();
-    await runtime.tasks.editTasks([{ id: taskId, changes: { completedAt } }]);
+  // A widget may have completed the task earlier. If this fails, its command stays queued.
+  await refreshSharedStore(runtime).catch(() => undefined);
+  if (action === "snooze") {
+    await snoozeTask(runtime, taskId);
+  } else {
+    const requestedAt = runtime.services.getNow().toISOString();
+    await applyCommand(runtime, { type: "completeTask", taskId, requestedAt });
   }
-  await reconcileReminders(runtime);
+  await runBackgroundRefresh(runtime);
 }
 
 export function registerNotificationHandler(

@@ -102,6 +102,28 @@ describe("without a screen", () => {
     expect(getFireTimes()).toEqual([]);
   });
 
+  test("Done takes the task off the widgets", async () => {
+    await notifications.respond("Call plumber", "complete");
+
+    expect(device.services.sharedStore.snapshot).toMatchObject({ tasks: [], doneCount: 1 });
+  });
+
+  test("Done reaches the other devices", async () => {
+    await notifications.respond("Call plumber", "complete");
+    await syncDevices(otherDevice);
+
+    expect(otherDevice.tasks.getTask(id)?.completedAt).toBe(START);
+  });
+
+  test("Done keeps the time of an earlier tap in the widget", async () => {
+    const command = { type: "completeTask", taskId: id, requestedAt: "2027-02-10T12:30:00.000Z" };
+    device.services.sharedStore.queueCommand({ id: "tap", json: JSON.stringify(command) });
+
+    await notifications.respond("Call plumber", "complete");
+
+    expect(device.tasks.getTask(id)?.completedAt).toBe(command.requestedAt);
+  });
+
   test("Done on a repeating task schedules the next occurrence", async () => {
     const recurrence = { anchorDate: "2027-02-10", frequency: "daily", interval: 1 } as const;
     await editTask(device, id, { recurrence });
