@@ -147,6 +147,41 @@ describe("Task Detail", () => {
     expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Typed here");
   });
 
+  test("an edit that is taken back during a slow save stays taken back", async () => {
+    const { tasks, services } = await renderDetail();
+    const multiSet = services.storage.multiSet.bind(services.storage);
+    services.storage.multiSet = (entries) =>
+      new Promise((resolve) => setTimeout(() => resolve(multiSet(entries)), 2000));
+    await enterText("Notes", "Kitchen tap");
+    await advanceTime(1000);
+
+    await enterText("Notes", "");
+    await advanceTime(2000);
+    await advanceTime(5000);
+
+    expect(tasks.getTask(task.id).notes).toBe("");
+  });
+
+  test("saved notes that held a NUL do not overwrite a later change from elsewhere", async () => {
+    const { tasks } = await renderDetail();
+    await enterText("Notes", "Kitchen\0 tap");
+    await advanceTime(1000);
+    await act(() => tasks.editTasks([{ id: task.id, changes: { notes: "Synced" } }]));
+
+    await press("Back");
+
+    expect(tasks.getTask(task.id).notes).toBe("Synced");
+  });
+
+  test("restoring a conflict's text replaces an unsaved edit of that field", async () => {
+    await renderDetail({ syncState: "conflict", conflictText: { title: "Call roofer" } });
+    await enterText("Title", "");
+
+    await press(/^Restore/);
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Call roofer");
+  });
+
   test("Unschedule clears the time", async () => {
     await renderDetail({ scheduledStart: toIsoInstant("2027-02-11T10:00") });
 

@@ -20,7 +20,12 @@ import { createThemedStyles } from "@/hooks/use-theme";
 import { useWriteGuard } from "@/hooks/use-write-guard";
 import { radius, spacing } from "@/theme";
 
-function ConflictCard({ task }: { task: Task }): ReactNode {
+type ConflictNoticeProps = {
+  task: Task;
+  onRestore: (restoredText: NonNullable<Task["conflictText"]>) => void;
+};
+
+function ConflictCard({ task, onRestore }: ConflictNoticeProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tasks } = useRuntime();
@@ -61,7 +66,10 @@ function ConflictCard({ task }: { task: Task }): ReactNode {
         <Button
           label={t("sync.conflict.restore")}
           isCompact
-          onPress={() => resolveConflict(restoreConflictText)}
+          onPress={() => {
+            onRestore(task.conflictText ?? {});
+            resolveConflict(restoreConflictText);
+          }}
         />
         <Button
           label={t("sync.conflict.discard")}
@@ -75,7 +83,7 @@ function ConflictCard({ task }: { task: Task }): ReactNode {
 }
 
 /** Shows this device's text that lost to a later edit, and the reason for a refusal. */
-export function ConflictNotice({ task }: { task: Task }): ReactNode {
+export function ConflictNotice({ task, onRestore }: ConflictNoticeProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -87,7 +95,7 @@ export function ConflictNotice({ task }: { task: Task }): ReactNode {
           detail={t("sync.rejection.detail", { message: task.rejectionMessage })}
         />
       )}
-      {task.conflictText !== undefined && <ConflictCard task={task} />}
+      {task.conflictText !== undefined && <ConflictCard task={task} onRestore={onRestore} />}
     </>
   );
 }

@@ -42,7 +42,7 @@ function TaskDetail({ task, onDelete }: { task: Task; onDelete: () => void }): R
   const confirm = useConfirm();
   const confirmDiscardEdits = useConfirmDiscardEdits();
   const { toggleCompletion, deleteTask, unscheduleTask } = useTaskActions();
-  const { control, hasUnsavedEdits, saveEdits } = useAutosavedForm(task);
+  const { control, hasUnsavedEdits, saveEdits, discardEdits } = useAutosavedForm(task);
   const isDone = task.completedAt !== null;
 
   useLeaveGuard(
@@ -100,7 +100,7 @@ function TaskDetail({ task, onDelete }: { task: Task; onDelete: () => void }): R
         </>
       }
     >
-      <ConflictNotice task={task} />
+      <ConflictNotice task={task} onRestore={discardEdits} />
       <TaskForm control={control} taskId={task.id} header={<TaskStatusLine task={task} />} />
       <Section>
         {task.scheduledStart !== null && !isDone && (
