@@ -9,7 +9,14 @@ import { ALLOWANCE_KEY } from "@/lib/capture/allowance-counters";
 import { InMemoryKeyValueStore } from "../fakes/InMemoryKeyValueStore";
 import { buildTask, toIsoInstant } from "../support/build-task";
 import type { TestRuntime } from "../support/load-test-runtime";
-import { advanceTime, captureText, changeAppState, press, renderApp } from "../support/render-app";
+import {
+  advanceTime,
+  captureText,
+  changeAppState,
+  enterText,
+  press,
+  renderApp,
+} from "../support/render-app";
 
 function createLimitServices() {
   return {
@@ -116,6 +123,22 @@ describe("links", () => {
 
     expect(screen).toHavePathname("/");
   });
+
+  test.each(["Save", "Discard", "Back"])(
+    "after %s in the link's Review, the Review that it covered can be saved",
+    async (label) => {
+      const { tasks } = await renderApp();
+      await captureText("Call plumber");
+      await enterText("Notes", "Kitchen tap");
+      await openLink("/assistant/add?title=Buy%20milk");
+
+      await press(label);
+      await press("Save");
+
+      expect(screen).toHavePathname("/");
+      expect(tasks.getSnapshot().at(-1)).toMatchObject({ notes: "Kitchen tap" });
+    },
+  );
 
   test("a purchase after the limit message continues to Review with the task", async () => {
     await renderApp({ url: "/assistant/add?title=Buy%20milk", services: createLimitServices() });

@@ -44,15 +44,15 @@ export type Review = {
   initialMode: ReviewMode;
 };
 
-function chooseInitialMode(source: TaskSource, candidates: readonly ReviewCandidate[]): ReviewMode {
+function chooseInitialMode(source: TaskSource, candidates: readonly TaskSuggestion[]): ReviewMode {
   // Typed lines are usually a title and its notes, unless several have a date of their own.
   const countedCandidates =
-    source === "typed" ? candidates.filter(({ values }) => values.dueDate !== null) : candidates;
+    source === "typed" ? candidates.filter(({ dueDate }) => dueDate !== null) : candidates;
   return countedCandidates.length > 1 ? "several" : "single";
 }
 
 export function buildReview(
-  { source, text, ignoredKinds }: Capture,
+  { source, text, ignoredKinds, presetFields }: Capture,
   { now, locale, createId }: { now: Date; locale: string; createId: () => string },
 ): Review {
   const context = { now, locale, ignoredKinds };
@@ -60,20 +60,20 @@ export function buildReview(
   const foundCandidates = source === "assistant" ? [] : extractTaskCandidates(text, context);
   // A scan's first line is often a letterhead, so even one candidate is worth offering.
   const minCandidateCount = source === "scan" ? 1 : 2;
-  const candidates = (foundCandidates.length >= minCandidateCount ? foundCandidates : []).map(
-    (candidate) => ({
-      id: createId(),
-      values: buildFormValues(candidate),
-      isChecked: true,
-      sourceText: candidate.sourceText,
-      phrases: candidate.phrases,
-    }),
-  );
+  const offeredCandidates = foundCandidates.length >= minCandidateCount ? foundCandidates : [];
+  const candidates = offeredCandidates.map((candidate) => ({
+    id: createId(),
+    // A preset time or duration cannot apply to several tasks.
+    values: buildFormValues(candidate, { dueDate: presetFields?.dueDate }),
+    isChecked: true,
+    sourceText: candidate.sourceText,
+    phrases: candidate.phrases,
+  }));
   return {
     context,
     singleTaskId: createId(),
     suggestion: suggestSingleTask(text, context),
     candidates,
-    initialMode: chooseInitialMode(source, candidates),
+    initialMode: chooseInitialMode(source, offeredCandidates),
   };
 }

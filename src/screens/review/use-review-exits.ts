@@ -1,11 +1,12 @@
 import { router } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Task } from "@/domain/task/task";
 import { toLocalDate } from "@/domain/time/local-date";
-import { returnToCapture, useCaptureStore } from "@/hooks/capture-store";
+import { returnToCapture } from "@/hooks/capture-store";
 import { showMessage } from "@/hooks/message-store";
+import { navigateBack } from "@/hooks/navigate-back";
 import { selectDate } from "@/hooks/selected-date-store";
 import { openSheet } from "@/hooks/sheet-store";
 import { useConfirm, useConfirmDiscardEdits } from "@/hooks/use-confirm";
@@ -45,14 +46,26 @@ export function useReviewExits(
   const confirm = useConfirm();
   const confirmDiscardEdits = useConfirmDiscardEdits();
   const endCapture = useEndCapture();
-  const hasEnded = (): boolean => useCaptureStore.getState().reviewedCapture !== capture;
+  const hasEndedRef = useRef(false);
 
-  useEffect(() => () => returnToCapture(capture), [capture]);
+  useEffect(() => {
+    hasEndedRef.current = false;
+    return () => {
+      hasEndedRef.current = true;
+      returnToCapture(capture);
+    };
+  }, [capture]);
 
   // While a candidate is open, its editor handles the back gesture.
-  useLeaveGuard(hasEdits && !isEditingCandidate, async () => hasEnded() || confirmDiscardEdits());
+  useLeaveGuard(
+    hasEdits && !isEditingCandidate,
+    async () => hasEndedRef.current || confirmDiscardEdits(),
+  );
 
   const leaveReview = (): void => {
+    hasEndedRef.current = true;
+    // An assistant's link can open over another capture, which must keep its screens and draft.
+    if (capture.source === "assistant") return navigateBack();
     endCapture();
     router.dismissAll();
   };
@@ -76,7 +89,7 @@ export function useReviewExits(
         () => null,
       );
       // The first tap of a double tap has already left.
-      if (hasEnded()) return;
+      if (hasEndedRef.current) return;
       if (result === null) return showMessage({ text: t("review.saveFailed") });
       if (result.status === "limitReached") {
         const reason = capture.source === "scan" ? "scan" : "voice";
@@ -98,7 +111,7 @@ export function useReviewExits(
           confirmLabel: t("common.discard"),
           cancelLabel: t("common.keepEditing"),
         }));
-      if (isConfirmed && !hasEnded()) leaveReview();
+      if (isConfirmed && !hasEndedRef.current) leaveReview();
     },
   };
 }
