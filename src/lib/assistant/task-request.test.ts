@@ -23,8 +23,8 @@ test.each([
   expect(parseTaskRequest({ duration }).duration).toBe(expectedDuration);
 });
 
-test("a date that does not exist counts as absent", () => {
-  expect(parseTaskRequest({ date: "2027-02-30" }).date).toBeUndefined();
+test.each(["2027-02-30", "0000-02-10"])("the date %s counts as absent", (date) => {
+  expect(parseTaskRequest({ date }).date).toBeUndefined();
 });
 
 test("any parameters give values that a task accepts", () => {

@@ -1,12 +1,10 @@
 import { z } from "zod";
 
-import { MAX_DURATION_MIN, MIN_DURATION_MIN } from "@/domain/task/task";
+import { clampDuration } from "@/domain/task/clamp-duration";
 import { sanitizeText } from "@/domain/task/task-text";
 
-function clampDuration(durationMin: number): number {
-  return Math.min(MAX_DURATION_MIN, Math.max(MIN_DURATION_MIN, Math.round(durationMin)));
-}
-
+// The sync server refuses the year 0000, and dayjs reads the years below 100 as 19xx.
+const dateSchema = z.iso.date().refine((date) => date >= "1900-01-01");
 const durationSchema = z.union([z.number(), z.string().regex(/^\d{1,6}$/)]);
 
 /**
@@ -18,10 +16,10 @@ const taskRequestSchema = z.object({
     .string()
     .transform((title) => sanitizeText(title).trim())
     .catch(""),
-  date: z.iso.date().optional().catch(undefined),
+  date: dateSchema.optional().catch(undefined),
   /** In minutes. */
   duration: durationSchema
-    .transform((duration) => clampDuration(Number(duration)))
+    .transform((duration) => clampDuration(Math.round(Number(duration))))
     .optional()
     .catch(undefined),
 });

@@ -1,13 +1,8 @@
 import { v5 as createUuidV5 } from "uuid";
 
+import { clampDuration } from "@/domain/task/clamp-duration";
 import type { TaskDraft } from "@/domain/task/create-task";
-import {
-  DEFAULT_DURATION_MIN,
-  MAX_DURATION_MIN,
-  MAX_NOTES_LENGTH,
-  MIN_DURATION_MIN,
-  type TaskFields,
-} from "@/domain/task/task";
+import { DEFAULT_DURATION_MIN, MAX_NOTES_LENGTH, type TaskFields } from "@/domain/task/task";
 import { sanitizeText, splitTitleAndNotes, truncateText } from "@/domain/task/task-text";
 
 /** Changing it would make a file that was imported before add its tasks again. */
@@ -86,7 +81,7 @@ export function createRowBuilder(): (task: SourceTask) => ImportedRow | RowRepor
     countsByIdentity.set(identity, equalCount + 1);
 
     const statedMin = task.durationMin ?? DEFAULT_DURATION_MIN;
-    const durationMin = Math.min(Math.max(statedMin, MIN_DURATION_MIN), MAX_DURATION_MIN);
+    const durationMin = clampDuration(statedMin);
     const reasons = new Set(task.changeReasons);
     if (durationMin !== statedMin) reasons.add("duration");
     if (task.priority === undefined) reasons.add("priority");

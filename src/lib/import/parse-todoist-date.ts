@@ -1,6 +1,7 @@
 import { getNextDueDate } from "@/domain/recurrence/get-next-due-date";
+import { extractTaskCandidates } from "@/domain/suggestions/extract-task-candidates";
 import { parseTaskText } from "@/domain/suggestions/parse-task-text";
-import type { TaskSuggestion } from "@/domain/suggestions/suggestion";
+import type { ParseContext, TaskSuggestion } from "@/domain/suggestions/suggestion";
 import type { Recurrence } from "@/domain/task/task";
 import { addDays, toInstant, toLocalDate } from "@/domain/time/local-date";
 
@@ -31,11 +32,18 @@ function isFullyRecognized(text: string, { phrases }: TaskSuggestion): boolean {
 function isUnsupportedRule(text: string, { recurrence, phrases }: TaskSuggestion): boolean {
   if (recurrence === null) return false;
   if (END_WORD.test(text)) return true;
-  // A date beside the rule may be a second weekday, as in "every mon, fri".
+  // Unless it is named as the start, a date beside the rule restricts it.
   if (phrases.some(({ kind }) => kind === "date") && !START_WORD.test(text)) return true;
   // "Every 3rd Friday" is a day of the month, and not an interval of weeks.
   const hasOrdinal = recurrence.interval > 1 || FIRST_WORD.test(text);
   return recurrence.frequency === "weekly" && hasOrdinal && !WEEK_WORD.test(text);
+}
+
+/** A task has one rule, so the parser reads "every mon, fri" as a date, or as a task for each day. */
+function isRuleWithSeveralDays(text: string, context: ParseContext): boolean {
+  return extractTaskCandidates(`Task ${text}`, context).some(
+    ({ recurrence }) => recurrence !== null,
+  );
 }
 
 /** Reads Todoist's free-text date in `language`. Null unless every word is understood. */
@@ -69,6 +77,7 @@ export function parseTodoistDate(cell: string, language: string, now: Date): Tod
     const date = getNextDueDate(recurrence, addDays(today, -1));
     return { date, time, instant: null, recurrence };
   }
+  if (isRuleWithSeveralDays(text, { now, locale })) return null;
   const earlierDate = parseOn(addDays(today, -OVERDUE_DAY_COUNT)).dueDate;
   const isSameDayOfYear = earlierDate?.endsWith(dueDate.slice("YYYY".length));
   const date = earlierDate && isSameDayOfYear ? earlierDate : dueDate;
