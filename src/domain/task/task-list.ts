@@ -42,8 +42,10 @@ export function prepareSearch(tasks: readonly Task[]): void {
 /** The tasks whose title or notes hold every word of `query`, ignoring case and accents. */
 export function searchTasks(tasks: readonly Task[], query: string): readonly Task[] {
   const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return tasks;
-  return tasks.filter((task) => words.every((word) => getSearchText(task).includes(word)));
+  return words.reduce(
+    (matchingTasks, word) => matchingTasks.filter((task) => getSearchText(task).includes(word)),
+    tasks,
+  );
 }
 
 /** Puts the name of each due group before its first task. `tasks` is sorted by due date. */

@@ -60,7 +60,7 @@ export const SwipeableTask = memo(function SwipeableTask({
         <TaskCard
           task={task}
           isMissed={isMissed}
-          onPress={() => router.push(`/task/${task.id}`)}
+          onPress={() => router.navigate(`/task/${task.id}`)}
           onToggleCompletion={() => void toggleCompletion(task)}
           accessibilityActions={[
             { name: "toggleCompletion", label: toggleLabel },
