@@ -4,7 +4,8 @@ import { create } from "zustand";
 import type { PhraseKind } from "@/domain/suggestions/suggestion";
 import type { Capture } from "@/lib/capture/build-review";
 
-import { closeSheet, openSheet } from "./sheet-store";
+import { dismissMessage } from "./message-store";
+import { closeSheet, openSheet, useSheetStore } from "./sheet-store";
 
 export type CaptureTab = "type" | "speak" | "scan";
 
@@ -36,8 +37,15 @@ export function startCapture(options: Partial<Pick<CaptureState, "tab" | "preset
 export function reviewCapture(capture: Capture, method: "navigate" | "replace" = "navigate"): void {
   const { presetFields } = useCaptureStore.getState();
   useCaptureStore.setState({ reviewedCapture: { presetFields, ...capture } });
+  // The Undo of an earlier, discarded capture would replace this one.
+  dismissMessage();
   closeSheet();
   router[method]("/review");
+}
+
+/** Opens Review from the Capture sheet, which still takes taps while it slides out. */
+export function continueToReview(capture: Capture): void {
+  if (useSheetStore.getState().appSheet?.kind === "capture") reviewCapture(capture);
 }
 
 /** Called when Review has closed. Unless `capture` was saved or discarded, its sheet opens again. */

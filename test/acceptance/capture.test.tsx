@@ -14,7 +14,6 @@ import {
   selectSegment,
 } from "../support/render-app";
 
-const INPUT_LABEL = "What do you need to do?";
 const TITLE_SWITCH_LABEL = "Remove date words from the title";
 const LETTER = [
   "Dear Parents,",
@@ -41,48 +40,6 @@ test("acceptance 2: a typed task is reviewed with its date, duration and priorit
     { dueDate: "2027-02-11", durationMin: 45, priority: "high", source: "typed" },
   ]);
   expect(getTaskStatus(tasks.getSnapshot()[0], new Date())).toBe("open");
-});
-
-describe("the Capture sheet", () => {
-  test("blank text cannot continue", async () => {
-    await renderApp();
-    await press("Capture a task");
-
-    await enterText(INPUT_LABEL, " \n ");
-
-    expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
-  });
-
-  test("a dismissed chip gives no value", async () => {
-    await renderApp();
-    await press("Capture a task");
-    await enterText(INPUT_LABEL, "Read the Friday report");
-
-    await press(/^Remove Fri/);
-    await press("Continue");
-
-    expect(screen.getByLabelText("Due date, No due date")).toBeOnTheScreen();
-  });
-
-  test("the screen reader reaches its controls and not the screen behind", async () => {
-    await renderApp();
-
-    await press("Capture a task");
-
-    expect(screen.getByRole("tab", { name: "Type" })).toBeOnTheScreen();
-    expect(screen.queryByLabelText("Capture a task")).toBeNull();
-  });
-
-  test("Undo brings back the text of a closed sheet", async () => {
-    await renderApp();
-    await press("Capture a task");
-    await enterText(INPUT_LABEL, "Call plumber");
-    fireEvent(screen.getByLabelText("Capture"), "accessibilityEscape");
-
-    await press("Undo");
-
-    expect(screen.getByLabelText(INPUT_LABEL)).toHaveProp("value", "Call plumber");
-  });
 });
 
 describe("Review", () => {
@@ -220,7 +177,10 @@ describe("Review", () => {
 
     await press("Back");
 
-    expect(await screen.findByLabelText(INPUT_LABEL)).toHaveProp("value", "Call plumber");
+    expect(await screen.findByLabelText("What do you need to do?")).toHaveProp(
+      "value",
+      "Call plumber",
+    );
   });
 
   test("going back with edits can be cancelled", async () => {

@@ -26,7 +26,13 @@ function SpeakContent(): ReactNode {
 
   switch (support?.status) {
     case undefined:
-      return <ActivityIndicator aria-label={t("voice.checking")} color={colors.primary} />;
+      return (
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t("voice.checking")}
+          color={colors.primary}
+        />
+      );
     case "available":
       return <Recorder locale={support.locale} />;
     case "downloadRequired":

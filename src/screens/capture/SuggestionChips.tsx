@@ -11,6 +11,7 @@ import { useCaptureStore } from "@/hooks/capture-store";
 import { useFormatters } from "@/hooks/use-locale";
 import { useToday } from "@/hooks/use-now";
 import { formatRecurrence } from "@/i18n/format-recurrence";
+import { buildFormValues } from "@/lib/tasks/task-form-values";
 import { sizes } from "@/theme";
 
 type SuggestionChipsProps = { suggestion: TaskSuggestion; isHintShown: boolean };
@@ -42,7 +43,8 @@ export function SuggestionChips({ suggestion, isHintShown }: SuggestionChipsProp
   );
 
   const presetStart = startTime === null ? presetFields?.scheduledStart : undefined;
-  const presetDate = dueDate === null ? presetFields?.dueDate : undefined;
+  const finalDueDate = buildFormValues(suggestion, presetFields).dueDate;
+  const presetDate = finalDueDate === dueDate ? null : finalDueDate;
   const presetLabel = presetStart
     ? formatRelativeTime(new Date(presetStart), today)
     : presetDate && formatDate(presetDate, "medium");
@@ -50,7 +52,7 @@ export function SuggestionChips({ suggestion, isHintShown }: SuggestionChipsProp
   return (
     <View style={styles.row}>
       <ChipGroup>
-        {presetLabel !== undefined && (
+        {presetLabel !== null && (
           <Chip
             label={presetLabel}
             icon={presetStart ? "time-outline" : "calendar-outline"}
@@ -73,7 +75,7 @@ export function SuggestionChips({ suggestion, isHintShown }: SuggestionChipsProp
             ),
         )}
       </ChipGroup>
-      {isHintShown && presetLabel === undefined && (
+      {isHintShown && presetLabel === null && (
         <AppText variant="caption" color="textSecondary">
           {t("capture.hint")}
         </AppText>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { HighlightedPhrases } from "@/components/HighlightedPhrases";
 import { parseTaskText } from "@/domain/suggestions/parse-task-text";
-import { reviewCapture, useCaptureStore } from "@/hooks/capture-store";
+import { continueToReview, useCaptureStore } from "@/hooks/capture-store";
 import { useDeviceLocale } from "@/hooks/use-locale";
 import { useNow } from "@/hooks/use-now";
 import { useServices } from "@/hooks/use-runtime";
@@ -47,7 +47,7 @@ export function TypeTab(): ReactNode {
       <Button
         label={t("common.continue")}
         isDisabled={isBlank}
-        onPress={() => reviewCapture({ source: "typed", text: typedText, ignoredKinds })}
+        onPress={() => continueToReview({ source: "typed", text: typedText, ignoredKinds })}
       />
     </>
   );

@@ -6,7 +6,7 @@ import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
-import { reviewCapture, useCaptureStore } from "@/hooks/capture-store";
+import { continueToReview, useCaptureStore } from "@/hooks/capture-store";
 import { useRemainingCaptures } from "@/hooks/use-allowance";
 import { useServices } from "@/hooks/use-runtime";
 import { spacing } from "@/theme";
@@ -59,9 +59,9 @@ export function Recorder({ locale }: { locale: string }): ReactNode {
     return <SpeechNotice kind={noticeKind} action={action} />;
   }
 
-  const continueToReview = async (): Promise<void> => {
+  const stopAndContinue = async (): Promise<void> => {
     if (await stop())
-      reviewCapture({ source: "voice", text: useCaptureStore.getState().transcript });
+      continueToReview({ source: "voice", text: useCaptureStore.getState().transcript });
   };
   const isAsking = state === "requestingPermission";
   const idlePlaceholder = isAsking ? t("voice.asking") : t("voice.example");
@@ -112,7 +112,7 @@ export function Recorder({ locale }: { locale: string }): ReactNode {
       <Button
         label={t("common.continue")}
         isDisabled={!hasText}
-        onPress={continueToReview}
+        onPress={stopAndContinue}
         style={styles.continueButton}
       />
     </View>
