@@ -11,6 +11,7 @@ import { createThemedStyles } from "@/hooks/use-theme";
 import { radius, sizes } from "@/theme";
 
 const WEEK_ROW_COUNT = 6;
+const MAX_FONT_SCALE = 1.3;
 
 type PreviewMonthCalendarProps = { date: LocalDate; onChange: (date: LocalDate) => void };
 
@@ -44,7 +45,14 @@ export function PreviewMonthCalendar({ date, onChange }: PreviewMonthCalendarPro
         />
       </View>
       {dates.slice(0, 7).map((day) => (
-        <AppText key={day} variant="micro" color="textSecondary" isCentered style={styles.column}>
+        <AppText
+          key={day}
+          variant="micro"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.column}
+        >
           {formatDate(day, "shortWeekday")}
         </AppText>
       ))}
@@ -56,7 +64,10 @@ export function PreviewMonthCalendar({ date, onChange }: PreviewMonthCalendarPro
               onPress={() => onChange(day)}
               style={[styles.day, day === date && styles.selectedDay]}
             >
-              <AppText color={day === date ? "onPrimary" : "textPrimary"}>
+              <AppText
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                color={day === date ? "onPrimary" : "textPrimary"}
+              >
                 {dayjs(day).date()}
               </AppText>
             </Touchable>

@@ -1,4 +1,4 @@
-import { TextInput } from "react-native";
+import { Appearance, Dimensions, TextInput } from "react-native";
 
 // On a phone, inputs grow with their text and have no focus ring, and a switch has a white thumb.
 const PHONE_CONTROL_CSS = `
@@ -19,12 +19,36 @@ function resetClippedScroll({ target }: Event): void {
   }
 }
 
+/**
+ * Chromium drops a media query's change event when a render reads the query first, and
+ * react-native-web misses a change between a render and its effects. Both leave a page half dark.
+ */
+function cacheColorScheme(): void {
+  const { addChangeListener } = Appearance;
+  let colorScheme = Appearance.getColorScheme() ?? "light";
+  addChangeListener((preferences) => {
+    colorScheme = preferences.colorScheme ?? "light";
+  });
+  const subscribe: typeof addChangeListener = (listener) => {
+    listener({ colorScheme });
+    return addChangeListener(listener);
+  };
+  Object.assign(Appearance, { getColorScheme: () => colorScheme, addChangeListener: subscribe });
+}
+
+/** A browser has no font scale, so the screenshot tests set one on the root element. */
+function applyFontScale(): void {
+  Dimensions.get("window").fontScale = Number(document.documentElement.dataset.fontScale ?? 1);
+}
+
 /** Makes the browser's controls behave as a phone's do. */
 export function installPhoneBehavior(): void {
   const styleElement = document.createElement("style");
   styleElement.textContent = PHONE_CONTROL_CSS;
   document.head.append(styleElement);
   document.addEventListener("scroll", resetClippedScroll, { capture: true });
+  cacheColorScheme();
+  Dimensions.addEventListener("change", applyFontScale);
 
   // BottomSheetTextInput calls this function on blur, and react-native-web lacks it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });

@@ -1,7 +1,10 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, test, type Page } from "@playwright/test";
+
+import { emulateDevice, getEmulatedDevice, SCREEN_VARIANTS } from "./emulate-device";
 
 const ANIMATION_TIMEOUT_MS = 500;
+const VARIANT_TIMEOUT_MS = 20_000;
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? "screenshots";
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
@@ -11,9 +14,22 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
-/** Saves the current screen in light and dark, and checks both with axe. */
+async function captureVariants(page: Page, name: string): Promise<void> {
+  const originalDevice = await getEmulatedDevice(page);
+  for (const [variantName, device] of Object.entries(SCREEN_VARIANTS)) {
+    test.setTimeout(test.info().timeout + VARIANT_TIMEOUT_MS);
+    await emulateDevice(page, device);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${variantName}.png`, scale: "css" });
+  }
+  await emulateDevice(page, originalDevice);
+}
+
+/**
+ * Saves the current screen in light and dark, and checks both with axe.
+ * With ALL_VARIANTS=1 it also saves the screen on each device of `SCREEN_VARIANTS`.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  // Chromium drops the change event of a media query that a render reads in the same frame.
+  // A sheet starts to slide in only after its first layout.
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
@@ -22,4 +38,5 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     if (process.env.SKIP_AXE) continue;
     expect.soft(await findSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }
+  if (process.env.ALL_VARIANTS) await captureVariants(page, name);
 }

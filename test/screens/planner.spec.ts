@@ -30,6 +30,16 @@ test("restoring a backup", async ({ page }) => {
   await captureScreen(page, "import-restore-failed");
 });
 
+test("a file that is slow to read", async ({ page }) => {
+  await openApp(page, { path: "/import" });
+  await page.evaluate(() => {
+    File.prototype.text = () => new Promise(() => undefined);
+  });
+  await chooseFile(page, "test/fixtures/import/todoist.csv");
+  await page.getByText("Reading the file…").waitFor();
+  await captureScreen(page, "import-progress");
+});
+
 test("reminders", async ({ page }) => {
   await openApp(page, { scenario: "sample-day,notifications-denied" });
   await captureScreen(page, "reminders-offer");

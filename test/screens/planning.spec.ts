@@ -58,6 +58,8 @@ test("a crowded calendar", async ({ page }) => {
   await openApp(page, { scenario: "sample-day,missed-blocks,long-titles,calendar-crowded" });
   await page.getByText("Bin day").waitFor();
   await captureScreen(page, "today-crowded");
+  await pressButton(page, "Overlap");
+  await captureScreen(page, "today-overlap");
   await selectDay(page, /^Thursday/);
   await captureScreen(page, "today-overlapping-events");
   await pressButton(page, /more, 11:30/);
