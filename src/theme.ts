@@ -81,11 +81,12 @@ export const sizes = {
   wideWindow: 760,
 } as const;
 
+/** PostScript names, because the iOS segmented control does not resolve expo-font's aliases. */
 export const fonts = {
-  regular: "Inter_400Regular",
-  medium: "Inter_500Medium",
-  semibold: "Inter_600SemiBold",
-  bold: "Inter_700Bold",
+  regular: "Inter-Regular",
+  medium: "Inter-Medium",
+  semibold: "Inter-SemiBold",
+  bold: "Inter-Bold",
 } as const;
 
 export const typography = {

@@ -9,10 +9,19 @@ import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { IconButton } from "./IconButton";
+import { LiveRegion } from "./LiveRegion";
 
-const MIN_TEXT_WIDTH = 110;
+const MIN_TEXT_WIDTH = 84;
+const MAX_TEXT_WIDTH = 220;
+const CHARACTER_WIDTH = 7;
 
-type BannerProps = {
+/** About the width at which each text fills two lines. With less, the action goes below them. */
+function estimateTextWidth(text: string, detail = ""): number {
+  const width = (Math.max(text.length, detail.length) * CHARACTER_WIDTH) / 2;
+  return Math.min(Math.max(width, MIN_TEXT_WIDTH), MAX_TEXT_WIDTH);
+}
+
+export type BannerProps = {
   tone: Tone;
   icon: IconName;
   text: string;
@@ -28,23 +37,26 @@ export function Banner({ tone, icon, text, detail, action, onDismiss }: BannerPr
   const { fontScale } = useWindowDimensions();
   return (
     <View
-      aria-live="polite"
       style={[
         styles.banner,
         { backgroundColor: colors[tones[tone].container] },
-        onDismiss === undefined && styles.trailingPadding,
+        onDismiss === undefined && { paddingRight: action ? 6 : spacing.md },
       ]}
     >
       <Icon name={icon} color={tones[tone].foreground} />
       <View style={styles.content}>
-        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <LiveRegion
+          text={text}
+          detail={detail}
+          style={[styles.texts, { flexBasis: estimateTextWidth(text, detail) * fontScale }]}
+        >
           <AppText variant="callout">{text}</AppText>
           {detail !== undefined && (
             <AppText variant="caption" color="textSecondary">
               {detail}
             </AppText>
           )}
-        </View>
+        </LiveRegion>
         {action && <Button {...action} variant="surface" isCompact style={styles.action} />}
       </View>
       {onDismiss && (
@@ -62,7 +74,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radius.card,
   },
-  trailingPadding: { paddingRight: 6 },
   // The action moves below the text when both do not fit on one line.
   content: {
     flex: 1,

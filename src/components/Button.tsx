@@ -23,6 +23,8 @@ type ButtonProps = {
   /** A pill for rows and banners. Its touch target stays 44 pt high. */
   isCompact?: boolean;
   icon?: IconName;
+  /** For a button in a bar of fixed height. */
+  maxFontScale?: number;
   accessibilityLabel?: string;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -35,6 +37,7 @@ export function Button({
   variant = "primary",
   isCompact = false,
   icon,
+  maxFontScale,
   accessibilityLabel,
   isDisabled = false,
   isBusy = false,
@@ -42,13 +45,16 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = VARIANTS[variant];
+  // Without a pill behind it, a small label would not read as a button.
+  const compactVariant = background === null ? "bodyMedium" : "label";
+  const labelVariant = isCompact ? compactVariant : "bodyStrong";
   return (
     <Touchable
       label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.target, style]}
+      style={[styles.target, isCompact && styles.compactTarget, style]}
     >
       <View
         style={[
@@ -60,7 +66,8 @@ export function Button({
         {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
         {icon && !isBusy && <Icon name={icon} size={isCompact ? 16 : 20} color={foreground} />}
         <AppText
-          variant={isCompact ? "label" : "bodyStrong"}
+          variant={labelVariant}
+          maxFontSizeMultiplier={maxFontScale}
           color={foreground}
           isCentered
           style={styles.label}
@@ -74,6 +81,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
+  compactTarget: { paddingVertical: 5 },
   content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
   regular: {
     flexGrow: 1,

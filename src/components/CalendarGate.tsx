@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import type { CalendarState } from "@/hooks/use-calendar-events";
 import { useCalendarRemedies } from "@/hooks/use-calendar-remedies";
@@ -11,17 +11,18 @@ import { AppText } from "./AppText";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
+import { LiveRegion } from "./LiveRegion";
 
 export function CalendarLoadingIndicator(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <View aria-live="polite" style={styles.loading}>
+    <LiveRegion text={t("calendar.loading")} style={styles.loading}>
       <ActivityIndicator aria-hidden color={colors.primary} />
       <AppText variant="callout" color="textSecondary" isCentered>
         {t("calendar.loading")}
       </AppText>
-    </View>
+    </LiveRegion>
   );
 }
 

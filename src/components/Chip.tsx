@@ -20,6 +20,7 @@ type ChipProps = {
   isMultiSelect?: boolean;
   /** Adds a cross, and makes a press mean "remove". */
   isRemovable?: boolean;
+  maxFontScale?: number;
   /** Without it the chip is a plain badge. */
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -33,6 +34,7 @@ export function Chip({
   isSelected,
   isMultiSelect = false,
   isRemovable = false,
+  maxFontScale,
   onPress,
   style,
 }: ChipProps): ReactNode {
@@ -44,7 +46,12 @@ export function Chip({
   const pill = (
     <View style={[styles.pill, onPress ? styles.pressablePill : style, { backgroundColor }]}>
       {icon && <Icon name={icon} size={15} color={foreground} />}
-      <AppText variant="label" color={foreground} style={styles.label}>
+      <AppText
+        variant="label"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {isRemovable && <Icon name="close" size={15} color={foreground} />}
@@ -78,6 +85,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     maxWidth: "100%",
     justifyContent: "center",
+    paddingVertical: spacing.xs,
   },
   pill: {
     flexDirection: "row",

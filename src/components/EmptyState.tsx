@@ -1,12 +1,16 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useColors } from "@/hooks/use-theme";
 import { radius, spacing, tones, type Tone } from "@/theme";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
+import { LiveRegion } from "./LiveRegion";
 import { PlannerIllustration } from "./PlannerIllustration";
+
+const MAX_TEXT_WIDTH = 320;
+const MAX_ACTION_WIDTH = 280;
 
 type EmptyStateProps = {
   title: string;
@@ -27,6 +31,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
       {icon ? (
@@ -36,7 +41,11 @@ export function EmptyState({
       ) : (
         <PlannerIllustration />
       )}
-      <View aria-live="polite" style={styles.texts}>
+      <LiveRegion
+        text={title}
+        detail={message}
+        style={[styles.texts, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}
+      >
         <AppText variant="bodyStrong" isCentered>
           {title}
         </AppText>
@@ -45,8 +54,10 @@ export function EmptyState({
             {message}
           </AppText>
         )}
-      </View>
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      </LiveRegion>
+      {children ? (
+        <View style={[styles.actions, { maxWidth: MAX_ACTION_WIDTH * fontScale }]}>{children}</View>
+      ) : null}
     </View>
   );
 }
@@ -57,7 +68,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.lg,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
   },
   disc: {
     width: 68,
@@ -66,6 +78,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radius.full,
   },
-  texts: { maxWidth: 320, gap: spacing.xs },
-  actions: { width: "100%", maxWidth: 280, gap: spacing.sm },
+  texts: { width: "100%", gap: spacing.xs },
+  actions: { width: "100%", gap: spacing.sm },
 });

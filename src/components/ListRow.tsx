@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing, type ColorName, type Tone } from "@/theme";
 
@@ -7,6 +7,11 @@ import { AppText } from "./AppText";
 import { Chip } from "./Chip";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
+
+/** The accessory moves to a line of its own when it would leave the label less than this. */
+const MIN_LABEL_WIDTH = 108;
+const CHARACTER_WIDTH = 9;
+const ICON_AND_PADDING_WIDTH = 60;
 
 export type ListRowProps = {
   label: string;
@@ -47,6 +52,10 @@ export function ListRow({
   isDisabled,
   onPress,
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const textWidth = Math.max(label.length, detail?.length ?? 0) * CHARACTER_WIDTH;
+  const labelWidth = Math.min(textWidth, MIN_LABEL_WIDTH) * fontScale;
+  const contentStyle = [styles.content, { flexBasis: labelWidth + ICON_AND_PADDING_WIDTH }];
   const hasChevron =
     isLink || (onPress !== undefined && value !== undefined && !accessory && !valueTone);
   const textColor = isQuiet ? "textSecondary" : "textPrimary";
@@ -88,12 +97,12 @@ export function ListRow({
           aria-checked={isSelected}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
     </View>
@@ -101,9 +110,10 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
@@ -122,5 +132,10 @@ const styles = StyleSheet.create({
   },
   labels: { flexShrink: 1 },
   value: { flexShrink: 1 },
-  accessory: { maxWidth: "55%", marginLeft: -spacing.sm, paddingRight: 14 },
+  accessory: {
+    maxWidth: "100%",
+    marginLeft: -spacing.sm,
+    paddingRight: 14,
+    paddingVertical: spacing.xs,
+  },
 });

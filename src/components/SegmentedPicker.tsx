@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { useColors } from "@/hooks/use-theme";
-import { fonts, radius, sizes, typography } from "@/theme";
+import { fonts, radius, sizes, spacing, typography } from "@/theme";
 
 import { Chip, ChipGroup } from "./Chip";
 
-// A segment can neither wrap nor grow, so large text gets chips.
 const MAX_SEGMENT_FONT_SCALE = 1.3;
+const CHARACTER_WIDTH = 7.6;
 
 type SegmentedPickerProps<Value> = {
   options: readonly { value: Value; label: string }[];
@@ -24,9 +24,13 @@ export function SegmentedPicker<Value extends string>({
 }: SegmentedPickerProps<Value>): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const labels = options.map((option) => option.label);
+  const labelWidth = Math.max(...labels.map(({ length }) => length)) * CHARACTER_WIDTH * fontScale;
+  const segmentWidth = (width - 2 * spacing.md) / options.length;
 
-  if (fontScale > MAX_SEGMENT_FONT_SCALE) {
+  // A segment can neither wrap nor grow, so large text and long labels get chips.
+  if (fontScale > MAX_SEGMENT_FONT_SCALE || labelWidth > segmentWidth) {
     return (
       <ChipGroup>
         {options.map((option) => (
@@ -41,7 +45,6 @@ export function SegmentedPicker<Value extends string>({
     );
   }
 
-  const labels = options.map((option) => option.label);
   const font = { fontSize: typography.label.fontSize, color: colors.textPrimary };
   // Missing from the library's types. On Android it reads each segment's test id as its label.
   const accessibilityProps = { testIDS: labels, accessibilityHintSeperator: t("common.outOf") };
@@ -59,6 +62,7 @@ export function SegmentedPicker<Value extends string>({
       fontStyle={{ ...font, fontFamily: fonts.medium }}
       activeFontStyle={{ ...font, fontFamily: fonts.semibold, fontWeight: "normal" }}
       sliderStyle={styles.slider}
+      tabStyle={styles.tab}
       style={styles.control}
     />
   );
@@ -66,5 +70,6 @@ export function SegmentedPicker<Value extends string>({
 
 const styles = StyleSheet.create({
   control: { height: sizes.touchTarget, borderRadius: radius.card },
+  tab: { height: sizes.touchTarget },
   slider: { borderRadius: radius.block, shadowOpacity: 0.1 },
 });

@@ -5,7 +5,7 @@ import {
   useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from "react-native";
 import { Easing } from "react-native-reanimated";
@@ -16,6 +16,9 @@ import { createThemedStyles } from "@/hooks/use-theme";
 import { motion, radius, sizes, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
+
+/** The second tap of a double tap on the control that opened the sheet must not close it. */
+const BACKDROP_DELAY_MS = 500;
 
 type SheetProps = {
   /** The sheet's name for the screen reader, and its heading unless `isTitleHidden`. */
@@ -29,9 +32,16 @@ type SheetProps = {
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
+  const [isCloseEnabled, setIsCloseEnabled] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsCloseEnabled(true), BACKDROP_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
   return (
     <BottomSheetBackdrop
       {...props}
+      // 0 is the open snap point. "none" would remount the view.
+      pressBehavior={isCloseEnabled ? "close" : 0}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.45}
@@ -64,6 +74,8 @@ export function Sheet({
 
   useEffect(() => {
     const modal = modalRef.current;
+    // The library avoids the keyboard only for an input inside the sheet, which mounts later.
+    Keyboard.dismiss();
     modal?.present();
     const unregisterSheet = registerMountedSheet();
     return () => {

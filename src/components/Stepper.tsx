@@ -6,6 +6,7 @@ import { spacing } from "@/theme";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { LiveRegion } from "./LiveRegion";
 
 type StepperProps = {
   label: string;
@@ -35,9 +36,11 @@ export function Stepper({
         isDisabled={value <= minValue}
         onPress={() => onChange(Math.max(minValue, (Math.ceil(value / step) - 1) * step))}
       />
-      <AppText aria-live="polite" variant="bodyStrong" isCentered isTabular style={styles.value}>
-        {valueText}
-      </AppText>
+      <LiveRegion text={valueText} style={styles.value}>
+        <AppText variant="bodyStrong" isCentered isTabular>
+          {valueText}
+        </AppText>
+      </LiveRegion>
       <IconButton
         icon="add"
         label={t("common.increase", { label })}

@@ -18,7 +18,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       {...rowProps}
       accessory={
         <Switch
-          aria-label={rowProps.label}
+          // A native switch ignores aria-label.
+          accessibilityLabel={rowProps.label}
           value={isOn}
           onValueChange={onChange}
           thumbColor={lightColors.thumb}

@@ -42,6 +42,7 @@ export function TaskCard({
   const dueText = task.dueDate === null ? null : formatRelativeDate(task.dueDate, today);
   const dateText = start ? formatRelativeTime(start, today) : dueText;
   const durationText = formatDuration(task.durationMin);
+  const unbrokenDuration = durationText.replaceAll(" ", "\u00A0");
   const tone = isMissed ? "error" : priorityTones[task.priority];
   const label = [
     task.title,
@@ -64,7 +65,7 @@ export function TaskCard({
         {...accessibilityProps}
         label={label.filter(Boolean).join(", ")}
         onPress={() => onPress()}
-        style={styles.content}
+        style={[styles.content, accessory !== undefined && styles.beforeAccessory]}
       >
         <View style={styles.texts}>
           <AppText
@@ -81,7 +82,7 @@ export function TaskCard({
                 {dateText}
               </AppText>
             )}
-            {dateText === null ? durationText : ` · ${durationText}`}
+            {dateText === null ? unbrokenDuration : ` · ${unbrokenDuration}`}
           </AppText>
         </View>
         <TaskMarks marks={marks} />
@@ -102,6 +103,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingRight: spacing.xs,
   },
+  beforeAccessory: { paddingRight: spacing.md },
   texts: { flex: 1 },
   doneTitle: { textDecorationLine: "line-through" },
 });

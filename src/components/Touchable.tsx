@@ -23,7 +23,8 @@ export function Touchable({ label, style, ...pressableProps }: TouchableProps): 
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        // A busy control says what is happening, so its label stays readable.
+        pressableProps.disabled && !pressableProps["aria-busy"] && styles.disabled,
       ]}
     />
   );

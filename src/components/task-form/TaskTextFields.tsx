@@ -11,6 +11,7 @@ import { sizes, spacing, typography } from "@/theme";
 
 import { AppText } from "../AppText";
 import { Button } from "../Button";
+import { LiveRegion } from "../LiveRegion";
 
 const MAX_NOTES_HEIGHT = 220;
 
@@ -83,12 +84,12 @@ type FieldErrorProps = { text: string; fix?: { label: string; onPress: () => voi
 function FieldError({ text, fix }: FieldErrorProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.error}>
+    <LiveRegion text={text} style={styles.error}>
       <AppText role="alert" variant="label" color="error">
         {text}
       </AppText>
       {fix && <Button {...fix} variant="secondary" isCompact />}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -23,7 +23,8 @@ export function PaywallScreen({ reason }: { reason: PaywallReason }): ReactNode 
 
   useEffect(() => {
     if (!isPro || wasProAtOpen || !isFocused) return;
-    AccessibilityInfo.announceForAccessibility(successTitle);
+    // On iOS the empty state announces itself.
+    if (Platform.OS !== "ios") AccessibilityInfo.announceForAccessibility(successTitle);
     const timeout = setTimeout(navigateBack, SUCCESS_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [isPro, wasProAtOpen, isFocused, successTitle]);

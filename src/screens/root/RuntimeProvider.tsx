@@ -11,14 +11,15 @@ import { useTranslation } from "react-i18next";
 import { RuntimeContext } from "@/hooks/use-runtime";
 import type { Runtime } from "@/lib/runtime/runtime";
 import { NewerStorageError } from "@/lib/storage/storage-version";
+import { fonts } from "@/theme";
 
 import { FailureScreen } from "./FailureScreen";
 
 const FONTS = {
-  Inter_400Regular,
-  Inter_500Medium,
-  Inter_600SemiBold,
-  Inter_700Bold,
+  [fonts.regular]: Inter_400Regular,
+  [fonts.medium]: Inter_500Medium,
+  [fonts.semibold]: Inter_600SemiBold,
+  [fonts.bold]: Inter_700Bold,
   ...Ionicons.font,
 };
 

@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { LiveRegion } from "@/components/LiveRegion";
 import { ProgressBar } from "@/components/ProgressBar";
-import { useScanStore, type ScanActivity } from "@/hooks/scan-store";
-import { createThemedStyles, useColors } from "@/hooks/use-theme";
+import { cancelScanJob, useScanStore, type ScanActivity } from "@/hooks/scan-store";
+import { createThemedStyles } from "@/hooks/use-theme";
 import { radius, spacing } from "@/theme";
 
 import { PagePreview } from "./PagePreview";
@@ -14,7 +16,6 @@ import { PagePreview } from "./PagePreview";
 export function ActivityProgress({ activity }: { activity: ScanActivity }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
   const { kind, pageIndex, pageCount } = activity;
   const page = useScanStore(({ pages }) => (kind === "import" ? pages.at(-1) : pages[pageIndex]));
   const title = t(`scan.activity.${kind}`);
@@ -24,18 +25,28 @@ export function ActivityProgress({ activity }: { activity: ScanActivity }): Reac
       <View style={styles.frame}>
         {page && <PagePreview uri={page.thumbnail.uri} style={styles.preview} />}
       </View>
-      <View aria-live="polite" style={styles.texts}>
-        <View style={styles.titleRow}>
-          <ActivityIndicator aria-hidden color={colors.primary} />
-          <AppText variant="bodyStrong" style={styles.title}>
-            {title}
-          </AppText>
-        </View>
+      <LiveRegion text={title} style={styles.texts}>
+        <AppText variant="bodyStrong" isCentered>
+          {title}
+        </AppText>
         <AppText variant="callout" color="textSecondary" isCentered isTabular>
           {t("scan.pageOfCount", { pageNumber: pageIndex + 1, pageCount })}
         </AppText>
-      </View>
-      <ProgressBar label={title} value={pageIndex} maxValue={pageCount} style={styles.bar} />
+      </LiveRegion>
+      {/* The current page counts as half done, so that the bar is not empty for a single page. */}
+      <ProgressBar
+        label={title}
+        value={2 * pageIndex + 1}
+        maxValue={2 * pageCount}
+        style={styles.bar}
+      />
+      {/* Not in the footer, where the second tap of a double tap would cancel the job. */}
+      <Button
+        label={t("common.cancel")}
+        variant="secondary"
+        onPress={cancelScanJob}
+        style={styles.cancel}
+      />
     </View>
   );
 }
@@ -45,13 +56,13 @@ const useStyles = createThemedStyles((colors) => ({
   frame: {
     width: 220,
     height: 280,
+    flexShrink: 1,
     padding: spacing.lg,
     borderRadius: radius.button,
     backgroundColor: colors.track,
   },
   preview: { flex: 1 },
   texts: { maxWidth: "100%", gap: spacing.xs },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  title: { flexShrink: 1 },
   bar: { width: 220 },
+  cancel: { minWidth: 220 },
 }));

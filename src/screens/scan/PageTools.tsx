@@ -1,13 +1,14 @@
 import Slider from "@react-native-community/slider";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
+import { layoutStyles } from "@/components/layout-styles";
 import { LIGHTING_RANGES, NO_EDITS, rotatePage } from "@/domain/scan/page-edits";
 import { showMessage } from "@/hooks/message-store";
 import { deletePage, editPage, updatePage } from "@/hooks/scan-store";
@@ -17,6 +18,12 @@ import { sizes, spacing } from "@/theme";
 
 // The slider takes a value of 0 for "unset" and shows its minimum, so it counts from 0 to 100.
 const STEP_COUNT = 100;
+const SLIDER_LABEL_WIDTH = 104;
+
+/** The tool row without its labels: margins, gaps, icons and the delete button. */
+const TOOL_ROW_FIXED_WIDTH = 240;
+const CHARACTER_WIDTH = 7.5;
+
 const LIGHTING_ICONS = { brightness: "sunny-outline", contrast: "contrast-outline" } as const;
 
 function LightingSlider({
@@ -28,18 +35,20 @@ function LightingSlider({
 }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { min, max } = LIGHTING_RANGES[field];
   const stepIndex = Math.round((STEP_COUNT * (page.edits[field] - min)) / (max - min));
   return (
     <View style={styles.sliderRow}>
-      <View aria-hidden style={styles.sliderLabel}>
+      <View aria-hidden style={[styles.sliderLabel, { minWidth: SLIDER_LABEL_WIDTH * fontScale }]}>
         <Icon name={LIGHTING_ICONS[field]} size={18} color="textSecondary" />
         <AppText variant="callout" color="textSecondary">
           {t(`scan.${field}`)}
         </AppText>
       </View>
       <Slider
-        aria-label={t(`scan.${field}`)}
+        // A native slider ignores aria-label.
+        accessibilityLabel={t(`scan.${field}`)}
         aria-valuemin={0}
         aria-valuemax={STEP_COUNT}
         aria-valuenow={stepIndex}
@@ -74,6 +83,7 @@ export function PageTools({
   onToggleCrop,
 }: PageToolsProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const offerUndo = (text: string, undo: () => void): void =>
     showMessage({ text, action: { label: t("common.undo"), onPress: undo } });
 
@@ -83,38 +93,39 @@ export function PageTools({
     offerUndo(t("scan.pageReset"), () => editPage(page.id, page.edits));
   };
 
+  const tools = [
+    {
+      label: t("scan.rotate"),
+      icon: "refresh",
+      onPress: () => editPage(page.id, rotatePage(page.edits)),
+    },
+    { label: t("scan.reset"), icon: "arrow-undo-outline", onPress: resetPage },
+  ] as const;
+  const labelText = t("scan.crop") + tools.map(({ label }) => label).join("");
+  const labelWidth = labelText.length * CHARACTER_WIDTH * fontScale;
+  const hasRoomForLabels =
+    labelWidth + TOOL_ROW_FIXED_WIDTH <= Math.min(width, sizes.readableWidth);
+
   return (
     <View>
       <View style={styles.toolRow}>
-        <ScrollView
-          horizontal
-          alwaysBounceHorizontal={false}
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.tools}
-        >
-          <Chip
-            label={t("scan.crop")}
-            icon="crop"
-            tone="primary"
-            isSelected={isCropping}
-            isMultiSelect
-            onPress={onToggleCrop}
-          />
-          <Button
-            variant="surface"
-            isCompact
-            label={t("scan.rotate")}
-            icon="refresh"
-            onPress={() => editPage(page.id, rotatePage(page.edits))}
-          />
-          <Button
-            variant="surface"
-            isCompact
-            label={t("scan.reset")}
-            icon="arrow-undo-outline"
-            onPress={resetPage}
-          />
-        </ScrollView>
+        <Chip
+          label={t("scan.crop")}
+          icon="crop"
+          tone="primary"
+          isSelected={isCropping}
+          isMultiSelect
+          onPress={onToggleCrop}
+          style={styles.crop}
+        />
+        {tools.map((tool) =>
+          hasRoomForLabels ? (
+            <Button key={tool.icon} {...tool} variant="surface" isCompact />
+          ) : (
+            <IconButton key={tool.icon} {...tool} />
+          ),
+        )}
+        <View style={layoutStyles.fill} />
         <IconButton
           icon="trash-outline"
           label={t("scan.deletePage")}
@@ -131,8 +142,8 @@ export function PageTools({
 }
 
 const styles = StyleSheet.create({
-  toolRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  tools: { alignItems: "center", gap: 6 },
+  toolRow: { flexDirection: "row", alignItems: "center", gap: 6 },
+  crop: { flexShrink: 1 },
   sliderRow: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -143,8 +154,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    minWidth: 108,
     paddingLeft: spacing.xs,
   },
-  slider: { flexGrow: 1, flexBasis: 150, height: sizes.touchTarget },
+  slider: { flexGrow: 1, flexBasis: 120, height: sizes.touchTarget },
 });

@@ -56,7 +56,11 @@ export function PdfPageChooser({ choice }: { choice: PdfChoice }): ReactNode {
           tone="info"
           icon="information-circle-outline"
           text={t("scan.chooser.limit", { count: maxCount })}
-          detail={t("scan.problems.pageLimit.text", { maxPageCount: MAX_PAGE_COUNT })}
+          detail={
+            maxCount < MAX_PAGE_COUNT
+              ? t("scan.problems.pageLimit.text", { maxPageCount: MAX_PAGE_COUNT })
+              : undefined
+          }
         />
       )}
     </View>

@@ -1,6 +1,5 @@
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Platform } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { MAX_FILE_MEGABYTES, MAX_PAGE_COUNT } from "@/domain/scan/limits";
@@ -27,11 +26,6 @@ function ProblemBanner({
   const { openSystemSettings } = useServices();
   const isDenied = code === "cameraDenied" || code === "photosDenied";
   const text = t(`scan.problems.${code}.text`, LIMITS);
-
-  // VoiceOver has no live regions.
-  useEffect(() => {
-    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
 
   return (
     <Banner

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
 import { layoutStyles } from "@/components/layout-styles";
-import { cancelScanJob, useScanStore } from "@/hooks/scan-store";
+import { useScanStore } from "@/hooks/scan-store";
 import type { ScanProblemCode } from "@/lib/scan/scan-problem";
 
 const RECOGNITION_CODES: readonly ScanProblemCode[] = [
@@ -23,17 +23,7 @@ export function ScanFooter({ onExtract, onTypeInstead }: ScanFooterProps): React
     problems.some(({ code }) => RECOGNITION_CODES.includes(code)),
   );
 
-  if (hasActivity) {
-    return (
-      <Button
-        label={t("common.cancel")}
-        variant="secondary"
-        onPress={cancelScanJob}
-        style={layoutStyles.primaryButton}
-      />
-    );
-  }
-  if (!hasPages) return null;
+  if (hasActivity || !hasPages) return null;
   if (hasRecognitionFailed) {
     return (
       <>

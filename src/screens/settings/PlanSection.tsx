@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -18,12 +18,15 @@ import { useNow } from "@/hooks/use-now";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { radius, spacing } from "@/theme";
 
+const MIN_METER_WIDTH = 150;
+
 function AllowanceMeter({ source }: { source: "scan" | "voice" }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const remainingCount = useRemainingCaptures(source) ?? FREE_LIMIT;
   return (
-    <View style={styles.meter}>
+    <View style={[styles.meter, { flexBasis: MIN_METER_WIDTH * fontScale }]}>
       <AppText variant="caption" color="textSecondary">
         {t(`billing.plan.remaining.${source}`, { remainingCount, limit: FREE_LIMIT })}
       </AppText>
@@ -98,8 +101,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "space-between",
     columnGap: spacing.sm,
   },
-  meters: { flexDirection: "row", gap: spacing.lg },
-  meter: { flex: 1, justifyContent: "space-between", gap: 6 },
+  meters: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg, rowGap: spacing.md },
+  meter: { flexGrow: 1, flexShrink: 1, justifyContent: "space-between", gap: 6 },
   segments: { flexDirection: "row", gap: 3 },
   segment: { flex: 1, height: 6, borderRadius: radius.full, backgroundColor: colors.border },
   filled: { backgroundColor: colors.primary },

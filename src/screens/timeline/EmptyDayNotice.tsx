@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { EmptyState } from "@/components/EmptyState";
 import { Icon } from "@/components/Icon";
+import { LiveRegion } from "@/components/LiveRegion";
 import type { LocalDate } from "@/domain/time/local-date";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { radius, spacing } from "@/theme";
@@ -21,14 +22,15 @@ const BACKING_WIDTH = 250;
 type EmptyDayKind = "firstRun" | "freeDay" | "wasFree" | "unplanned" | "allDone" | "wasDone";
 
 export function getEmptyDayKind(
-  { date, plan, hasTasks }: DayView,
+  { date, plan, missedCount, hasTasks }: DayView,
   unscheduledCount: number,
   today: LocalDate,
 ): EmptyDayKind | null {
   if (!hasTasks) return "firstRun";
   const isEverythingDone = plan.totalCount > 0 && plan.doneCount === plan.totalCount;
   if (unscheduledCount > 0) return plan.scheduledTasks.length === 0 ? "unplanned" : null;
-  if (isEverythingDone) return date === today ? "allDone" : "wasDone";
+  if (isEverythingDone && date !== today) return "wasDone";
+  if (isEverythingDone && missedCount === 0) return "allDone";
   if (plan.totalCount > 0) return null;
   return date < today ? "wasFree" : "freeDay";
 }
@@ -47,7 +49,7 @@ export function EmptyDayOverlay({ kind }: { kind: EmptyDayKind }): ReactNode {
   return (
     <View
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.overlay, { left: gutterWidth + spacing.lg }]}
+      style={[styles.overlay, { left: gutterWidth + spacing.sm }]}
     >
       <View style={[styles.backing, { width: BACKING_WIDTH * fontScale }]}>
         {height >= MIN_HEIGHT_FOR_ILLUSTRATION * fontScale ? (
@@ -67,13 +69,14 @@ export function EmptyDayNote({ kind }: { kind: EmptyDayKind }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isDone = kind === "allDone" || kind === "wasDone";
+  const text = t(`timeline.empty.${kind}`);
   return (
-    <View aria-live="polite" style={styles.note}>
+    <LiveRegion text={text} style={styles.note}>
       <Icon name={isDone ? "checkmark-circle" : "leaf-outline"} />
       <AppText variant="callout" style={styles.noteText}>
-        {t(`timeline.empty.${kind}`)}
+        {text}
       </AppText>
-    </View>
+    </LiveRegion>
   );
 }
 
@@ -82,7 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: "absolute",
     top: 0,
     bottom: 0,
-    right: spacing.xxl,
+    right: spacing.lg,
     alignItems: "center",
     justifyContent: "center",
     pointerEvents: "none",

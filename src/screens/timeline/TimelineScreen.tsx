@@ -56,6 +56,7 @@ function DayPlanner(): ReactNode {
                   entries={entries}
                   conflicts={conflicts}
                   calendars={calendars}
+                  hasOverlay={emptyKind !== null && isGridEmpty}
                 />
                 {emptyKind && isGridEmpty && <EmptyDayOverlay kind={emptyKind} />}
               </View>

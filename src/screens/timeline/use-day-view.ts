@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
 import { getDayPlan, type DayPlan } from "@/domain/scheduling/day-plan";
+import { findMissedTasks } from "@/domain/scheduling/missed-tasks";
 import {
   buildTimelineEntries,
   findEventConflicts,
@@ -23,6 +24,8 @@ export type DayView = {
   calendar: CalendarState;
   entries: readonly TimelineEntry[];
   conflicts: readonly EventConflict[];
+  /** Of every day, not only of `date`. */
+  missedCount: number;
   /** False until the first task is saved. */
   hasTasks: boolean;
 };
@@ -44,6 +47,7 @@ export function useDayView(date: LocalDate): DayView {
     [plan, events, day],
   );
   const conflicts = findEventConflicts(entries, now);
+  const missedCount = findMissedTasks(tasks, now).length;
   const hasTasks = tasks.some((task) => task.deletedAt === null);
-  return { date, day, plan, calendar, entries, conflicts, hasTasks };
+  return { date, day, plan, calendar, entries, conflicts, missedCount, hasTasks };
 }

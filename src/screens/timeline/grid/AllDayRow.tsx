@@ -13,7 +13,14 @@ import { MAX_LABEL_FONT_SCALE, useGridMetrics } from "./use-grid-metrics";
 
 function AllDayChip(props: EventProps): ReactNode {
   const { title, label, showDetails } = useEventDescription(props);
-  return <Chip label={title} accessibilityLabel={label} onPress={showDetails} />;
+  return (
+    <Chip
+      label={title}
+      accessibilityLabel={label}
+      maxFontScale={MAX_LABEL_FONT_SCALE}
+      onPress={showDetails}
+    />
+  );
 }
 
 type AllDayRowProps = { events: readonly CalendarEvent[]; calendars: readonly DeviceCalendar[] };

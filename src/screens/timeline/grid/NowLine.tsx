@@ -11,8 +11,10 @@ import { MAX_LABEL_FONT_SCALE, useGridMetrics } from "./use-grid-metrics";
 
 const ROW_HEIGHT = 28;
 
+type NowLineProps = { minuteOfDay: number; isLineHidden: boolean };
+
 /** Hidden from the screen reader, since the status bar already tells the time. */
-export function NowLine({ minuteOfDay }: { minuteOfDay: number }): ReactNode {
+export function NowLine({ minuteOfDay, isLineHidden }: NowLineProps): ReactNode {
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const { pointsPerMinute, gutterWidth } = useGridMetrics();
@@ -31,7 +33,7 @@ export function NowLine({ minuteOfDay }: { minuteOfDay: number }): ReactNode {
           {formatTime(useNow())}
         </AppText>
       </View>
-      <View style={styles.line} />
+      {!isLineHidden && <View style={styles.line} />}
     </View>
   );
 }

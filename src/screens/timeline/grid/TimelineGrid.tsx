@@ -31,9 +31,17 @@ type TimelineGridProps = {
   entries: readonly TimelineEntry[];
   conflicts: readonly EventConflict[];
   calendars: readonly DeviceCalendar[];
+  /** A notice floats over the grid, and the line of the current time would run into it. */
+  hasOverlay: boolean;
 };
 
-export function TimelineGrid({ day, entries, conflicts, calendars }: TimelineGridProps): ReactNode {
+export function TimelineGrid({
+  day,
+  entries,
+  conflicts,
+  calendars,
+  hasOverlay,
+}: TimelineGridProps): ReactNode {
   const now = useNow();
   const { pointsPerMinute, gutterWidth } = useGridMetrics();
   const { scrollRef, scrollY } = useDragController();
@@ -64,6 +72,8 @@ export function TimelineGrid({ day, entries, conflicts, calendars }: TimelineGri
       <View style={{ height: gridHeight }}>
         <HourLines day={day} coveredHourIndex={isLabelCovered ? nearestHourIndex : null} />
         <FreeTimeTarget day={day} entries={entries} />
+        {/* Behind the blocks, so that it does not strike through a title. */}
+        {nowMin !== null && <NowLine minuteOfDay={nowMin} isLineHidden={hasOverlay} />}
         <View style={[styles.blockArea, { left: gutterWidth + 4, width: blockAreaWidth }]}>
           <BlockLayer
             entries={entries}
@@ -79,7 +89,6 @@ export function TimelineGrid({ day, entries, conflicts, calendars }: TimelineGri
             />
           )}
         </View>
-        {nowMin !== null && <NowLine minuteOfDay={nowMin} />}
       </View>
     </Animated.ScrollView>
   );

@@ -12,6 +12,8 @@ import { GRID_TOP_PADDING, useGridMetrics } from "./use-grid-metrics";
 /** The share of the viewport above the current time, or above a block that was just scheduled. */
 const LEAD_FRACTION = 0.4;
 
+type SeenState = { dayStartMs: number; pointsPerMinute: number; scheduledAt: string };
+
 function getScheduledAt({ task }: TimelineEntry): string {
   return task?.fieldUpdatedAt.scheduledStart ?? "";
 }
@@ -29,7 +31,7 @@ export function useTimelineScroll(
   const { scrollRef, scrollY } = useDragController();
   const { pointsPerMinute } = useGridMetrics();
   const isMotionReduced = useReducedMotion();
-  const seenState = useRef<{ dayStartMs: number; scheduledAt: string }>(undefined);
+  const seenState = useRef<SeenState>(undefined);
 
   const [latestEntry] = entries
     .filter(({ task }) => task?.deviceId === installation.deviceId)
@@ -66,10 +68,11 @@ export function useTimelineScroll(
   useEffect(() => {
     if (!isMeasured) return;
     const seen = seenState.current;
-    const isNewDay = seen?.dayStartMs !== dayStartMs;
-    if (!isNewDay && scheduledAt <= seen.scheduledAt) return;
-    seenState.current = { dayStartMs, scheduledAt };
-    if (isNewDay) scrollToOpeningTime();
+    // A change of text size rescales the grid, so the old offset would show another hour.
+    const isNewGrid = seen?.dayStartMs !== dayStartMs || seen.pointsPerMinute !== pointsPerMinute;
+    if (!isNewGrid && scheduledAt <= seen.scheduledAt) return;
+    seenState.current = { dayStartMs, pointsPerMinute, scheduledAt };
+    if (isNewGrid) scrollToOpeningTime();
     else revealLatestEntry();
-  }, [isMeasured, dayStartMs, scheduledAt]);
+  }, [isMeasured, dayStartMs, pointsPerMinute, scheduledAt]);
 }

@@ -42,6 +42,7 @@ export function DayTitle({ date }: { date: LocalDate }): ReactNode {
           accessibilityLabel={t("common.goToToday")}
           variant="surface"
           isCompact
+          maxFontScale={MAX_LABEL_FONT_SCALE}
           onPress={() => selectDate(today, today)}
         />
       )}

@@ -31,7 +31,7 @@ const UnscheduledRow = memo(function UnscheduledRow({ taskId }: { taskId: string
   const findTimeButton =
     Math.min(width, 400) / fontScale >= MIN_WIDTH_FOR_LABEL ? (
       <Button
-        label={t("timeline.findTime")}
+        label={t("task.action.findTime")}
         accessibilityLabel={findTimeLabel}
         variant="secondary"
         isCompact

@@ -19,7 +19,7 @@ const COLLAPSED_LIST_HEIGHT = 82;
 const EXPANDED_HEIGHT_FRACTION = 0.3;
 
 /** In a window lower than this for each unit of text scale, the collapsed tray is only a heading. */
-const MIN_HEIGHT_FOR_CARD = 600;
+const MIN_HEIGHT_FOR_CARD = 660;
 
 /** The unscheduled list below the timeline. A tap or a swipe on its heading expands it. */
 export function UnscheduledTray({ tasks }: { tasks: readonly Task[] }): ReactNode {

@@ -6,10 +6,23 @@ import { useObservable } from "@/hooks/use-observable";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSyncStatus, type SyncStatus } from "@/hooks/use-sync-status";
 import { useWriteGuard } from "@/hooks/use-write-guard";
+import { useSyncSummary } from "@/screens/sync/use-sync-summary";
 
-import { useSyncSummary } from "./use-sync-summary";
+/** The status while Today has to say "Sync paused". A dismissal lasts until the cause changes. */
+export function usePausedSyncStatus(): SyncStatus | null {
+  const { sync, tasks } = useRuntime();
+  const status = useSyncStatus();
+  const dismissedCause = useObservable(sync.dismissedCause);
+  const hasTasks = useSyncExternalStore(tasks.subscribe, () =>
+    tasks.getSnapshot().some((task) => task.deletedAt === null),
+  );
 
-function PausedBanner({ status }: { status: SyncStatus }): ReactNode {
+  if (status === null || status.pauseCause === null) return null;
+  if (status.pauseCause === dismissedCause) return null;
+  return status.pauseCause === "off" && !hasTasks ? null : status;
+}
+
+export function SyncBanner({ status }: { status: SyncStatus }): ReactNode {
   const { t } = useTranslation();
   const { sync } = useRuntime();
   const guardWrite = useWriteGuard();
@@ -24,19 +37,4 @@ function PausedBanner({ status }: { status: SyncStatus }): ReactNode {
       onDismiss={() => void guardWrite(() => sync.dismissedCause.update(() => status.pauseCause))}
     />
   );
-}
-
-/** "Sync paused" on Today. Once dismissed, it stays away until the cause changes. */
-export function SyncBanner(): ReactNode {
-  const { sync, tasks } = useRuntime();
-  const status = useSyncStatus();
-  const dismissedCause = useObservable(sync.dismissedCause);
-  const hasTasks = useSyncExternalStore(tasks.subscribe, () =>
-    tasks.getSnapshot().some((task) => task.deletedAt === null),
-  );
-
-  if (status === null || status.pauseCause === null) return null;
-  if (status.pauseCause === dismissedCause) return null;
-  if (status.pauseCause === "off" && !hasTasks) return null;
-  return <PausedBanner status={status} />;
 }

@@ -1,0 +1,109 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { create } from "zustand";
+
+import { Banner, type BannerProps } from "@/components/Banner";
+import type { EventConflict } from "@/domain/scheduling/timeline-entries";
+import { truncateText } from "@/domain/task/task-text";
+import { openSheet } from "@/hooks/sheet-store";
+import { useCalendarRemedies } from "@/hooks/use-calendar-remedies";
+import { useRuntime } from "@/hooks/use-runtime";
+
+import type { DayView } from "../use-day-view";
+import { SyncBanner, usePausedSyncStatus } from "./SyncBanner";
+import { useReminderOffer } from "./use-reminder-offer";
+
+const UNREADABLE_KEY = "unreadable";
+const MAX_QUOTED_TITLE_LENGTH = 28;
+
+/** Something to say on Today: in full as `banner`, or as a chip with `label`. */
+type DayNotice = Pick<BannerProps, "tone" | "icon"> & { label: string; banner: ReactNode };
+
+/** Held in memory only, because an overlap's key is made from a calendar event. */
+const useDismissedKeysStore = create<{ keys: readonly string[] }>(() => ({ keys: [] }));
+
+function dismissBanner(key: string): void {
+  useDismissedKeysStore.setState(({ keys }) => ({ keys: [...keys, key] }));
+}
+
+function shortenTitle(title: string): string {
+  const prefix = truncateText(title, MAX_QUOTED_TITLE_LENGTH);
+  return prefix === title ? title : `${prefix.trimEnd()}…`;
+}
+
+function getConflictKey({ task, event }: EventConflict): string {
+  return [task.id, task.scheduledStart, event.eventId].join();
+}
+
+function createNotice(label: string, props: BannerProps): DayNotice {
+  return { label, tone: props.tone, icon: props.icon, banner: <Banner {...props} /> };
+}
+
+/** Most urgent first, with one overlap at a time. The reminder offer waits while there is a problem. */
+export function useDayNotices({ calendar, conflicts, missedCount }: DayView): DayNotice[] {
+  const { t } = useTranslation();
+  const { unreadableCount } = useRuntime().tasks;
+  const remedies = useCalendarRemedies(calendar.refresh);
+  const dismissedKeys = useDismissedKeysStore((state) => state.keys);
+  const syncStatus = usePausedSyncStatus();
+  const reminderOffer = useReminderOffer();
+  const conflict = conflicts.find((other) => !dismissedKeys.includes(getConflictKey(other)));
+  const notices: DayNotice[] = [];
+
+  if (missedCount > 0) {
+    const text = t("reshuffle.missed", { count: missedCount });
+    const onPress = (): void => openSheet({ kind: "reshuffle" });
+    const action = { label: t("reshuffle.title"), icon: "shuffle", onPress } as const;
+    notices.push(createNotice(text, { tone: "error", icon: "time-outline", text, action }));
+  }
+  if (conflict) {
+    notices.push(
+      createNotice(t("timeline.notice.overlap"), {
+        tone: "warning",
+        icon: "warning-outline",
+        text: t("timeline.overlap", {
+          task: shortenTitle(conflict.task.title),
+          event: shortenTitle(conflict.event.title) || t("calendar.untitledEvent"),
+        }),
+        action: {
+          label: t("task.action.findTime"),
+          onPress: () => openSheet({ kind: "findTime", taskId: conflict.task.id }),
+        },
+        onDismiss: () => dismissBanner(getConflictKey(conflict)),
+      }),
+    );
+  }
+  if (calendar.error !== null) {
+    notices.push(
+      createNotice(t("calendar.access"), {
+        tone: "info",
+        icon: "calendar-outline",
+        text: t(`calendar.error.${calendar.error}`),
+        action: remedies[calendar.error],
+      }),
+    );
+  }
+  if (unreadableCount > 0 && !dismissedKeys.includes(UNREADABLE_KEY)) {
+    notices.push(
+      createNotice(t("timeline.notice.unreadable"), {
+        tone: "warning",
+        icon: "alert-circle-outline",
+        text: t("task.unreadable", { count: unreadableCount }),
+        onDismiss: () => dismissBanner(UNREADABLE_KEY),
+      }),
+    );
+  }
+  const hasSyncProblem = syncStatus !== null && syncStatus.pauseCause !== "off";
+  if (reminderOffer !== null && notices.length === 0 && !hasSyncProblem) {
+    notices.push(createNotice(t("reminders.title"), reminderOffer));
+  }
+  if (syncStatus !== null) {
+    notices.push({
+      label: t("sync.status.paused"),
+      tone: hasSyncProblem ? "warning" : "info",
+      icon: "cloud-offline-outline",
+      banner: <SyncBanner status={syncStatus} />,
+    });
+  }
+  return notices;
+}

@@ -1,0 +1,68 @@
+import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Keyboard, Platform } from "react-native";
+
+import { buildTask } from "../support/build-task";
+import { buildEvent } from "../support/build-event";
+import { buildBlock, renderWithCalendar } from "../support/planning";
+import { press, renderApp } from "../support/render-app";
+
+const MISSED_TEXT = "1 block was missed";
+const OVERLAP_TEXT = "Call plumber overlaps Design review";
+const REMINDER_OFFER = "Remind me of my tasks";
+const CALENDAR_OFFER = "See your events too.";
+
+const missedBlock = buildBlock("07:00", { title: "Renew passport" });
+const laterBlock = buildBlock("10:00", { title: "Call plumber" });
+
+const renderThreeNotices = () =>
+  renderWithCalendar([buildEvent("10:00", "11:00")], { tasks: [missedBlock, laterBlock] });
+
+test("of three notices, the most urgent is a banner and the others are chips", async () => {
+  await renderThreeNotices();
+
+  expect(screen.getByLabelText("Reshuffle")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Overlap")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Sync paused")).toBeOnTheScreen();
+  expect(screen.queryByText(OVERLAP_TEXT)).toBeNull();
+});
+
+test("a pressed chip swaps with the banner", async () => {
+  await renderThreeNotices();
+
+  await press("Overlap");
+
+  expect(screen.getByText(OVERLAP_TEXT)).toBeOnTheScreen();
+  expect(screen.getByLabelText(MISSED_TEXT)).toBeOnTheScreen();
+});
+
+test("only one offer shows at a time", async () => {
+  await renderApp({ tasks: [laterBlock] });
+
+  expect(screen.getByText(REMINDER_OFFER)).toBeOnTheScreen();
+  expect(screen.queryByText(CALENDAR_OFFER)).toBeNull();
+});
+
+test("offers wait while a block is missed", async () => {
+  await renderApp({ tasks: [missedBlock, laterBlock] });
+
+  expect(screen.queryByText(REMINDER_OFFER)).toBeNull();
+  expect(screen.queryByText(CALENDAR_OFFER)).toBeNull();
+});
+
+test("a banner is announced only on iOS, which has no live regions", async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+
+  await renderApp({ tasks: [missedBlock] });
+
+  const missedCalls = announce.mock.calls.filter(([text]) => text === MISSED_TEXT);
+  expect(missedCalls).toHaveLength(Platform.OS === "ios" ? 1 : 0);
+});
+
+test("a sheet hides the keyboard when it opens", async () => {
+  await renderApp({ tasks: [buildTask()] });
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+  await press("Choose a date");
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
