@@ -3,6 +3,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { MS_PER_MINUTE } from "@/domain/time/interval";
 import { toLocalDate, type LocalDate } from "@/domain/time/local-date";
 
+import { expireSelectedDate } from "./selected-date-store";
 import { useForegroundEffect } from "./use-foreground-effect";
 import { useServices } from "./use-runtime";
 
@@ -12,6 +13,7 @@ const TodayContext = createContext<LocalDate>("1970-01-01");
 export function ClockProvider({ children }: { children: ReactNode }): ReactNode {
   const { getNow } = useServices();
   const [now, setNow] = useState(getNow);
+  const today = toLocalDate(now);
 
   useForegroundEffect(() => setNow(getNow()));
   useEffect(() => {
@@ -19,10 +21,11 @@ export function ClockProvider({ children }: { children: ReactNode }): ReactNode 
     const timeout = setTimeout(() => setNow(getNow()), delayMs);
     return () => clearTimeout(timeout);
   }, [now, getNow]);
+  useEffect(() => expireSelectedDate(today), [today]);
 
   return (
     <NowContext value={now}>
-      <TodayContext value={toLocalDate(now)}>{children}</TodayContext>
+      <TodayContext value={today}>{children}</TodayContext>
     </NowContext>
   );
 }

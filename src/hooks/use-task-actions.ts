@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { create } from "zustand";
 
 import type { TaskEdit } from "@/domain/task/apply-task-edits";
 import type { Task, TaskFields } from "@/domain/task/task";
@@ -10,7 +11,20 @@ import { useRuntime } from "./use-runtime";
 import { freezeListedTasks } from "./use-tasks";
 import { useWriteGuard } from "./use-write-guard";
 
-/** Each action shows a message with Undo. It resolves with false when the write failed. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+const useLastToggleStore = create(() => ({ taskId: "", timeMs: 0 }));
+
+/** Records a toggle of `taskId`, and returns false if it is the second tap of a double tap. */
+function registerToggle(taskId: string, timeMs: number): boolean {
+  const lastToggle = useLastToggleStore.getState();
+  const elapsedMs = Math.abs(timeMs - lastToggle.timeMs);
+  if (lastToggle.taskId === taskId && elapsedMs < DOUBLE_TAP_INTERVAL_MS) return false;
+  useLastToggleStore.setState({ taskId, timeMs });
+  return true;
+}
+
+/** Each action shows a message with Undo. It resolves with false when nothing was written. */
 type TaskActions = {
   applyEdits: (edits: readonly TaskEdit[], messageText: string) => Promise<boolean>;
   toggleCompletion: (task: Task) => Promise<boolean>;
@@ -39,15 +53,17 @@ export function useTaskActions(): TaskActions {
 
   return {
     applyEdits,
-    toggleCompletion: (task) => {
+    toggleCompletion: async (task) => {
+      const now = services.getNow();
+      // Reopening clears the start time, which the Undo of a double tap could not bring back.
+      if (!registerToggle(task.id, now.getTime())) return false;
       if (task.completedAt !== null) {
         const changes = { completedAt: null, scheduledStart: null };
         return applyEdit(task, changes, t("task.message.reopened"));
       }
       services.playHaptic("complete");
       freezeListedTasks(tasks.getSnapshot());
-      const completedAt = services.getNow().toISOString();
-      return applyEdit(task, { completedAt }, t("task.message.completed"));
+      return applyEdit(task, { completedAt: now.toISOString() }, t("task.message.completed"));
     },
     deleteTask: (task) =>
       applyEdit(task, { deletedAt: services.getNow().toISOString() }, t("task.message.deleted")),

@@ -83,6 +83,28 @@ describe("the day", () => {
     expect(screen.getByText(/^Thursday,? 11 February$/)).toBeOnTheScreen();
   });
 
+  test.each([
+    ["gives way to today once it has passed", /^Thursday,? 11 February/, /^Friday,? 12 February/],
+    ["stays while it is ahead", /^Sunday,? 14 February/, /^Sunday,? 14 February/],
+  ])("two days later, the selected day %s", async (_title, selectedDay, expectedDay) => {
+    await renderApp();
+    await press(selectedDay);
+
+    jest.setSystemTime(new Date("2027-02-12T08:00"));
+    await changeAppState("active");
+
+    expect(screen.getByRole("radio", { name: expectedDay })).toBeChecked();
+  });
+
+  test("a double tap on a block's checkbox completes it and keeps its time", async () => {
+    await renderApp({ tasks: [buildBlock("13:00")] });
+
+    await press("Complete Call plumber");
+    await press("Complete Call plumber");
+
+    expect(screen.getByLabelText(/^Call plumber, 13:00–13:30, Done/)).toBeOnTheScreen();
+  });
+
   test("blocks follow a change of time zone", async () => {
     await renderApp({ tasks: [buildBlock("13:00")] });
 
