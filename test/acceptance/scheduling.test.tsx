@@ -123,6 +123,16 @@ describe("Find Time", () => {
       toIsoInstant("2027-02-10T09:00"),
     ]);
   });
+
+  test("several new tasks that are scheduled for another day are shown on that day", async () => {
+    await renderApp({ now: "2027-02-10T20:00" });
+    await captureText("Sign the form by 19 February.\nPay for the trip by 26 February.");
+    await press("Save & Find Time");
+
+    await press("Schedule 2 tasks");
+
+    expect(screen.getByLabelText(/^Sign the form.*, 09:00–09:30/)).toBeOnTheScreen();
+  });
 });
 
 describe("Reshuffle", () => {
@@ -193,6 +203,18 @@ describe("Reshuffle", () => {
     expect(tasks.getTask(task.id)).toEqual(task);
     expect(screen.getByText(/^Your day changed/)).toBeOnTheScreen();
     expect(screen.getByLabelText("From Today 13:00 to Today 15:05")).toBeOnTheScreen();
+  });
+
+  test("a slow confirmation does not close a sheet that was opened in the meantime", async () => {
+    const { services } = await renderWithCalendar([], { tasks: [buildBlock("13:00")], now });
+    await press("Reshuffle");
+    services.calendarReader.delayMs = 3000;
+    await press("Move 1 task");
+
+    await act(async () => openSheet({ kind: "capture" }));
+    await advanceTime(3000);
+
+    expect(screen.getByLabelText("What do you need to do?")).toBeOnTheScreen();
   });
 
   test("a calendar that fails at the confirmation stops the batch", async () => {

@@ -9,7 +9,8 @@ import {
   type Placement,
   type ReshuffleChoice,
 } from "@/domain/scheduling/plan-reshuffle";
-import { addDays } from "@/domain/time/local-date";
+import { addDays, toLocalDate } from "@/domain/time/local-date";
+import { selectDate } from "@/hooks/selected-date-store";
 import { useCalendarEvents, type CalendarState } from "@/hooks/use-calendar-events";
 import { useNow, useToday } from "@/hooks/use-now";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -68,7 +69,12 @@ export function useReshuffle(taskIds: readonly string[] | undefined): Reshuffle 
 
     const edits = getReshuffleEdits(currentPlacements, confirmedAt);
     const isStored = await applyEdits(edits, t(`reshuffle.message.${verb}`, { count }));
-    return isStored ? "stored" : "failed";
+    if (!isStored) return "failed";
+
+    // Undo takes the place of the link to new tasks, so Today turns to the first one's day.
+    const firstSlot = currentPlacements.find(({ slot }) => slot !== null)?.slot;
+    if (taskIds !== undefined && firstSlot) selectDate(toLocalDate(firstSlot.start), today);
+    return "stored";
   };
 
   return {
