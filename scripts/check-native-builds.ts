@@ -1,5 +1,5 @@
 // Checks what can be checked without a platform SDK: it builds both Hermes bundles and generates
-// both native projects, then runs test/native-project/ on the results. The projects are generated
+// both native projects, then runs test/native-project/ on the results. Everything is generated
 // in a temporary copy, so that an existing ios/ or android/ directory is left alone.
 import { execFileSync } from "node:child_process";
 import { cpSync, mkdtempSync, readdirSync, rmSync, symlinkSync } from "node:fs";
@@ -33,6 +33,8 @@ try {
     "--platform",
     "android",
     "--source-maps",
+    "--output-dir",
+    path.join(projectDirectory, "dist"),
     ...bytecodeFlags,
   ]);
 
