@@ -24,6 +24,12 @@ describe("spoken lists", () => {
     ["en-GB", "call mum buy milk pay the rent", ["Call mum", "Buy milk", "Pay the rent"]],
     ["en-GB", "dentist monday haircut friday", ["Dentist 2027-02-15", "Haircut 2027-02-12"]],
     [
+      "en-GB",
+      "tomorrow dentist at 9 and gym at 6pm",
+      ["Dentist 2027-02-11 09:00", "Gym 2027-02-11 18:00"],
+    ],
+    ["en-GB", "gym Monday and Thursday", ["Gym 2027-02-15", "Gym 2027-02-11"]],
+    [
       "de-DE",
       "Brot und Butter kaufen und morgen Oma anrufen",
       ["Brot und Butter kaufen", "Oma anrufen 2027-02-11"],
@@ -72,6 +78,13 @@ describe("written lists", () => {
     ]);
   });
 
+  test("a heading with a day dates the items below it", () => {
+    expect(summarize("Shopping tomorrow:\n- milk\n- eggs")).toEqual([
+      "Milk 2027-02-11",
+      "Eggs 2027-02-11",
+    ]);
+  });
+
   test("in minutes, only the action items are tasks without a date", () => {
     const minutes =
       "Club minutes\nPresent: Ana, Bo\nBudget talk\n- Funds are fine\n\nActions\n- Bo to fix the gate";
@@ -84,6 +97,24 @@ describe("documents", () => {
     const letter =
       "Elm School\n10 February 2027\nDear parents,\nThe fair on 22 January raised £90.\nOpen Monday to Friday 8am - 4pm";
     expect(extract(letter)).toEqual([]);
+  });
+
+  test("a request without a date is a task, and a courtesy or a condition is none", () => {
+    const body =
+      "Please bring a packed lunch. Please contact us with questions. Please bring a coat if it rains.";
+    expect(summarize(`Dear parents,\n${body}`)).toEqual(["Bring a packed lunch"]);
+  });
+
+  test("a request that the next sentence dates is one task", () => {
+    expect(summarize("Dear parents,\nPlease sign the form. It is due on 5 March.")).toEqual([
+      "Sign the form 2027-03-05",
+    ]);
+  });
+
+  test("a range that names its month once is a task on its first day", () => {
+    expect(summarize("Dear parents,\nThe book fair in the school hall runs 12 to 14 May.")).toEqual(
+      ["The book fair in the school hall runs 2027-05-12"],
+    );
   });
 
   test("a sentence with two dates gives two tasks", () => {
@@ -126,6 +157,18 @@ describe("documents", () => {
       "by 5\nMarch 2027",
     ]);
   });
+});
+
+test.each([
+  ["Submit report (due Friday)", "Submit report"],
+  ["Set up a 30-minute call with Ana on Friday", "Set up a call with Ana"],
+  ["Hand the slips in by 5 March", "Hand the slips in"],
+  ["Book Day is on 4 March and children may dress up.", "Book Day"],
+  ["Band concert, 6pm in the hall", "Band concert in the hall"],
+  ["Dear Sam,\nYour permit, issued on 2 April 2025, expires on 1 April.", "Your permit expires"],
+  ["Dear Sam,\nPlease return the question-\nnaire by 5 March.", "Return the questionnaire"],
+])("the title of %j is %j", (text, expectedTitle) => {
+  expect(extract(text).map(({ title }) => title)).toEqual([expectedTitle]);
 });
 
 test("the labelled documents reach an F1 score of 0.95", () => {

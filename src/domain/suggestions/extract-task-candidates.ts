@@ -2,7 +2,7 @@ import { findDocumentTasks } from "./documents/find-document-tasks";
 import { findSpokenTasks } from "./documents/find-spoken-tasks";
 import { shortenTitle } from "./documents/build-title";
 import { readLines } from "./documents/read-lines";
-import type { Capture, TaskSource } from "./documents/task-source";
+import { findDatePhrase, type TaskSource } from "./documents/task-source";
 import { getGrammar } from "./grammar/grammar";
 import { createClock } from "./phrases/clock";
 import { resolveTask } from "./phrases/resolve-task";
@@ -10,18 +10,19 @@ import type { ParseContext, TaskCandidate } from "./suggestion";
 
 const LINE_BREAK = /[\r\n]/;
 
-function buildCandidate(
-  source: TaskSource,
-  capture: Capture,
-  context: ParseContext,
-): TaskCandidate {
-  const values = resolveTask(
-    source.phrases,
-    capture,
-    getGrammar(context.locale).language,
-    context.ignoredKinds,
-  );
-  const sourceText = capture.text.slice(source.start, source.end);
+/** A repeat holds one day, so "gym every Monday and Thursday" becomes a task for each. */
+function splitRepeat(source: TaskSource): TaskSource[] {
+  const repeat = findDatePhrase(source.phrases);
+  if (!repeat?.dayPhrases) return [source];
+  return repeat.dayPhrases.map((dayPhrase) => ({
+    ...source,
+    phrases: source.phrases.map((phrase) => (phrase === repeat ? dayPhrase : phrase)),
+  }));
+}
+
+function buildCandidate(source: TaskSource, text: string, context: ParseContext): TaskCandidate {
+  const values = resolveTask(source.phrases, context);
+  const sourceText = text.slice(source.start, source.end);
   // A date that comes from a heading lies outside the source text.
   const phrases = values.phrases
     .filter(({ start }) => start >= source.start)
@@ -42,5 +43,5 @@ export function extractTaskCandidates(text: string, context: ParseContext): Task
   const sources = isRunningText
     ? lines.flatMap((line) => findSpokenTasks(line, capture))
     : findDocumentTasks(lines, capture);
-  return sources.map((source) => buildCandidate(source, capture, context));
+  return sources.flatMap(splitRepeat).map((source) => buildCandidate(source, text, context));
 }

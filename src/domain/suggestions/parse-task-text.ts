@@ -6,7 +6,6 @@ import { buildSuggestion } from "./phrases/build-suggestion";
 import { createClock } from "./phrases/clock";
 import { addExclamation } from "./phrases/exclamation";
 import { getOffsets } from "./phrases/passage";
-import { resolveTask } from "./phrases/resolve-task";
 import { selectTaskPhrases, type TaskPhrase } from "./phrases/select-phrases";
 import type { ParseContext, TaskSuggestion } from "./suggestion";
 
@@ -29,21 +28,21 @@ function preferTitleDate(
   if (!firstLine || !secondLine) return phrases;
   const titleEnd = getOffsets(firstLine).end;
   const dates = phrases.filter(({ kind }) => kind === "date");
-  const hasRivalDates =
+  const hasCompetingDates =
     dates.some(({ end }) => end <= titleEnd) && dates.some(({ end }) => end > titleEnd);
-  if (!hasRivalDates || !isInstruction(firstLine)) return phrases;
+  if (!hasCompetingDates || !isInstruction(firstLine)) return phrases;
   return phrases.filter(({ kind, end }) => end <= titleEnd || (kind !== "date" && kind !== "time"));
 }
 
 /** Reads the whole of `text` as one task. */
 export function parseTaskText(text: string, context: ParseContext): TaskSuggestion {
   const grammar = getGrammar(context.locale);
-  const clock = createClock(context.now);
+  const { today } = createClock(context.now);
   const lines = readLines(getParsedPrefix(text), grammar, context.now);
   const sentences = lines.flatMap(splitSentences);
   const foundPhrases = sentences.flatMap((sentence) =>
-    selectTaskPhrases(sentence, clock.today, lines.length > 1),
+    selectTaskPhrases(sentence, today, lines.length > 1),
   );
   const phrases = addExclamation(preferTitleDate(foundPhrases, lines), text);
-  return buildSuggestion(text, resolveTask(phrases, clock, grammar.language, context.ignoredKinds));
+  return buildSuggestion(text, phrases, context);
 }

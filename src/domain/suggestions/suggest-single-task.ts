@@ -7,7 +7,6 @@ import { getGrammar } from "./grammar/grammar";
 import { parseTaskText } from "./parse-task-text";
 import { buildSuggestion } from "./phrases/build-suggestion";
 import { createClock } from "./phrases/clock";
-import { resolveTask } from "./phrases/resolve-task";
 import type { ParseContext, TaskSuggestion } from "./suggestion";
 
 const MIN_DOCUMENT_LINE_COUNT = 4;
@@ -50,8 +49,5 @@ export function suggestSingleTask(text: string, context: ParseContext): TaskSugg
     ...deadlinePhrases.filter(({ kind }) => kind !== "priority"),
     ...priorityPhrases,
   ].sort((first, second) => first.start - second.start);
-  return buildSuggestion(
-    text,
-    resolveTask(phrases, capture, grammar.language, context.ignoredKinds),
-  );
+  return buildSuggestion(text, phrases, context);
 }

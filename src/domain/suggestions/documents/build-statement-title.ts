@@ -1,6 +1,6 @@
 import type { GrammarRuleName } from "../grammar/grammar";
 import { listUsedPhrases } from "../phrases/choose-phrases";
-import { hasRule, hasRuleAt } from "../phrases/passage";
+import { hasRule, hasRuleAt, type Passage } from "../phrases/passage";
 import { buildTitle, shortenTitle } from "./build-title";
 import type { Statement } from "./read-statements";
 import { findDatePhrase } from "./task-source";
@@ -9,6 +9,7 @@ import { listContentWords } from "./words";
 /** How many statements before "Date: 12 May" may say what happens then. */
 const MAX_TOPIC_DISTANCE = 6;
 const MAX_ROW_COUNT = 12;
+const MIN_COLUMN_COUNT = 4;
 /** "Payable without deduction" names no payee either. */
 const MAX_PAYMENT_TERMS_WORD_COUNT = 2;
 const LABEL_RULES: readonly GrammarRuleName[] = ["fieldLabel", "deadlineCue"];
@@ -27,8 +28,29 @@ export function isGeneric({ passage }: Statement): boolean {
   return wordCount <= (isPaymentLabel ? MAX_PAYMENT_TERMS_WORD_COUNT : 0);
 }
 
+/** "Statement Date  Account  Due Date" heads the columns of a table. */
+function isColumnHeading(passage: Passage): boolean {
+  const labelCount = passage.tokens.filter((_, index) =>
+    hasRuleAt(passage, "fieldLabel", index),
+  ).length;
+  return (
+    passage.matches.length === 0 &&
+    labelCount >= MIN_COLUMN_COUNT &&
+    passage.tokens.at(-1)?.text !== "."
+  );
+}
+
 function isLabelOnly({ passage }: Statement): boolean {
+  if (isColumnHeading(passage)) return true;
   return listContentWords(passage, LABEL_RULES).length === 0 && !hasRule(passage, "eventWord");
+}
+
+/** "This has been booked for 4 May" and "Date: 4 May" do not name their subject. */
+export function refersBack(statements: readonly Statement[], index: number): boolean {
+  const statement = statements[index];
+  if (!statement) return false;
+  const followsInLine = statements[index - 1]?.line === statement.line;
+  return (followsInLine && hasRuleAt(statement.passage, "pronoun", 0)) || isLabelOnly(statement);
 }
 
 function isDateCell(statement: Statement | undefined): boolean {
@@ -101,10 +123,8 @@ export function buildStatementTitle(
       passage === statement.passage ? listUsedPhrases(phrases) : passage.matches,
     );
   if (statement.isListItem) return getTitle(statement);
-  const refersBack =
-    statements[index - 1]?.line === statement.line && hasRuleAt(statement.passage, "pronoun", 0);
   const topic =
-    (refersBack || isLabelOnly(statement) ? findTopic(statements, index, statement) : undefined) ??
+    (refersBack(statements, index) ? findTopic(statements, index, statement) : undefined) ??
     statement;
   const isSenderNeeded =
     topic !== sender && isGeneric(topic) && !hasRuleAt(sender.passage, "greeting", 0);

@@ -1,76 +1,15 @@
 import { truncateText } from "@/domain/task/task-text";
 
-import type { Token } from "../grammar/tokenize";
-import {
-  findRule,
-  getOffsets,
-  hasRuleAt,
-  matchRuleAt,
-  type Passage,
-  slicePassage,
-} from "../phrases/passage";
+import { findRule, getOffsets, type Passage, slicePassage } from "../phrases/passage";
 import { removeSpans } from "../phrases/remove-spans";
 import type { TaskPhrase } from "../phrases/select-phrases";
+import { markDroppedTokens } from "./mark-dropped-tokens";
 import { findDatePhrase } from "./task-source";
-import { listContentWords, matchAnyRuleAt } from "./words";
+import { listContentWords } from "./words";
 
 const MAX_SHORT_TITLE_LENGTH = 80;
 const MIN_MAIN_CLAUSE_WORD_COUNT = 2;
 const MIN_SUBJECT_WORD_COUNT = 4;
-const CURRENCY_SYMBOLS = ["$", "£", "€"];
-const KEPT_SYMBOLS = ['"', "“", "”", "„", "«", "»", "(", ")", "%", "#", "+", ...CURRENCY_SYMBOLS];
-const LEADING_RULES = ["taskOpener", "taskSeparator", "filler"] as const;
-
-function isPunctuation(token: Token | undefined): boolean {
-  return token?.kind === "symbol" && !KEPT_SYMBOLS.includes(token.text);
-}
-
-/** Drops "um, remind me to". */
-function dropLeadingWords(passage: Passage, isDropped: boolean[]): void {
-  for (let index = 0; index < passage.tokens.length;) {
-    const isSkipped = isDropped[index] || isPunctuation(passage.tokens[index]);
-    const endIndex = isSkipped ? index + 1 : matchAnyRuleAt(passage, LEADING_RULES, index);
-    if (endIndex === undefined) return;
-    isDropped.fill(true, index, endIndex);
-    index = endIndex;
-  }
-}
-
-/** Drops the "is" of "The exam is on 4 May", and the numeric cells that end a row of a table. */
-function dropTrailingWords(passage: Passage, isDropped: boolean[]): void {
-  const { tokens, grammar } = passage;
-  const lastDroppedIndex = isDropped.lastIndexOf(true);
-  const lastWordIndex = tokens.findLastIndex(({ kind }) => kind === "word");
-  const hasAmount = tokens
-    .slice(lastDroppedIndex)
-    .some(({ text }) => CURRENCY_SYMBOLS.includes(text));
-  if (lastDroppedIndex >= lastWordIndex && !hasAmount) isDropped.fill(true, lastDroppedIndex);
-  // German ends a sentence with the particle of its verb: "Geben Sie das Geld mit".
-  let canDangle = !grammar.language.isVerbLast;
-  for (let index = tokens.length - 1; index >= 0; index -= 1) {
-    canDangle ||= isDropped[index] === true;
-    const isDangling =
-      canDangle && tokens[index]?.gap !== "hyphen" && hasRuleAt(passage, "functionWord", index);
-    if (!isDropped[index] && !isPunctuation(tokens[index]) && !isDangling) return;
-    isDropped[index] = true;
-  }
-}
-
-/** For each token, whether the title does without it. */
-function markDroppedTokens(passage: Passage, phrases: readonly TaskPhrase[]): boolean[] {
-  const { tokens } = passage;
-  const spans = phrases.filter(({ kind }) => kind !== "context");
-  const isDropped = tokens.map((token) =>
-    spans.some(({ start, end }) => token.start >= start && token.end <= end),
-  );
-  tokens.forEach(({ text }, index) => {
-    isDropped.fill(true, index, matchRuleAt(passage, "schedulingVerb", index) ?? index);
-    if (text === "," && isDropped[index - 1] && isDropped[index + 1]) isDropped[index] = true;
-  });
-  dropLeadingWords(passage, isDropped);
-  dropTrailingWords(passage, isDropped);
-  return isDropped;
-}
 
 function formatPassage(text: string, passage: Passage, phrases: readonly TaskPhrase[]): string {
   const { start, end } = getOffsets(passage);

@@ -1,16 +1,23 @@
-import { getOffsets, hasRule } from "../phrases/passage";
+import { getOffsets, hasRule, hasRuleAt } from "../phrases/passage";
+import { getMonth } from "../phrases/resolve-date";
 import { resolveTime } from "../phrases/resolve-time";
 import type { TaskPhrase } from "../phrases/select-phrases";
-import { buildStatementTitle, isGeneric } from "./build-statement-title";
+import { buildStatementTitle, isGeneric, refersBack } from "./build-statement-title";
 import type { Line } from "./read-lines";
 import { readStatements, type Statement } from "./read-statements";
-import { type Capture, findDatePhrase, findTimePhrase, type TaskSource } from "./task-source";
+import {
+  type CaptureContext,
+  findDatePhrase,
+  findTimePhrase,
+  type TaskSource,
+} from "./task-source";
 import { isInstruction, listContentWords } from "./words";
 
 /** How many statements after "Date: 12 May" may give its time. */
 const MAX_TIME_DISTANCE = 2;
 const MAX_NOTE_TOKEN_COUNT = 8;
 const MIN_KEYWORD_LENGTH = 5;
+const MONTHS_PER_YEAR = 12;
 
 const PASSING_MENTION_RULES = ["openingHoursCue", "pastTense", "closing"] as const;
 
@@ -21,7 +28,7 @@ type Entry = { statement: Statement; index: number; phrases: TaskPhrase[] };
 function isDayOfWriting(
   date: TaskPhrase,
   { passage, phrases }: Statement,
-  { today, currentMinute }: Capture,
+  { today, currentMinute }: CaptureContext,
 ): boolean {
   if (!date.date?.isSame(today) || date.isDeadline) return false;
   const time = findTimePhrase(phrases);
@@ -30,14 +37,21 @@ function isDayOfWriting(
   return minuteOfDay <= currentMinute;
 }
 
-function isDatedTask(statement: Statement, capture: Capture): boolean {
+/** The range of "1 April to 31 October, 10am to 5pm" is too long for an event. */
+function isSeason({ fields: { month, end } }: TaskPhrase): boolean {
+  if (month === undefined || end?.month === undefined) return false;
+  return (end.month - month + MONTHS_PER_YEAR) % MONTHS_PER_YEAR > 1;
+}
+
+function isDatedTask(statement: Statement, capture: CaptureContext): boolean {
   const { passage, phrases } = statement;
   const date = findDatePhrase(phrases);
   if (!date || isDayOfWriting(date, statement, capture)) return false;
   if (hasRule(passage, "noActionCue") && !hasRule(passage, "taskOpener")) return false;
-  if (date.fields.month !== undefined) return true;
-  const isWeeklyHours =
-    findTimePhrase(phrases)?.fields.end && listContentWords(passage).length === 0;
+  const hasTimeRange = findTimePhrase(phrases)?.fields.end !== undefined;
+  if (hasTimeRange && isSeason(date)) return false;
+  if (getMonth(date.fields) !== undefined) return true;
+  const isWeeklyHours = hasTimeRange && listContentWords(passage).length === 0;
   if (isWeeklyHours) return false;
   // Letters mention weekdays in passing, so "Friday" needs another sign of being a task.
   if (PASSING_MENTION_RULES.some((name) => hasRule(passage, name))) return false;
@@ -47,6 +61,16 @@ function isDatedTask(statement: Statement, capture: Capture): boolean {
     passage.tokens.length <= MAX_NOTE_TOKEN_COUNT ||
     isInstruction(passage) ||
     hasRule(passage, "eventWord")
+  );
+}
+
+/** "Please bring a packed lunch", unless it depends on a condition or on a date in the past. */
+function isUndatedRequest({ passage }: Statement): boolean {
+  return (
+    hasRuleAt(passage, "request", 0) &&
+    passage.matches.every(({ kind }) => kind !== "date") &&
+    !hasRule(passage, "subordinator") &&
+    !hasRule(passage, "paymentWord")
   );
 }
 
@@ -69,15 +93,20 @@ function findFollowingTime(statements: readonly Statement[], index: number): Tas
 
 /** In a program, "Monday 3 May" on a line of its own dates the items and times below it. */
 function isDateHeading(statement: Statement, next: Statement | undefined): boolean {
-  if (!next || findDatePhrase(next.phrases) || listContentWords(statement.passage).length > 0)
-    return false;
+  if (!next || findDatePhrase(next.phrases)) return false;
+  if (listContentWords(statement.passage).length > 0) {
+    // "Shopping tomorrow:"
+    return (
+      !statement.isListItem && next.isListItem && statement.passage.tokens.at(-1)?.text === ":"
+    );
+  }
   const startsWithTime = findTimePhrase(next.phrases)?.startIndex === 0;
   return (
     !findTimePhrase(statement.phrases) && (next.isListItem || (startsWithTime && !isGeneric(next)))
   );
 }
 
-function findEntries(statements: readonly Statement[], capture: Capture): Entry[] {
+function findEntries(statements: readonly Statement[], capture: CaptureContext): Entry[] {
   const isReceipt = statements.some(({ passage }) => hasRule(passage, "receiptCue"));
   let headingDate: TaskPhrase | undefined;
   return statements.flatMap((statement, index): Entry[] => {
@@ -92,6 +121,13 @@ function findEntries(statements: readonly Statement[], capture: Capture): Entry[
     }
     if (isListItem) return [{ statement, index, phrases }];
     headingDate = undefined;
+    if (isUndatedRequest(statement)) {
+      // "Please sign the form. It is due on 5 March." is one task, which the second sentence gives.
+      const next = statements[index + 1];
+      const isDatedByNext =
+        next && findDatePhrase(next.phrases) && refersBack(statements, index + 1);
+      return isDatedByNext ? [] : [{ statement, index, phrases: [] }];
+    }
     if (!isDatedTask(statement, capture) || (isReceipt && !date?.isDeadline)) return [];
     const followingTime = time || date?.isDeadline ? [] : findFollowingTime(statements, index);
     return [{ statement, index, phrases: [...phrases, ...followingTime] }];
@@ -127,7 +163,7 @@ function dropRepetitions(entries: readonly Entry[]): Entry[] {
 }
 
 /** The deadlines, appointments and action items of a letter, bill, table or list. */
-export function findDocumentTasks(lines: readonly Line[], capture: Capture): TaskSource[] {
+export function findDocumentTasks(lines: readonly Line[], capture: CaptureContext): TaskSource[] {
   const statements = readStatements(lines, capture);
   return dropRepetitions(findEntries(statements, capture)).map(({ statement, index, phrases }) => {
     const { start, end } = getOffsets(statement.passage);

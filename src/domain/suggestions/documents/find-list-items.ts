@@ -45,6 +45,8 @@ function isAssignment(line: Line): boolean {
 function isNote(line: Line): boolean {
   const [first] = line.tokens;
   const isShort = line.tokens.length <= MAX_NOTE_TOKEN_COUNT;
+  // French and Spanish tables start their rows in lower case too: "sam. 6 mars".
+  if (line.matches[0]?.startIndex === 0 && line.matches[0].fields.month) return false;
   return (
     isShort && first?.kind === "word" && !isCapitalized(first) && !hasRuleAt(line, "linkWord", 0)
   );

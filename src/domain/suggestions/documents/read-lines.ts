@@ -17,8 +17,8 @@ export type Line = Passage & {
 const MAX_LINE_TOKEN_COUNT = 500;
 const MAX_MARKER_LENGTH = 8;
 const BULLET = /^(?:(?:[-–—*+•·◦▪‣●○■□☐☑☒✓✔>¢«»°©®=~_]+|\[[ xX]?\])\s*)+/;
-// Text recognition reads a round bullet as "e" or "o", and a checkbox as "O", "CJ" or "[1".
-const MISREAD_BULLET = /^e\s+|^(?:[oO0Q]|O?[CL([][\]J)1l_]\]?)\s+(?=\p{Lu})/u;
+// Text recognition reads a round bullet as "e", "o" or "@", and a checkbox as "O", "CJ" or "[1".
+const MISREAD_BULLET = /^e\s+|^@\s*(?=\p{Lu})|^(?:[oO0QD]|O?[CL([][\]JU)1l_]\]?)\s+(?=\p{Lu})/u;
 const ITEM_NUMBER = /^(?:\(?\d{1,2}[.)]|[a-h]\))(?:\s+|(?=\p{L}))/u;
 const CHECKED_MARKER = /\[[xX]\]|[☑☒✓✔]/;
 

@@ -6,7 +6,7 @@ import { selectTaskPhrases, type TaskPhrase } from "../phrases/select-phrases";
 import { findListItems } from "./find-list-items";
 import type { Line } from "./read-lines";
 import { splitSentences } from "./split-sentences";
-import type { Capture } from "./task-source";
+import type { CaptureContext } from "./task-source";
 
 const MAX_HEADER_LINE_COUNT = 20;
 const MAX_ISSUE_AGE_DAYS = 90;
@@ -69,7 +69,7 @@ function countFromIssueDate(phrase: TaskPhrase, issueDate: Dayjs | undefined): T
   return { ...phrase, date: resolveDate(phrase.fields, issueDate) ?? phrase.date };
 }
 
-export function readStatements(lines: readonly Line[], { today }: Capture): Statement[] {
+export function readStatements(lines: readonly Line[], { today }: CaptureContext): Statement[] {
   const listItems = findListItems(lines);
   const issueDate = findIssueDate(lines, today);
   const selectPhrases = (passage: Passage): TaskPhrase[] =>

@@ -30,19 +30,22 @@ function isJoiner(sentence: Passage, index: number): boolean {
   return text === "," || text === ";" || hasRuleAt(sentence, "and", index);
 }
 
-/** The indexes from `index` up to the next joiner. */
+/** The indexes from `index` up to the next joiner or separator. */
 function listIndexesAhead({ sentence, phrases, index }: Position): number[] {
   const indexes: number[] = [];
   const endIndex = Math.min(sentence.tokens.length, index + LOOKAHEAD_TOKEN_COUNT);
-  for (let next = index; next < endIndex && (phrases[next] || !isJoiner(sentence, next)); next += 1)
+  for (let next = index; next < endIndex; next += 1) {
+    const isSeparator = isJoiner(sentence, next) || hasRuleAt(sentence, "taskSeparator", next);
+    if (isSeparator && !phrases[next]) break;
     indexes.push(next);
+  }
   return indexes;
 }
 
 /** "and ring Mum" starts a task, while "and put it away" and "and Dad" continue one. */
 function startsTaskAfterJoiner(position: Position, clause: Clause): boolean {
   const { sentence, phrases, index } = position;
-  const nextIndex = skipRules(sentence, ["filler"], index + 1);
+  const nextIndex = skipRules(sentence, ["filler", "dayPartPhrase"], index + 1);
   if (hasRuleAt(sentence, "taskOpener", nextIndex)) return true;
   const indexesAhead = listIndexesAhead({ ...position, index: nextIndex });
   if (sentence.grammar.language.isVerbLast) {
@@ -91,7 +94,14 @@ function startsTaskWithoutJoiner(position: Position, clause: Clause): boolean {
   )
     return false;
   if (startsTaskWithOwnDate(position, clause)) return true;
-  const followsPhrase = phrases[index - 1] !== undefined;
+  const previousPhrase = phrases[index - 1];
+  // In "a 30-minute call" the phrase describes a noun.
+  if (
+    previousPhrase?.kind === "duration" &&
+    hasRuleAt(sentence, "functionWord", previousPhrase.startIndex - 1)
+  )
+    return false;
+  const followsPhrase = previousPhrase !== undefined;
   const openerLength = (matchRuleAt(sentence, "taskOpener", index) ?? index) - index;
   if (openerLength >= (followsPhrase ? 2 : MIN_CLEAR_OPENER_LENGTH)) return true;
   if (sentence.grammar.language.isVerbLast) {

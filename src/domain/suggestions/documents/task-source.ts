@@ -3,7 +3,7 @@ import type { Clock } from "../phrases/clock";
 import type { TaskPhrase } from "../phrases/select-phrases";
 
 /** What every step of the extraction needs. */
-export type Capture = Clock & { text: string };
+export type CaptureContext = Clock & { text: string };
 
 /** One task as found in a capture. `start` and `end` are offsets into its text. */
 export type TaskSource = {

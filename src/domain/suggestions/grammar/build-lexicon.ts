@@ -2,6 +2,9 @@ import type { Language } from "../languages/language";
 import { foldText, type Lexicon, type NumberValue } from "./tokenize";
 
 const MIN_CORRECTED_WORD_LENGTH = 5;
+const MIN_SWAP_LENGTH = 6;
+/** A shorter word without one of its letters may be another word: "viernes" and "vienes". */
+const MIN_OMISSION_LENGTH = 8;
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue", ß: "ss" };
 const WORD_WITH_UMLAUT = /[a-z]*[äöüß][a-zäöüß]*/g;
 
@@ -67,14 +70,17 @@ function spellOutUmlauts(word: string): string {
   return word.replace(/[äöüß]/g, (letter) => UMLAUT_SPELLINGS[letter] ?? letter);
 }
 
-/** The word with two inner letters swapped or with one letter misread. */
+/** The word with one letter misread, or with an inner letter swapped, doubled or left out. */
 function listMisspellings(word: string): string[] {
-  const swaps = [...word.slice(3)].map((_, offset) => {
-    const index = offset + 1;
-    return word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
-  });
-  const misreadings = MISREADINGS.map(([letter, misread]) => word.replace(letter, misread));
-  return word.length > MIN_CORRECTED_WORD_LENGTH ? [...swaps, ...misreadings] : misreadings;
+  const misspellings = MISREADINGS.map(([letter, misread]) => word.replace(letter, misread));
+  for (let index = 1; index < word.length - 2; index += 1) {
+    const [head, letter, tail] = [word.slice(0, index), word.charAt(index), word.slice(index + 1)];
+    if (word.length >= MIN_SWAP_LENGTH)
+      misspellings.push(head + tail.charAt(0) + letter + tail.slice(1));
+    if (word.length >= MIN_OMISSION_LENGTH)
+      misspellings.push(head + tail, head + letter + letter + tail);
+  }
+  return misspellings;
 }
 
 function listCorrections(language: Language): (readonly [string, string])[] {

@@ -11,6 +11,8 @@ type DateFields = {
   year?: number;
   /** Two digits that are the year only if that year is near: "5 March 27". */
   shortYear?: number;
+  /** The year without its century, which was spoken: "twenty twenty-seven". */
+  yearOfCentury?: number;
   month?: number;
   day?: number;
   /** 0 is Sunday. */
@@ -20,10 +22,13 @@ type DateFields = {
   dayOffset?: number;
   weekOffset?: number;
   monthOffset?: number;
+  yearOffset?: number;
   /** `count` times `unitDays` or `unitMonths` is added to the date. */
   count?: number;
   unitDays?: number;
   unitMonths?: number;
+  /** The 3 of "two weeks and three days". */
+  extraDays?: number;
   isSubtracted?: boolean;
   /** The base date is the first of the `count`: "three Fridays from now". */
   countsBase?: boolean;
@@ -31,6 +36,12 @@ type DateFields = {
   includesToday?: boolean;
   /** Holds the weekday to pick in the resulting week: "Tuesday in two weeks". */
   target?: Fields;
+  /** The date from which `nth` and `weekday` count: "the first Monday after 1 March". */
+  origin?: Fields;
+  /** A repeat that a task cannot hold. It gives its next date, and its words stay in the title. */
+  isUnsupportedRepeat?: boolean;
+  /** It names several days, each of which can be a task that repeats. */
+  hasSeveralDays?: boolean;
   role?: "deadline" | "attribute" | "possessive";
 };
 

@@ -4,9 +4,7 @@ import { LANGUAGES } from "../languages/languages";
 import { SHARED_RULES, type SharedRuleName } from "../rules/shared-rules";
 import { createAutomaton, type State } from "./automaton";
 import { buildLexicon, parseWordTable } from "./build-lexicon";
-
 import type { Fields, RuleDefinition } from "./fields";
-
 import { parseTemplate } from "./parse-template";
 import { createCapture, createChoice, createSequence, type Pattern } from "./pattern";
 import { TERMINALS } from "./terminals";
@@ -24,6 +22,9 @@ export type Grammar = {
 };
 
 type RuleSet = Partial<Record<string, RuleDefinition>>;
+
+/** The language, script and region that start a BCP 47 tag. */
+const BASE_TAG = /^[a-z]{2,3}(-[a-z]{4})?(-([a-z]{2}|\d{3}))?\b/i;
 
 const grammarsByLocale = new Map<string, Grammar>();
 
@@ -94,6 +95,11 @@ function isMonthFirstLocale(locale: string): boolean {
   return partTypes.indexOf("month") < partTypes.indexOf("day");
 }
 
+/** Keeps the part of `locale` that Intl accepts: "de-DE" for "de_DE@euro". */
+function normalizeLocale(locale: string): string {
+  return BASE_TAG.exec(locale.replace(/_/g, "-"))?.[0] ?? ENGLISH.code;
+}
+
 function buildGrammar(locale: string): Grammar {
   const [languageCode = ""] = locale.toLowerCase().split("-");
   const language = LANGUAGES.find(({ code }) => code === languageCode) ?? ENGLISH;
@@ -108,7 +114,7 @@ function buildGrammar(locale: string): Grammar {
 export function getGrammar(locale: string): Grammar {
   let grammar = grammarsByLocale.get(locale);
   if (!grammar) {
-    grammar = buildGrammar(locale);
+    grammar = buildGrammar(normalizeLocale(locale));
     grammarsByLocale.set(locale, grammar);
   }
   return grammar;

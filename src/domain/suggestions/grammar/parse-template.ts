@@ -13,20 +13,6 @@ import {
 } from "./pattern";
 import { foldText } from "./tokenize";
 
-/*
- * The syntax of the templates in rules/ and languages/:
- *
- *   word               a word or symbol; case, accents, hyphens and apostrophes do not matter
- *   a | b              either one          ( )   a group          [ ]   an optional group
- *   {rule}             another rule or a terminal from terminals.ts
- *   {rule as end}      the same, with its fields stored under the field `end`
- *   {rule via chrono}  the same, with the date in it read by chrono-node
- *   {hour 0-24}        a number in that range, stored in the field `hour`
- *   {ordinal day 1-31} the same for an ordinal number
- *   &x   !x            x follows, or does not follow; consumes nothing
- *   ~                  no space comes here
- */
-
 const LEXEME = /\{[^}]+\}|[()[\]|&!~]|[^\s()[\]|&!~{]+/g;
 const NUMBER_SLOT = /^(ordinal )?(\w+) (\d+)-(\d+)$/;
 const WORD_JOINER = /(?!^)['-]/;
@@ -64,6 +50,7 @@ function parseSlot(slot: string, { getPattern }: TemplateScope): Pattern {
     : createGroup(pattern, (_, tokens, input) => readCalendarDate(tokens, input.isMonthFirst));
 }
 
+/** Parses a template of rules/ or languages/. docs/phrases.md describes the notation. */
 export function parseTemplate(template: string, scope: TemplateScope): Pattern {
   const lexemes = template.match(LEXEME) ?? [];
   let position = 0;

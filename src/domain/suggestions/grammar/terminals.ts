@@ -61,6 +61,10 @@ export const TERMINALS: Record<string, Pattern> = {
   leadingZero: restrictToken(anyNumber, ({ text }) => text.length > 1 && text.startsWith("0")),
   /** "1830", but not "1899". */
   endsInMinutes: restrictToken(anyNumber, ({ text }) => Number(text.slice(-2)) < 60),
+  /** In a template, "&" itself is an operator. */
+  ampersand: restrictToken(createToken(SYMBOL_KEY), ({ text }) => text === "&"),
+  /** The "s" of "Monday's". */
+  possessive: restrictToken(anyWord, ({ text, gap }) => text === "s" && gap === "apostrophe"),
 
   // These consume nothing.
   start: createCheck((_, index) => index === 0),

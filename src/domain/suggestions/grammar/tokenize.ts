@@ -44,6 +44,8 @@ const WRAP_HYPHEN = /-\r?\n/;
 const DASH = /[\u2010-\u2015\u2212]/;
 const APOSTROPHE = /^['’`´]$/;
 const MISREAD_ONE = /^[li](?=[\do]*\d)/;
+/** "3l/03/27". Only the separator tells this "l" from a litre. */
+const MISREAD_ONE_IN_DATE = /(\d)[lI](?=[/.]\d)/g;
 const MISREAD_ZERO = /(\d)o(?![a-np-z])|(\d)oo(?![a-z])|^o(?=\d\d?$)/g;
 
 export function foldText(text: string): string {
@@ -186,7 +188,8 @@ function mergeNumberWords(tokens: readonly Token[], lexicon: Lexicon): Token[] {
   return mergedTokens;
 }
 
-export function tokenize(text: string, lexicon: Lexicon): Token[] {
+export function tokenize(source: string, lexicon: Lexicon): Token[] {
+  const text = source.replace(MISREAD_ONE_IN_DATE, (_, digit) => `${digit}1`);
   const tokens: Token[] = [];
   let previousEnd = 0;
   for (const chunk of text.match(CHUNK) ?? []) {

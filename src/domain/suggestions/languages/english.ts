@@ -1,11 +1,12 @@
+import { ENGLISH_DOCUMENT_RULES } from "./english-document-rules";
 import type { Language } from "./language";
 
 export const ENGLISH: Language = {
   code: "en",
-  months: `january|jan, february|feb|febuary, march|mar, april|apr, may, june|jun, july|jul,
+  months: `january|jan|janurary, february|feb|feburary, march|mar, april|apr, may, june|jun, july|jul,
     august|aug, september|sep|sept, october|oct, november|nov, december|dec`,
-  weekdays: `sunday, monday, tuesday|tues|tue|tusday, wednesday|wed|weds|wensday|wendsday|wednsday,
-    thursday|thurs|thur|thu|thurday, friday|fri, saturday|saterday|satuday`,
+  weekdays: `sunday, monday, tuesday|tues|tue|tusday, wednesday|wed|weds|wensday|wendsday,
+    thursday|thurs|thur|thu, friday|fri, saturday|saterday`,
   shortWeekdays: "sun, mon, tue|tues, wed|weds, thu|thur|thurs, fri, sat",
   habitualWeekdays: "sundays, mondays, tuesdays, wednesdays, thursdays, fridays, saturdays",
   abbreviations:
@@ -35,17 +36,18 @@ export const ENGLISH: Language = {
     linkWord: `at | on | in | for | with | to | and | or | about | around | from | until | by | then | so | but
       | if | please | sharp | ish | this | next | every | is | it | i | we | that | because | before | after | no
       | not | actually | also | oh | works | instead | re | called | titled | named`,
-    today: `today | todays | later today | eod | cob | close of business | for the day
+    today: `today | todays | later today | for the day
       | ([right | just] now | at (the moment | this time)) &{end}`,
     tomorrow: `tomorrow | tomorrows | tmrw | tmr | tmw | tomoz | tommorrow | tomorow | tommorow
-      | tomorro | tomrrow | 2 ~ (moro | morrow) | (next | following) day`,
+      | tomorro | tomrrow | tomarrow | tommarow | tomorrw | tomoorow | tmrow
+      | 2 ~ (moro | morrow) | (next | following) day`,
     dayAfterTomorrow: "day after {tomorrow} | overmorrow",
     dayWithPart: {
       "tonight | tonite | tonights": { dayOffset: 0, dayPart: "night" },
       "this [early | late] {dayPart}": { dayOffset: 0 },
       "next {dayPart}": { dayOffset: 1 },
     },
-    dateLeadIn: "on | starting [on | from] | from | over | (eod | cob | end of day) [on]",
+    dateLeadIn: "on | starting [on | from] | from | over | {endOfDay} [on]",
     deadlineLeadIn: `by | before | due [by | date] | until | till | til | no later than | not later than
       | on or before | deadline`,
     attributeLeadIn: "for",
@@ -58,18 +60,23 @@ export const ENGLISH: Language = {
     next: "next | nxt | following | coming | upcoming",
     last: "last | final",
     endOf: "[at] [the] end of",
+    endOfDay: "eod | cob | close of business",
     startOf: "[at] [the] (start | beginning) of | early",
-    later: "from now | later | hence | [s] time",
+    middleOf: "mid | [in] [the] middle of",
+    later: "(from | after) [right] now | later | hence | [s] time",
     after: "from | after",
     before: "before | prior to | early | earlier | ahead of | beforehand",
     count: {
       "a | an": { count: 1 },
       "[a] (couple | pair) [of]": { count: 2 },
-      "[a] few": { count: 3 },
+      "[a] few | several": { count: 3 },
     },
+    // Text recognition separates the raised letters of "1st".
+    monthDay: "{day 1-31} (st | nd | rd | th) &([of] {month})",
     dayOfMonth: `(on | by | for | until | before | due) [the] {ordinal day 1-31} &{phraseEnd}
       | the &{digits} {ordinal day 1-31} &{phraseEnd} | the {ordinal day 4-31} &{phraseEnd}
-      | (on | by) the {day 1-31} &{numberEnd} | &{start} [the] &{digits} {ordinal day 1-31} &{end}
+      | (on | by) the {day 1-31} &{numberEnd} | on {day 13-31} &({at} {number})
+      | &{start} [the] &{digits} {ordinal day 1-31} &{end}
       | (on | by | due) &({digits} ~ (- | .) ~ {digits}) {looseDate} &{numberEnd}`,
     dateIdiom: {
       "next {anyWeekday}": { weekOffset: 1 },
@@ -82,6 +89,9 @@ export const ENGLISH: Language = {
         },
       "{in} the (next | coming) {dateSpan} | after {dateSpan} &{boundary}": {},
       "week after next": { weekOffset: 2 },
+      "day after next": { dayOffset: 2 },
+      "the day after [the] {singleDay}": { count: 1, unitDays: 1 },
+      "the (day | night) before [the] {singleDay}": { count: 1, unitDays: 1, isSubtracted: true },
       "in {count} (fortnight | fortnights) [{later}]": { unitDays: 14 },
       "in {dateSpan} ['] {later}": {},
       "{count} (fortnight | fortnights) {later}": { unitDays: 14 },
@@ -91,6 +101,8 @@ export const ENGLISH: Language = {
       eow: { weekday: 5, includesToday: true },
       eom: { monthOffset: 0, nth: -1 },
       "(on | by) christmas [day] &{phraseEnd} | christmas day": { month: 12, day: 25 },
+      "(on | by) (valentine's | valentines) [day] &{phraseEnd}": { month: 2, day: 14 },
+      "(on | by) halloween &{phraseEnd}": { month: 10, day: 31 },
       "christmas eve": { month: 12, day: 24 },
       "new (year's | years) eve": { month: 12, day: 31 },
       "new (year's | years) day": { month: 1, day: 1 },
@@ -116,29 +128,35 @@ export const ENGLISH: Language = {
       "{minutesAfter 1-30} [{minuteUnit}] (past | after) {clockBase}": {},
       "{minutesBefore 1-30} {minuteUnit} (to | till | before) {clockBase}": {},
       "&(five | ten | twenty) {minutesBefore 5-25} to {clockBase}": {},
+      "{minutesBefore 13-30} to &(noon | midnight) {clockBase}": {},
       "{hour 1-12} o {minute 1-9}": {},
     },
     clearTime:
-      "&(half | [a] quarter | {number} [{minuteUnit}] past | twenty to (noon | midnight)) {clockIdiom} &{numberEnd}",
-    clockTime: "[{at}] {clearTime} (sharp | ish | hours)",
+      "&(half | [a] quarter | {number} [{minuteUnit}] past | {count 13-30} to (noon | midnight)) {clockIdiom} &{numberEnd}",
+    clockTime:
+      "[{at}] {clearTime} (sharp | ish | hours) | {dottedClock} &(train | bus | flight | ferry)",
+    time: { "after {timeSpan} &{end}": { isFromNow: true } },
     minuteSuffix: { "and a half": { minutesAfter: 30 } },
     morning: "morning | early hours [of the morning] | first thing",
     afternoon: "afternoon | arvo | lunchtime",
     evening: "evening | eve",
-    night: "night | nite",
+    night: "night | nite | nighttime | night time",
     dayPartLeadIn: "in the [early | late] | early | late | at",
     morningActivity: "breakfast | wake | alarm | get up | sunrise | school run | morning",
     eveningActivity: `dinner | supper | drinks | party | pub | movie | cinema | concert | bed | bedtime | evening
       | night`,
     rangeFrom: "from | between",
     rangeTo:
-      "- | to | until | untill | till | til | through | thru | (but | and) before | &{hyphenated}",
+      "- | to | until | untill | till | til | through | thru | (but | and) before | &{hyphenated} | [,] {until}",
+    until: `[and] [lasts | lasting | goes | going | runs] (until | till | til)
+      | [and] [it] (ending | ends | [will] end | finishing | finishes) (at | by | around)`,
     for: "for | takes | lasting",
     hourUnit: "hour | hours | hr | hrs",
     minuteUnit: "minute | minutes | min | mins",
     fraction: {
       "[a | one] half [a | an] | ½ | 1 / 2": { quarters: 2 },
       "[a | one] quarter [of an] | ¼ | 1 / 4": { quarters: 1 },
+      "two (quarter | quarters) [of an]": { quarters: 2 },
       "three (quarter | quarters) [of an] | ¾ | 3 / 4": { quarters: 3 },
     },
     durationIdiom: {
@@ -149,12 +167,13 @@ export const ENGLISH: Language = {
       "{hours 1-24} (more | free | full | whole) {hourUnit}": {},
       "{minutes 1-999} (more | free) {minuteUnit}": {},
       "[a] (couple | pair) [of] {hourUnit}": { hours: 2 },
-      "[a] few {hourUnit}": { hours: 3 },
+      "([a] few | several) {hourUnit}": { hours: 3 },
       "a minute": { minutes: 1 },
       "[a] (couple | pair) [of] {minuteUnit}": { minutes: 2 },
       "[a] few {minuteUnit}": { minutes: 3 },
     },
     every: "every | each",
+    habitualDay: "[on] !{weekday} {habitualWeekday}",
     recurrenceIdiom: {
       "every (other | second) {period}": { interval: 2 },
       "every (weekday | workday | (week | work | working | business) day) [{dayPart}] | [on] weekdays":
@@ -165,7 +184,6 @@ export const ENGLISH: Language = {
       "every fortnight": { frequency: "weekly", interval: 2 },
       "every quarter": { frequency: "monthly", interval: 3 },
       "once (a | per) {period}": {},
-      "[on] !{weekday} {habitualWeekday} [{dayPart}]": { frequency: "weekly" },
     },
     frequencyAdverb: {
       "daily | everyday | nightly": { frequency: "daily" },
@@ -186,7 +204,7 @@ export const ENGLISH: Language = {
       | required | a | especially | particularly | exactly`,
     numberLabel: `chapter | chapters | ch | page | pages | p | pp | pg | section | sections | problem | problems
       | question | questions | exercise | exercises | ex | lesson | unit | units | step | steps | verse | verses
-      | slide | slides | figure | version | v | ios | android | python | node | size | sizes | room | rm | suite
+      | slide | slides | figure | version | !{hyphenated} v | ios | android | python | node | size | sizes | room | rm | suite
       | apt | flat | gate | platform | level | floor | aisle | seat | seats | row | route | highway | number | #
       | ref | ext | season | episode | episodes | grade | grades | ages | age | aged | year | week | score
       | scored | rated | ratio | scale | $ | £ | €`,
@@ -198,10 +216,12 @@ export const ENGLISH: Language = {
     streetWord: `street | st | road | rd | avenue | ave | lane | drive | boulevard | blvd | way | close | court
       | place | terrace | crescent | square`,
     honorific: "mr | mrs | ms | miss | dr | prof | aunt | auntie | uncle",
-    namePrefix: "mr | mrs | ms | miss | dr | black | cyber | ruby | tgi | manic | usa | freaky",
+    namePrefix:
+      "mr | mrs | ms | miss | dr | black | cyber | ruby | tgi | manic | usa | freaky | ash | palm | shrove",
     pastPhrase: `[from | on] (yesterday [s] | last [{anyWeekday} | {dayPart} | {weekUnit}
       | {weekend}] [,] [{the}] [{calendarDate}]) [{clockTime}]
       | (since | dated | past | previous) [{the}] {singleDay} | day before yesterday
+      | ((reply | respond) to | answer | type up) {weekday} {possessive}
       | ((i | we | you | he | she | they) (got | bought | met | discussed | sent
       | ordered | took | had | made) | was due | arrived | happened) [on] [{the}] {singleDay}
       | (notes | minutes | receipt | receipts | photos | pictures | email | invoice
@@ -213,79 +233,12 @@ export const ENGLISH: Language = {
       | tomorrow never | 60 &{capitalized} minutes | fourth of july !{phraseEnd} !{number}
       | midnight (blue | snack | oil) | high noon | {number} may (be | have | not | need) | 7 - 11 | 9 / 11
       | (read | study | memorize) &{capitalized} {word} {digits} ~ : ~ {numberCluster} !{meridiem} | some sun
+      | (i | we | you | he | she | they | who | have | has | had | just) (sat | wed in)
       | {digits} ~ (a | p) !(~ m) | daily (mail | show | telegraph) | {number} a side | 1 ~ : ~ 1`,
     correction: `[no | oh] wait [no] | no | sorry | i mean | actually | make (that | it) | or rather
       | scratch that | (moved | rescheduled | postponed | changed) to`,
     moveVerb:
       "move | moved | reschedule | rescheduled | postpone | postponed | push | change | changed | shift",
   },
-  documentRules: {
-    referenceLabel: `(statement | invoice | bill | billing | issue | order | letter | notice
-      | print | document | purchase | transaction | effective | reading | tax | report) date
-      | date of (birth | issue | invoice | letter | service | notice | purchase) | dob | born | dated | issued
-      | printed | published | posted | updated | revised | received | generated | period | valid from | as of
-      | as at | effective [from] | founded | established | term dates | cover (starts | runs)`,
-    deadlineCue: `due | deadline | by | before | no later than | expires | expire | expiry | expiration | closes
-      | closing date | last day | payable | within | rsvp | renew | return | submit`,
-    openingHoursCue: `(opening | office | business | store | shop | surgery | clinic | library
-      | visiting | lobby) (hours | times) | hours : | open !(house | day | evening | mic | morning | the | a | an)
-      | closed | customer (care | service) | m [-] f | helpline | hotline | reception`,
-    pastTense: `was | were | had | held !(on | in | at) | took | came | went | raised | won | joined | attended
-      | placed | finished | ended | began | started | opened | received | sent | made | paid | thank | thanks
-      | last | ago | since`,
-    noActionCue: `no (further action | action | payment) | (do not | don't) need to
-      | nothing (further | to pay | to do) | ingredients | next (statement | bill | [meter] reading)
-      | for (your records | information only) | (takes | take | comes into) effect | paid in full
-      | (has been | is) (cancelled | canceled) | (tax | financial) year
-      | (runs | valid | covered) (from | until | through) | (will | to) (increase | rise | change)`,
-    receiptCue: "subtotal | cashier | change due | for shopping",
-    greeting: "dear | to whom it may concern | (hi | hello) [{word}] [{word}] [,] &{end}",
-    closing: `yours (sincerely | faithfully | truly) | sincerely | see you | [kind | warm | best] regards
-      | [with] best wishes | thank you for (shopping | your (purchase | order | business | payment | visit))`,
-    actionHeading: `to do | todo | to dos | todos | tasks | task list | action | actions | action (items | points)
-      | next steps | checklist | check list | follow ups | reminders | errands | chores | homework | jobs
-      | shopping | groceries | what you need to do | packing list | don't forget`,
-    fieldLabel: `date | dates | time | when | day | owner | who | action | task | item | due | status | deadline
-      | tbd | tbc | tba | location | where | venue | starts | start | by | what | notes | re | subject | none
-      | from | important | arrival | assignment | event | description | activity | details`,
-    paymentWord:
-      "pay | payment | amount | balance | total | bill | invoice | payable | paid | minimum",
-    eventWord: `appointment | meeting | visit | trip | interview | exam | test | hearing | inspection | concert
-      | party | wedding | birthday | delivery | reservation | booking | conference | workshop | class | clinic
-      | summons | checkup`,
-    pronoun: "this | it | these | they | them | that | him",
-    actionVerb: `call | phone | ring | text | email | message | reply | respond | contact | ask | tell | remind
-      | invite | thank | buy | get | grab | order | pick | collect | fetch | drop | take | bring | return | send
-      | post | mail | ship | deliver | pay | transfer | deposit | renew | cancel | book | schedule | reschedule
-      | reserve | confirm | register | sign | apply | submit | file | fill | complete | finish | start | write
-      | draft | read | review | check | update | print | scan | upload | prepare | prep | plan | organize
-      | organise | arrange | sort | tidy | clean | wash | vacuum | hoover | iron | mow | water | feed | walk
-      | cook | bake | make | defrost | empty | put | pack | unpack | wrap | fix | repair | replace | change
-      | install | paint | charge | descale | go | see | meet | visit | drive | study | practice | practise
-      | revise | do | find | look | chase | follow | set | back | refill | move | hang | sell | donate | give
-      | share | research | talk | speak | watch | hand | attend | top | fold | sweep | trim | measure | download
-      | forward | clear | throw | swap | redirect | notify | provide`,
-    clearVerb: `buy | pay | send | renew | cancel | submit | collect | pick up | drop off
-      | (call | ring | text | email) !{phraseEnd} | {actionVerb} (the | my | a | some)`,
-    assignment: "(to | will | should | : | -) {actionVerb}",
-    subordinator: "if | that | because | when | whether | so | say | says | said | what",
-    taskOpener: `remind me (to | about | that)
-      | (don't | dont | do not | [i | we] (mustn't | must not | can't)) (let me forget | forget) [to | about]
-      | remember to | be sure to | [i | we | i'll | you | you'll | you will] [also | still | really] (need
-      | have | want) to | (i | we | you) [also] (must | should) [really | probably]
-      | [i've | we've | i | we] (got to | gotta) | make sure (to | i | you) | [can you | could you] please
-      | kindly | we (ask | request) that you | (i | we) [also] (have | need) | (i've | we've) got | we're out of
-      | there's | there will be | i'd like to`,
-    filler: `uh | um | er | erm | oh | ok | okay | right | so | well | yeah | [{number} things] first
-      | let me (think | see) | let's see | at some point | hey | alright | and | also | then | finally`,
-    taskSeparator: `[and] then | [and] also | oh and | and oh | [and] after that | [and] (finally | lastly)
-      | [and] plus | [and] (second | third | fourth) &({the} | {taskOpener} | {actionVerb} | i | we)
-      | [and] (secondly | thirdly) | [and] what else | one more thing | another thing | and afterwards`,
-    functionWord: `the | a | an | of | to | for | by | on | at | in | and | or | with | from | your | our | is
-      | are | be | will | than | before | until | that | which | has | been | must | between | its | their | i
-      | we | my`,
-    schedulingVerb: `[will be | is | are | has been | have been | is being] (held | scheduled
-      | booked | planned | arranged | set) | [will] (take | takes) place | (is | are) due | will be
-      | (starts | begins | starting | beginning)`,
-  },
+  documentRules: ENGLISH_DOCUMENT_RULES,
 };

@@ -48,6 +48,7 @@ export const FRENCH: Language = {
     last: "dernier | dernière",
     endOf: "[à la | en] fin [{of}]",
     startOf: "[au | en] début [{of}]",
+    middleOf: "[à la] mi",
     later: "plus tard | après &{end}",
     century: "deux mille",
     after: "après | à partir {of}",
@@ -56,7 +57,7 @@ export const FRENCH: Language = {
     dayOfMonth: `le ({day 1-31} | &{digits} {ordinal day 1-1} | premier) &({numberEnd} | {rangeFrom} {number})
       | {weekday} {day 1-31} &({numberEnd} | {rangeFrom} {number}) | le {looseDate} &{numberEnd}`,
     // Text recognition misreads the raised letters of "1er".
-    dateShape: `1 ~ (% | " | * | ' | ™) {month} [{year}]`,
+    dateShape: `(1 | {ordinal day 1-1}) (~ (% | " | ” | * | ' | ’ | ™) [~ (' | ")] | er) {month} [{year}]`,
     calendarDate: { "premier {month} [{year}]": { day: 1 } },
     dateIdiom: {
       "{weekday} en (8 | huit)": { includesToday: true, count: 1, unitDays: 7 },
@@ -94,7 +95,8 @@ export const FRENCH: Language = {
     morningActivity: "réveil | petit déjeuner | lever",
     eveningActivity: "dîner | apéro | ciné | cinéma | soirée",
     rangeFrom: "de | du | entre",
-    rangeTo: "à | au | jusqu'à | jusqu'au",
+    rangeTo: "à | au | jusqu'à | jusqu'au | (mais | et) avant",
+    until: "jusqu'à | [et] (fin | finit | se termine) à",
     for: "pendant | durant | pour | durée [:] | en | de",
     hourUnit: "heure | heures",
     minuteUnit: "mn",
@@ -110,9 +112,10 @@ export const FRENCH: Language = {
       "{habitualWeekday} [{dayPart}]": { frequency: "weekly" },
       "matins | soirs": { frequency: "daily" },
     },
+    habitualDay: "les {habitualWeekday}",
+    nextWeekday: "{listSeparator} les {habitualWeekday}",
     recurrenceIdiom: {
       "{every} {dayUnit} (ouvrés | ouvré | ouvrables | de [la] semaine)": { frequency: "weekdays" },
-      "les {habitualWeekday}": { frequency: "weekly" },
       "(un | une) {period} sur deux": { interval: 2 },
       "une fois par {period}": {},
       quotidiennement: { frequency: "daily" },
@@ -146,7 +149,7 @@ export const FRENCH: Language = {
     falsePhrase: `mardi gras | un mars
       | (prendre | composer | appeler) le {digits} &({end} | pour | jusqu'à | à {word})
       | (de | du) midi | midi libre | (trousse | sortie | numéro | contact | kit | fonds) d'urgence
-      | 20 &{capitalized} minutes | [{leadIn}] [{the}] (mer | jeu) !{number} !{at} !(&{dotted})
+      | 20 &{capitalized} minutes | [{leadIn}] [{the}] !(&{start} {dotted}) (mer | jeu) !{number} !{at}
       | &{capitalized} sam !{number} | (repas | pause) de midi`,
     correction: `[ah | euh] non [attends | plutôt | pardon] | pardon | plutôt | enfin | je veux dire
       | (reporté | reportée | déplacé) (à | au)`,
@@ -208,6 +211,9 @@ export const FRENCH: Language = {
     functionWord: `le | la | les | l | un | une | de | du | des | d | à | au | aux | et | ou | pour
       | avant | en | dans | sur | par | avec | est | sont | sera | votre | vos | que | qui | je | j
       | nous | vous`,
+    request: `(merci (de | d) [bien vouloir] | veuillez | pensez à | n'oubliez pas (de | d)) [nous]
+      (apporter | rapporter | prévoir | signer | remplir | retourner | renvoyer | fournir | vous munir)`,
+    copula: "est | sont | c'est",
     schedulingVerb: `(aura | auront | a) lieu | se (tiendra | déroulera | tiendront)
       | (est | sont) (prévu | prévue | prévus | fixé | fixée)`,
   },

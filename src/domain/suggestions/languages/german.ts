@@ -59,12 +59,12 @@ export const GERMAN: Language = {
       | auf | an | bis | ab | gegen | noch | mal | bitte | wegen | {the} | das | ist | sein | muss
       | nein | äh`,
     today: "heute | heut | heutigen tag | am ende des tages | [genau] jetzt &{end}",
-    tomorrow: "morgen | morgigen tag",
+    tomorrow: "morgen | (morgigen | nächsten | folgenden) tag",
     dayAfterTomorrow: "übermorgen",
     dayWithPart: { ...Object.fromEntries(listCompoundDays()), "heute {dayPart}": { dayOffset: 0 } },
     dateLeadIn: "am | an | ab [dem] | zum",
     deadlineLeadIn: `[spätestens | fällig] bis [spätestens] [zum | zur | einschließlich]
-      | spätestens | fällig | vor`,
+      | spätestens | fällig | vor | frist`,
     attributeLeadIn: "für | von",
     dayUnit: "tag | tage | tagen | tages | tg",
     weekUnit: "woche | wochen",
@@ -77,6 +77,7 @@ export const GERMAN: Language = {
     last: "letzte | letzten | letzter | letztem",
     endOf: "ende",
     startOf: "anfang",
+    middleOf: "mitte",
     later: "später | ab jetzt",
     after: "nach | ab",
     before: "vor | vorher | früher",
@@ -89,6 +90,7 @@ export const GERMAN: Language = {
       "(übernächste | übernächsten | übernächster) (woche | {weekday})": { weekOffset: 2 },
       "{weekday} [in der] (übernächste | übernächsten | übernächster) woche": { weekOffset: 2 },
       "{weekday} nach dem nächsten | {weekday} in acht tagen": { count: 1, unitDays: 7 },
+      "nach {dateSpan} &{boundary}": {},
       monatsende: { monthOffset: 0, nth: -1 },
       heiligabend: { month: 12, day: 24 },
       silvester: { month: 12, day: 31 },
@@ -130,6 +132,7 @@ export const GERMAN: Language = {
     eveningActivity: "abendessen | kino | konzert | feier | elternabend",
     rangeFrom: "von | vom | zwischen | ab",
     rangeTo: "bis [zum] | auf | (aber | und) vor",
+    until: "bis | [und] (endet | ende) [:] [um]",
     for: "für | dauer [:] | dauert",
     hourUnit: "stunde | stunden | std | stündchen",
     minuteUnit: "minuten",
@@ -153,16 +156,20 @@ export const GERMAN: Language = {
       "[eine | einer | ne] viertelstunde": { quarters: 1 },
       "[eine | einer | ne] dreiviertelstunde": { quarters: 3 },
       "(eine | einer) minute": { minutes: 1 },
+      "{minutes 5-999} (minütig | minütige | minütiger | minütiges | minütigen)": {},
+      "{hours 1-24} (stündig | stündige | stündiger | stündiges | stündigen)": {},
+      "einstündige | einstündiger | einstündiges | einstündigen": { hours: 1 },
+      "zweistündige | zweistündiger | zweistündiges | zweistündigen": { hours: 2 },
       "ein paar stunden": { hours: 2 },
       "ein paar minuten": { minutes: 2 },
     },
     duration: "[{for}] [{about}] {timeSpan} lang",
     every: "jede | jeden | jedes | jeder | alle",
+    habitualDay: "[immer] {habitualWeekday}",
     recurrenceIdiom: {
       "jeden (werktag | wochentag | arbeitstag) | werktags | wochentags | an werktagen": {
         frequency: "weekdays",
       },
-      "[immer] {habitualWeekday}": { frequency: "weekly" },
       "einmal (pro | im | am | die | in der) {period}": {},
       täglich: { frequency: "daily" },
       wöchentlich: { frequency: "weekly" },
@@ -231,7 +238,7 @@ export const GERMAN: Language = {
       | beginn | zuständig | offen | verantwortlich | betreff | uhr | termin | spätestens
       | veranstaltung | thema`,
     paymentWord: `zahlbar | zahlung | zahlen | betrag | rechnung | rechnungsbetrag | gesamtbetrag
-      | überweisen | zahlungsziel | nachzahlung | summe | beitrag | fälligkeit`,
+      | überweisen | zahlungsziel | nachzahlung | summe | beitrag | fälligkeit | ohne abzug`,
     eventWord: `termin | termine | besprechung | sitzung | treffen | untersuchung | prüfung
       | ausflug | elternabend | einladung | feier | versammlung | wartung | ablesung | lieferung
       | geburtstag`,
@@ -249,15 +256,18 @@ export const GERMAN: Language = {
     subordinator: "dass | ob | weil | wenn",
     taskOpener: `[bitte] (erinnere | erinner) mich [daran | an]
       | (ich | wir) (muss | müssen | sollte | sollten | will | möchte) [noch | auch]
-      | (muss | müssen | sollte) (ich | wir) [noch | auch] | nicht vergessen
+      | (muss | müssen | sollte) (ich | wir) [noch | auch] | [ich darf] nicht vergessen
       | (denk | denken sie) [bitte] (daran | dran | an) | bitte | wir bitten (sie | euch)
-      | (ich habe | habe ich | hab ich | ich brauche) [noch]`,
+      | (ich habe | habe ich | hab ich | ich brauche | wir brauchen | brauchen wir) [noch]`,
     filler: "äh | ähm | also | ach | ja | so | okay | und | dann | noch | zuerst | erstens | erst",
     taskSeparator: `[und] (dann | danach | außerdem | anschließend | zuletzt | zum schluss)
-      | und (auch | noch) | ach (ja | und) | [und] (zweitens | drittens | noch (was | etwas))`,
+      | und (auch | noch | irgendwann) | ach (ja | und) | [und] (zweitens | drittens | noch (was | etwas))`,
     functionWord: `der | die | das | den | dem | des | ein | eine | einen | einem | und | oder | am
       | um | im | zum | zur | bis | für | von | vom | mit | auf | an | zu | ist | sind | wird | ihre
       | ihren | ihrem | bei | spätestens | ich | wir`,
+    request: `bitte (bringen | geben | senden | schicken | füllen | unterschreiben) sie
+      | (bringen | geben | senden | schicken | füllen | unterschreiben) sie [uns] bitte`,
+    copula: "ist | sind",
     schedulingVerb: "findet | finden | statt | stattfinden | geplant | vorgesehen",
   },
 };

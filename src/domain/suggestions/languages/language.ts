@@ -32,6 +32,7 @@ type PhraseRuleName =
   | "last"
   | "endOf"
   | "startOf"
+  | "middleOf"
   | "later"
   | "after"
   | "before"
@@ -62,6 +63,8 @@ type PhraseRuleName =
   | "eveningActivity"
   | "rangeFrom"
   | "rangeTo"
+  /** Starts the end of a range that stands apart from its start: "ending at". */
+  | "until"
   // Durations
   | "for"
   | "hourUnit"
@@ -70,6 +73,8 @@ type PhraseRuleName =
   | "durationIdiom"
   // Repeats and priority
   | "every"
+  /** A weekday that means every week: "on Fridays". */
+  | "habitualDay"
   | "recurrenceIdiom"
   | "frequencyAdverb"
   | "urgent"
@@ -130,6 +135,10 @@ type DocumentRuleName =
   | "taskSeparator"
   /** A title neither ends with it, nor does a line that ends with it end its sentence. */
   | "functionWord"
+  /** Starts a request that is a task even without a date: "please bring". */
+  | "request"
+  /** Stands between an event and its date: "is". */
+  | "copula"
   /** Says only that something takes place: "will be held". */
   | "schedulingVerb";
 
@@ -137,7 +146,7 @@ export type RuleName = PhraseRuleName | DocumentRuleName;
 
 /**
  * The words of one language. In a table, commas separate the entries and "|" the spellings of one
- * entry. Rules are templates (grammar/parse-template.ts) that add to the English or shared rule
+ * entry. Rules are templates (see docs/phrases.md) that add to the English or shared rule
  * of the same name.
  */
 export type Language = {

@@ -16,7 +16,7 @@ export const SPANISH: Language = {
     ordinalStems:
       "primer|primero|primera, segundo|segunda, tercer|tercero|tercera, cuarto|cuarta, quinto",
     ordinalEndings: [""],
-    suffixes: "º ª ° ro ero er do",
+    suffixes: "º ª ° ro ero er do to mo vo no",
   },
   lastAfternoonHour: 6,
   capitalizesNouns: false,
@@ -28,15 +28,15 @@ export const SPANISH: Language = {
     and: "y",
     in: "en | dentro de | de aquí a | en (un | el) plazo de",
     this: "este | esta",
-    linkWord: `a | al | con | en | para | por | y | o | de | del | el | desde | hasta | sobre | que
+    linkWord: `a | al | con | en | para | por | y | o | de | del | el | desde | hasta | entre | sobre | que
       | es | tengo | hay | sin | mejor | perdón | digo`,
     today: "hoy [mismo] | este día | (ahora | ahorita | en este momento) &{end}",
     tomorrow: "mañana | mñn | día siguiente",
-    dayAfterTomorrow: "pasado mañana",
+    dayAfterTomorrow: "pasado mañana | día después de mañana",
     dayWithPart: { "esta {dayPart}": { dayOffset: 0 }, "este &{noon}": { dayOffset: 0 } },
     dateLeadIn: "desde | a partir {of} | en",
-    deadlineLeadIn:
-      "para | antes {of} | hasta | a más tardar | como (muy tarde | tarde | máximo) | vence",
+    deadlineLeadIn: `para | antes {of} | no más tarde {of} | hasta | a más tardar | como (muy tarde | tarde | máximo)
+      | vence`,
     attributeLeadIn: "de | del",
     dayUnit: "día | días",
     weekUnit: "semana | semanas",
@@ -48,6 +48,7 @@ export const SPANISH: Language = {
     century: "dos mil",
     endOf: "[a | al] (fin | final | finales) {of}",
     startOf: "[a | al] (principio | principios | primeros | comienzos) {of}",
+    middleOf: "[a] mediados {of}",
     later: "después !{of} | más tarde | (a partir de | desde) ahora",
     after: "después {of} | a partir {of} | desde",
     before: "antes [{of}]",
@@ -81,7 +82,11 @@ export const SPANISH: Language = {
       "menos cuarto": { minutesBefore: 15 },
       "(y | con) {minutesAfter 1-59} [{minuteUnit}] | menos {minutesBefore 1-29}": {},
     },
-    clockIdiom: { "[un] cuarto para (las | la) {hour 1-12}": { minutesBefore: 15 } },
+    clockIdiom: {
+      "[un] cuarto para (las | la) {hour 1-12}": { minutesBefore: 15 },
+      "{minutesBefore 1-29} {minuteUnit} para (las | la) {hour 1-12}": {},
+      "{minutesAfter 1-30} [{minuteUnit}] (pasadas | pasados [de]) (las | la) {hour 1-12}": {},
+    },
     morning: "mañana | madrugada",
     afternoon: "tarde",
     evening: "atardecer",
@@ -94,6 +99,7 @@ export const SPANISH: Language = {
     eveningActivity: "cena | cenar | cine | concierto | fiesta | copas",
     rangeFrom: "(de | desde | entre) [las | la] | del",
     rangeTo: "(a | hasta) [las | la] | al | y las",
+    until: "hasta (las | la) | [y] (termina | acaba | finaliza) a (las | la)",
     for: "durante | por | de | duración [:]",
     hourUnit: "hora | horas | horita | hs",
     minuteUnit: "minuto | minutos | minutitos",
@@ -105,6 +111,7 @@ export const SPANISH: Language = {
     durationIdiom: {
       "hora y {fraction}": { hours: 1 },
       "un par de horas": { hours: 2 },
+      "(unos | algunos) minutos": { minutes: 3 },
       "(unas | algunas) horas": { hours: 3 },
     },
     duration: "{timeSpan} de",
@@ -113,11 +120,12 @@ export const SPANISH: Language = {
       "{habitualWeekday}": { frequency: "weekly" },
       "mañanas | tardes | noches": { frequency: "daily" },
     },
+    habitualDay: "los {habitualWeekday}",
+    nextWeekday: "{listSeparator} los {habitualWeekday}",
     recurrenceIdiom: {
       "({every} | los) {dayUnit} (laborable | laborables | hábiles | de semana) | entre semana": {
         frequency: "weekdays",
       },
-      "los {habitualWeekday}": { frequency: "weekly" },
       "una vez (al | a la | por) {period}": {},
       "a diario | diariamente": { frequency: "daily" },
       semanalmente: { frequency: "weekly" },
@@ -147,7 +155,7 @@ export const SPANISH: Language = {
       | (pasado | pasada) ({weekday} | {calendarDate} | semana | {weekend}))
       | (acta | apuntes | notas | fotos | factura | carta | correo | recibo | ticket) {of} {singleDay} !{rangeTo}
       | (con fecha [de] | (compré | recibí | pedí | hablamos | llegó) [{the}]) {singleDay}`,
-    falsePhrase: `(turno | horario) de mañana | media mañana
+    falsePhrase: `(turno | horario) de mañana | media mañana | por (correo | mensajería) urgente
       | (a | con) &{capitalized} (domingo | {shortWeekday}) | 20 &{capitalized} minutos | un {month}
       | (coger | tomar) el {digits} !{of} | para {count 2-12} &{dayWithPart} | hoy en día
       | viernes santo | [{leadIn}] (el | la | del | al) mar !{number} | (mi | vi) &{end}
@@ -197,13 +205,16 @@ export const SPANISH: Language = {
     taskOpener: `(tengo | tenemos | hay | tendré) que | debo | necesito | quiero
       | (recuérdame | recordar | recuerde | recuerden) [que] | (acordarme | acuérdate) de
       | (no olvidar | no olvides | no olvide | no olviden | que no se me olvide) | por favor [,]
-      | [le | les | os] (rogamos | pedimos | recordamos | informamos [de]) [que] | tengo`,
+      | [le | les | os] (rogamos | pedimos | recordamos | comunicamos | informamos [de]) [que] | tengo`,
     filler: "eh | bueno | pues | vale | a ver | ah | y | luego | también | primero | oye",
-    taskSeparator: `[y] (luego | también | además | después !{of} | por último) | ah y | y aparte
+    taskSeparator: `[y] (luego | también | además | después !{of} | por último) | ah y | y (aparte | nada)
       | [y] otra cosa`,
     functionWord: `el | la | los | las | un | una | de | del | a | al | y | o | para | por | en
       | con | antes | hasta | es | son | será | su | sus | que | se | próximo`,
+    request: `(por favor [,] | recuerde | recuerden | no olvide | no olviden | [les | le] rogamos [que])
+      (traer | traiga | traigan | firmar | firme | firmen | rellenar | rellene | devolver | devuelva)`,
+    copula: "es | son",
     schedulingVerb: `(tendrá | tendrán) lugar | se (celebrará | realizará | llevará a cabo)
-      | (está | queda) (prevista | previsto | programada | fijada) | será`,
+      | (está | queda) (prevista | previsto | programada | fijada | convocada) | será`,
   },
 };

@@ -41,7 +41,7 @@ export function applyCorrections(sentence: Passage): PhraseMatch[] {
     const next =
       match.kind === "context" ? undefined : laterMatches.find(({ kind }) => kind === match.kind);
     if (next && isCorrected(sentence, match, next)) {
-      // The replacement covers the slip and the "no wait", so a title loses them too.
+      // The replacement covers the replaced phrase and the "no wait", so a title loses them too.
       if (next === laterMatches[0]) matches[position + 1] = { ...next, start: match.start };
     } else if (!next || !isMoveTarget(sentence, next)) {
       keptMatches.push(match);

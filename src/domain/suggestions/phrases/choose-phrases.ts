@@ -3,11 +3,46 @@ import type { TaskPhrase } from "./select-phrases";
 
 export type ChosenPhrases = Partial<Record<PhraseKind, TaskPhrase>>;
 
-/** A deadline outranks a plain date, which outranks the date of "Sunday's party". */
-function rankDate({ isDeadline, isIssueDate, fields }: TaskPhrase): number {
+function isAttribute({ fields }: TaskPhrase): boolean {
+  return fields.role === "attribute" || fields.role === "possessive";
+}
+
+/**
+ * A deadline outranks a plain date, which outranks the date of "Sunday's party". Among equals,
+ * "5 March" outranks "tomorrow", which outranks "Sunday".
+ */
+function rankDate(phrase: TaskPhrase): number {
+  const { isDeadline, isIssueDate, fields } = phrase;
   if (isIssueDate) return -1;
-  const isAttribute = fields.role === "attribute" || fields.role === "possessive";
-  return (isDeadline ? 4 : 0) + (isAttribute ? 0 : 2) + (fields.day === undefined ? 0 : 1);
+  const criteria = [
+    isDeadline,
+    !isAttribute(phrase),
+    fields.day !== undefined,
+    Boolean(fields.dayOffset),
+  ];
+  return criteria.reduce((rank, isMet) => rank * 2 + (isMet ? 1 : 0), 0);
+}
+
+function getDistance(first: TaskPhrase, second: TaskPhrase): number {
+  return Math.max(first.start - second.end, second.start - first.end);
+}
+
+/** In "call Ana tomorrow and collect the parcel on Friday at 4", the time is not tomorrow's. */
+function chooseTime(
+  times: readonly TaskPhrase[],
+  date: TaskPhrase,
+  otherDates: readonly TaskPhrase[],
+): TaskPhrase | undefined {
+  const isTimeOfOtherDate = (time: TaskPhrase): boolean =>
+    otherDates.some(
+      (other) =>
+        !isAttribute(other) &&
+        !other.isIssueDate &&
+        getDistance(time, other) < getDistance(time, date),
+    );
+  return times
+    .filter((time) => !isTimeOfOtherDate(time))
+    .sort((first, second) => getDistance(first, date) - getDistance(second, date))[0];
 }
 
 /** The best date, the time closest to it, and the first phrase of each other kind. */
@@ -20,17 +55,20 @@ export function choosePhrases(phrases: readonly TaskPhrase[]): ChosenPhrases {
       chosen[phrase.kind] = phrase;
     }
   }
-  // A task repeats on one weekday only, so the second of "every Monday and Thursday" stays a word.
-  const isExtraWeekday =
+  // A weekday elsewhere in the text is not the first day of "every Monday".
+  const isOtherWeekday =
     chosen.date?.fields.weekday !== undefined && chosen.date.fields.day === undefined;
-  if (isExtraWeekday && chosen.recurrence?.fields.weekday !== undefined) chosen.date = undefined;
+  if (isOtherWeekday && chosen.recurrence?.fields.weekday !== undefined) chosen.date = undefined;
   const { date } = chosen;
-  const hasSeveralDates = phrases.some((phrase) => phrase.kind === "date" && phrase !== date);
-  if (date && hasSeveralDates) {
-    const getDistance = ({ start, end }: TaskPhrase): number =>
-      Math.max(start - date.end, date.start - end);
-    const times = phrases.filter(({ kind }) => kind === "time");
-    chosen.time = times.sort((first, second) => getDistance(first) - getDistance(second))[0];
+  const otherDates = phrases.filter(
+    (phrase) => phrase.kind === "date" && phrase.date?.valueOf() !== date?.date?.valueOf(),
+  );
+  if (date && otherDates.length > 0) {
+    chosen.time = chooseTime(
+      phrases.filter(({ kind }) => kind === "time"),
+      date,
+      otherDates,
+    );
   }
   return chosen;
 }

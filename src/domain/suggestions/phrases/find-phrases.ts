@@ -25,6 +25,20 @@ function isName(passage: Passage, { kind, fields, startIndex, endIndex }: Phrase
   return !isTitleCase && !hasRuleAt(passage, "leadIn", startIndex) && isNamePart(passage, endIndex);
 }
 
+function dropNames(passage: Passage): Passage {
+  const matches = passage.matches.filter((match) => !isName(passage, match));
+  if (matches.length === passage.matches.length) return passage;
+  // A time without any other date shows that the day of "Add Sunday Brunch at 11" is meant.
+  const kinds = matches.map(({ kind }) => kind);
+  const needsDate = kinds.includes("time") && !kinds.includes("date");
+  return {
+    ...passage,
+    matches: passage.matches.filter(
+      (match) => matches.includes(match) || (needsDate && match.kind === "date"),
+    ),
+  };
+}
+
 /** Scans from the left and takes the longest phrase at each token. */
 export function findPhrases(tokens: readonly Token[], grammar: Grammar): Passage {
   const matches: PhraseMatch[] = [];
@@ -40,9 +54,9 @@ export function findPhrases(tokens: readonly Token[], grammar: Grammar): Passage
     const start = tokens[startIndex]?.start ?? 0;
     const end = tokens[endIndex - 1]?.end ?? start;
     const match = { kind, fields, startIndex, endIndex, start, end };
-    if (!isName(passage, match)) matches.push(match);
+    matches.push(match);
     if (kind === "date" || kind === "recurrence") rule = grammar.getRule("phraseAfterDate");
     startIndex = endIndex - 1;
   }
-  return passage;
+  return dropNames(passage);
 }

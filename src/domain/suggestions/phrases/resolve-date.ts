@@ -53,7 +53,10 @@ function findUpcomingDate(
   return firstDate;
 }
 
-function getStatedYear({ year, shortYear, month, end }: Fields, today: Dayjs): number | undefined {
+function getStatedYear(fields: Fields, today: Dayjs): number | undefined {
+  const { year, yearOfCentury, shortYear, yearOffset, month, end } = fields;
+  if (yearOffset !== undefined) return today.year() + yearOffset;
+  if (yearOfCentury !== undefined) return CENTURY + yearOfCentury;
   if (shortYear !== undefined) {
     const yearsAhead = CENTURY + shortYear - today.year();
     if (yearsAhead >= 0 && yearsAhead <= MAX_YEARS_AHEAD) return CENTURY + shortYear;
@@ -62,9 +65,13 @@ function getStatedYear({ year, shortYear, month, end }: Fields, today: Dayjs): n
   return month !== undefined && month > (end.month ?? month) ? end.year - 1 : end.year;
 }
 
+/** "12 to 14 March" names its month only at the end. */
+export function getMonth({ month, end }: Fields): number | undefined {
+  return month ?? end?.month;
+}
+
 function resolveCalendarDate(fields: Fields, today: Dayjs): Dayjs | null {
-  // "12 to 14 March" names its month and year only at the end.
-  const month = fields.month ?? fields.end?.month;
+  const month = getMonth(fields);
   const year = getStatedYear(fields, today);
   const currentMonth = today.month() + 1;
   if (month === undefined) {
@@ -81,7 +88,20 @@ function resolveCalendarDate(fields: Fields, today: Dayjs): Dayjs | null {
   return findUpcomingDate(fields, today, { month, step: 12, stepCount });
 }
 
+function countWeekdaysFrom(
+  origin: Dayjs,
+  { weekday = MONDAY, nth = 1, isSubtracted }: Fields,
+): Dayjs {
+  return isSubtracted
+    ? getNextWeekday(origin.subtract(1, "week"), weekday, true)
+    : getNextWeekday(origin, weekday).add(nth - 1, "week");
+}
+
 function resolveBaseDate(fields: Fields, today: Dayjs): Dayjs | null {
+  if (fields.origin) {
+    const origin = resolveCalendarDate(fields.origin, today);
+    return origin && countWeekdaysFrom(origin, fields);
+  }
   const { day, nth, weekday, dayOffset, weekOffset, includesToday } = fields;
   if (day !== undefined || nth !== undefined) return resolveCalendarDate(fields, today);
   if (dayOffset !== undefined) return today.add(dayOffset, "day");
@@ -108,7 +128,7 @@ export function resolveDate(fields: Fields, today: Dayjs): Dayjs | null {
   const count = (fields.isSubtracted ? -fields.count : fields.count) - (fields.countsBase ? 1 : 0);
   const date = fields.unitMonths
     ? baseDate.add(count * fields.unitMonths, "month")
-    : baseDate.add(count * (fields.unitDays ?? 0), "day");
+    : baseDate.add(count * (fields.unitDays ?? 0) + (fields.extraDays ?? 0), "day");
   return fields.target?.weekday === undefined
     ? date
     : getWeekdayInWeek(date, fields.target.weekday);

@@ -3,15 +3,16 @@ import type { Dayjs } from "dayjs";
 import { DEFAULT_DURATION_MIN, MAX_DURATION_MIN, MIN_DURATION_MIN } from "@/domain/task/task";
 import { toLocalDate } from "@/domain/time/local-date";
 
+import { getGrammar } from "../grammar/grammar";
 import type { Language } from "../languages/language";
-import type { PhraseKind, TaskSuggestion } from "../suggestion";
+import type { ParseContext, PhraseKind, TaskSuggestion } from "../suggestion";
 import { choosePhrases, type ChosenPhrases, listUsedPhrases } from "./choose-phrases";
 import { type Clock, createClock } from "./clock";
 import { hasDateFields, resolveDate } from "./resolve-date";
 import { resolveMinutes, resolveTime } from "./resolve-time";
 import type { TaskPhrase } from "./select-phrases";
 
-export type TaskValues = Omit<TaskSuggestion, "title" | "notes" | "titleWithoutPhrases">;
+type TaskValues = Omit<TaskSuggestion, "title" | "notes" | "titleWithoutPhrases">;
 
 type Schedule = { date: Dayjs | null; minuteOfDay?: number; length?: number };
 
@@ -52,12 +53,15 @@ function resolveSchedule(
   const dayPart =
     chosen.date?.fields.dayPart ??
     phrases.find(({ kind, fields }) => kind !== "time" && fields.dayPart)?.fields.dayPart;
-  const { minuteOfDay, length } = resolveTime(time.fields, {
-    dayPart,
-    likelyMeridiem: phrases.find(({ fields }) => fields.likelyMeridiem)?.fields.likelyMeridiem,
-    lastAfternoonHour: language.lastAfternoonHour,
-    currentMinute: isToday && !chosen.recurrence ? currentMinute : undefined,
-  });
+  const { minuteOfDay, length } = resolveTime(
+    { end: chosen.duration?.fields.end, ...time.fields },
+    {
+      dayPart,
+      likelyMeridiem: phrases.find(({ fields }) => fields.likelyMeridiem)?.fields.likelyMeridiem,
+      lastAfternoonHour: language.lastAfternoonHour,
+      currentMinute: isToday && !chosen.recurrence ? currentMinute : undefined,
+    },
+  );
   const isAfterMidnight =
     minuteOfDay === 0 || (dayPart === "night" && minuteOfDay < END_OF_NIGHT_MINUTE);
   const isTomorrow = isToday && minuteOfDay <= currentMinute && (!date || isAfterMidnight);
@@ -73,24 +77,29 @@ function formatMinuteOfDay(minuteOfDay: number): string {
   return parts.map((part) => String(part).padStart(2, "0")).join(":");
 }
 
+/** A duration such as "until 4pm" means nothing without the time before it. */
+function isIgnored({ kind, fields }: TaskPhrase, ignoredKinds: readonly PhraseKind[]): boolean {
+  if (kind === "duration" && fields.end && ignoredKinds.includes("time")) return true;
+  return kind !== "context" && ignoredKinds.includes(kind);
+}
+
 /** Turns the phrases of one task, in the order of the text, into its values. */
 export function resolveTask(
   allPhrases: readonly TaskPhrase[],
-  clock: Clock,
-  language: Language,
-  ignoredKinds: readonly PhraseKind[] = [],
+  { now, locale, ignoredKinds = [] }: ParseContext,
 ): TaskValues {
-  const phrases = allPhrases.filter(
-    ({ kind }) => kind === "context" || !ignoredKinds.includes(kind),
-  );
+  const clock = createClock(now);
+  const { language } = getGrammar(locale);
+  const phrases = allPhrases.filter((phrase) => !isIgnored(phrase, ignoredKinds));
   const chosen = choosePhrases(phrases);
   const { date, minuteOfDay, length } = resolveSchedule(chosen, phrases, clock, language);
   const { frequency, interval = 1 } = chosen.recurrence?.fields ?? {};
   const dueDate =
     date && toLocalDate((frequency === "weekdays" ? skipWeekend(date) : date).toDate());
-  const statedMinutes = chosen.duration
-    ? resolveMinutes(chosen.duration.fields)
-    : length || DEFAULT_DURATION_MIN;
+  const statedMinutes =
+    chosen.duration && !chosen.duration.fields.end
+      ? resolveMinutes(chosen.duration.fields)
+      : length || DEFAULT_DURATION_MIN;
   const durationMin = Math.min(Math.max(statedMinutes, MIN_DURATION_MIN), MAX_DURATION_MIN);
   return {
     dueDate,

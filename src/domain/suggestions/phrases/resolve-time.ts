@@ -39,7 +39,7 @@ function isSecondHalfOfDay(hour: number, dayPart: DayPart): boolean {
   return dayPart === "afternoon" || hour < 12;
 }
 
-function placeInHalf(fields: Fields, isSecondHalf: boolean): number {
+function shiftToHalfOfDay(fields: Fields, isSecondHalf: boolean): number {
   const hourShift = (isSecondHalf ? 12 : 0) - (getHour(fields) === 12 ? 12 : 0);
   return wrapMinutes(getWrittenMinute(fields) + hourShift * 60);
 }
@@ -48,16 +48,19 @@ function placeInHalf(fields: Fields, isSecondHalf: boolean): number {
 function resolveExplicitClock(fields: Fields, dayPart = fields.dayPart): number | undefined {
   const hour = getHour(fields);
   if (hour === 0 || hour > 12) return wrapMinutes(getWrittenMinute(fields));
-  if (fields.meridiem) return placeInHalf(fields, fields.meridiem === "pm");
+  if (fields.meridiem) return shiftToHalfOfDay(fields, fields.meridiem === "pm");
   if (fields.isLiteralHour && !fields.dayPart) return wrapMinutes(getWrittenMinute(fields));
-  return dayPart && placeInHalf(fields, isSecondHalfOfDay(hour, dayPart));
+  return dayPart && shiftToHalfOfDay(fields, isSecondHalfOfDay(hour, dayPart));
 }
 
 function resolveClock(fields: Fields, hints: ClockHints): number {
   const explicitMinute = resolveExplicitClock(fields, fields.dayPart ?? hints.dayPart);
   if (explicitMinute !== undefined) return explicitMinute;
   const hour = getHour(fields);
-  const [morningMinute, eveningMinute] = [placeInHalf(fields, false), placeInHalf(fields, true)];
+  const [morningMinute, eveningMinute] = [
+    shiftToHalfOfDay(fields, false),
+    shiftToHalfOfDay(fields, true),
+  ];
   if (hints.likelyMeridiem && ACTIVITY_HOURS.includes(hour)) {
     return hints.likelyMeridiem === "pm" ? eveningMinute : morningMinute;
   }

@@ -1,6 +1,8 @@
 import type { Dayjs } from "dayjs";
 
 import { applyCorrections } from "./apply-corrections";
+import { resolveSeveralDays } from "./resolve-several-days";
+import { linkRangeEnd } from "./link-range-end";
 import {
   findRule,
   hasRule,
@@ -9,7 +11,7 @@ import {
   type PhraseMatch,
   type TokenRange,
 } from "./passage";
-import { resolveDate } from "./resolve-date";
+import { getMonth, resolveDate } from "./resolve-date";
 
 /** How many tokens may stand between a label and its date: "Statement date: ". */
 const MAX_LABEL_DISTANCE = 5;
@@ -25,15 +27,21 @@ export type TaskPhrase = PhraseMatch & {
   isDeadline?: boolean;
   /** Today's date, written out in a document. */
   isIssueDate?: boolean;
+  /** For a repeat on several days, a phrase for each. `date` is the next of those days. */
+  dayPhrases?: TaskPhrase[];
 };
 
 /** `isDocument` is set for text with several lines, which may describe more than tasks. */
-type Reading = { today: Dayjs; isDocument: boolean };
+type SelectionContext = { today: Dayjs; isDocument: boolean };
 
 function isWeekdayRange({ fields }: PhraseMatch): boolean {
   return (
     fields.day === undefined && fields.weekday !== undefined && fields.end?.weekday !== undefined
   );
+}
+
+function isRepeat({ kind, fields }: PhraseMatch): boolean {
+  return kind === "recurrence" || fields.isUnsupportedRepeat === true;
 }
 
 function isWeeklyHours({ kind, fields }: PhraseMatch): boolean {
@@ -51,8 +59,7 @@ function findOpeningHours(sentence: Passage, isDocument: boolean): number {
     ({ kind, fields }) => kind === "date" && fields.day,
   )?.endIndex;
   const weekdayCount = matches.filter(({ fields }) => fields.weekday !== undefined).length;
-  const isRepeated =
-    matches.some(({ kind }) => kind === "recurrence") && !hasRuleAt(sentence, "actionVerb", 0);
+  const isRepeated = matches.some(isRepeat) && !hasRuleAt(sentence, "actionVerb", 0);
   const isWeekly = hasWeekdayRange || weekdayCount > 1 || isRepeated;
   if (isDocument && isWeekly && lastDateEnd === undefined) return 0;
   return findRule(sentence, "openingHoursCue", lastDateEnd)?.startIndex ?? Infinity;
@@ -89,9 +96,10 @@ function isPastMention(
   sentence: Passage,
   { fields, startIndex }: PhraseMatch,
   date: Dayjs,
-  { today, isDocument }: Reading,
+  { today, isDocument }: SelectionContext,
 ): boolean {
-  if (fields.month === undefined || (fields.year ?? fields.end?.year) !== undefined) return false;
+  if (getMonth(fields) === undefined || (fields.year ?? fields.end?.year) !== undefined)
+    return false;
   const dayCount = (date.valueOf() - today.valueOf()) / MS_PER_DAY;
   if (dayCount <= RECENT_DAY_COUNT) return false;
   const isRecent = DAYS_PER_YEAR - dayCount <= RECENT_DAY_COUNT;
@@ -111,26 +119,40 @@ function isPastMention(
 }
 
 /** Null for a date in the past and for one that describes a document. */
-function toDatePhrase(sentence: Passage, match: PhraseMatch, reading: Reading): TaskPhrase | null {
-  const date = resolveDate(match.fields, reading.today);
+function toDatePhrase(
+  sentence: Passage,
+  match: PhraseMatch,
+  context: SelectionContext,
+): TaskPhrase | null {
+  if (match.fields.hasSeveralDays) return resolveSeveralDays(sentence, match, context.today);
+  const date = resolveDate(match.fields, context.today);
   if (
     !date ||
-    date.valueOf() < reading.today.valueOf() ||
-    isPastMention(sentence, match, date, reading)
+    date.valueOf() < context.today.valueOf() ||
+    isPastMention(sentence, match, date, context)
   )
     return null;
   const isDeadline =
     match.fields.role === "deadline" ||
-    (reading.isDocument && findLabel(sentence, "deadlineCue", match) !== undefined);
-  if (reading.isDocument && !isDeadline && isReferenceDate(sentence, match)) return null;
+    (context.isDocument && findLabel(sentence, "deadlineCue", match) !== undefined);
+  if (context.isDocument && !isDeadline && isReferenceDate(sentence, match)) return null;
   const isWrittenToday =
-    match.fields.day !== undefined && date.valueOf() === reading.today.valueOf();
+    match.fields.day !== undefined && date.valueOf() === context.today.valueOf();
   return {
     ...match,
     date,
     isDeadline,
-    isIssueDate: reading.isDocument && isWrittenToday && !isDeadline,
+    isIssueDate: context.isDocument && isWrittenToday && !isDeadline,
   };
+}
+
+/** A repeat has no last day, so the "until 1 June" of "every Tuesday until 1 June" is only text. */
+function isEndOfRepeat(sentence: Passage, { kind, fields, startIndex }: PhraseMatch): boolean {
+  if (kind !== "date" || fields.month === undefined) return false;
+  const followsRepeat = sentence.matches.some(
+    (other) => other.startIndex < startIndex && isRepeat(other),
+  );
+  return followsRepeat && hasRuleAt(sentence, "rangeTo", startIndex);
 }
 
 /** Drops opening hours, corrected phrases, and dates that are no due date along with their times. */
@@ -143,8 +165,9 @@ export function selectTaskPhrases(
   const openingHoursIndex = findOpeningHours(sentence, isDocument);
   const phrases: TaskPhrase[] = [];
   let hasDroppedDate = false;
-  for (const match of applyCorrections(sentence)) {
+  for (const match of linkRangeEnd(sentence, applyCorrections(sentence))) {
     if (match.startIndex >= openingHoursIndex && isWeeklyHours(match)) continue;
+    if (isEndOfRepeat(sentence, match)) continue;
     const phrase =
       match.kind === "date" ? toDatePhrase(sentence, match, { today, isDocument }) : match;
     if (phrase) phrases.push(phrase);

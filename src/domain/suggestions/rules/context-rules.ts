@@ -40,13 +40,14 @@ export const CONTEXT_RULES = {
     "({the} | {of}) !{dotted} !{weekday} {shortWeekday} &{end}", // the sun
     "{for} {dateSpan} !({later} | {after} {relativeDay})", // for 3 days from Monday
     "{dateNegation} [{dateLeadIn}] [{the}] {singleDay}", // not on Monday
+    "{recurrence} [,] {dateNegation} [{dateLeadIn}] [{the}] ({repeatWeekday} | {weekend})", // daily except Sunday
   ],
   notUrgent: [
     "({urgent} | {important}) {negation} &{boundary}", // eilt nicht
     "{negation} [{negationFiller}] [{negationFiller}] [{negationFiller}] ({urgent} | {important})",
   ],
   context: {
-    "[{the}] {falsePhrase} | {falseNumber} | {falseDuration} | {falseDate}": {},
+    "[{attributeLeadIn}] [{the}] {falsePhrase} | {falseNumber} | {falseDuration} | {falseDate}": {},
     "{notUrgent}": { isNotUrgent: true },
     // These give no value either, but they decide what "at 7" means.
     "{dayPartPhrase}": {},

@@ -15,7 +15,7 @@ const CALENDAR_RULES = {
     "!{itemNumber} {monthDay} [{dateSeparator}] {month} [[{dateSeparator}] {year}]", // 5 March 2027
     "{month} [{dateSeparator}] {monthDay} !({month} !{number}) [[{dateSeparator}] {year}]", // March 5, 2027
     "{digits} (~ [/ | .] | {hyphenated}) {month} [{joinedSeparator}] ~ {twoDigits}", // 5-Mar-27
-    "{year} ({dateSeparator} | {hyphenated}) {month} {dateSeparator} {monthDay}", // 2027/Mar/5
+    "{year} [{dateSeparator}] {month} [{dateSeparator}] {monthDay} !([,] {year})", // 2027/Mar/5
     "{year} {joinedSeparator} {digits} ({joinedSeparator} ~ {digits} | [/] {month})", // 2027-03-05
     "{month} ~ - {year} ~ - {digits} | {digits} ~ - {year} {hyphenated} {month}", // Mar-2027-5
     "{digits} / {digits} [/ ({year} | {twoDigits})]", // 5/3, 5/3/27
@@ -28,17 +28,24 @@ const CALENDAR_RULES = {
     "{digits} {digits} [{year} | {twoDigits}] | {digits} - {digits} - {twoDigits}", // 5 3 27
   ],
   looseDate: "{looseDateShape via chrono} [~ .] !{timeUnit} !(~ :)",
-  yearSuffix: [
-    "[' | {of}] &{twoDigits} {shortYear 13-99} &{end}", // '27
-    "[, | {of}] {century} {shortYear 10-99}", // twenty twenty-seven
-  ],
+  yearSuffix: {
+    "[' | {of}] &{twoDigits} {shortYear 13-99} &{end}": {}, // '27
+    "[, | {of}] {century} {yearOfCentury 10-99}": {}, // twenty twenty-seven
+    "[, | {of}] [{the}] ({next} {yearUnit} | {yearUnit} {next})": { yearOffset: 1 },
+    "[, | {of}] {this} {yearUnit}": { yearOffset: 0 },
+  },
+  nextMonth: { "[{the}] ({next} {monthUnit} | {monthUnit} {next})": { monthOffset: 1 } },
   relativeMonth: {
     "[{this} | {the}] {monthUnit}": { monthOffset: 0 },
-    "[{the}] ({next} {monthUnit} | {monthUnit} {next})": { monthOffset: 1 },
+    "{nextMonth}": {},
   },
   namedMonth: "{month} [[{of}] {year}] | {relativeMonth}",
+  /** Text recognition reads a final 1 as "l", which only a month tells from a litre. */
+  misreadDay: { l: { day: 1 }, "1 ~ l": { day: 11 }, "2 ~ l": { day: 21 }, "3 ~ l": { day: 31 } },
   calendarDate: [
+    "{misreadDay} [{of}] {month} [[{of}] {year}]",
     "{dateShape via chrono} [{yearSuffix}]",
+    "{nextMonth} [,] ({dateLeadIn} [{the}] | {the}) {dayNumber} &{numberEnd}", // next month on the 20th
     "{dayNumber} {of} {relativeMonth}", // 20th of next month
     "{nth} ({anyWeekday} [{dayPart}] | {dayUnit}) ({of} | {in}) {namedMonth}", // last Monday in May
   ],
@@ -66,7 +73,7 @@ const RELATIVE_RULES = {
   count: "{count 1-999}",
   dateSpan: {
     "{count} {dayUnit}": { unitDays: 1 },
-    "{count} {weekUnit}": { unitDays: 7 },
+    "{count} {weekUnit} [{and} {extraDays 1-6} {dayUnit}]": { unitDays: 7 },
     "{count} {monthUnit}": { unitMonths: 1 },
     "{count} {yearUnit}": { unitMonths: 12 },
   },
@@ -86,20 +93,26 @@ const RELATIVE_RULES = {
   ],
   weekdayOfWeek: [
     "{anyWeekday} [,] [{of}] [{the}] {relativeWeek}", // Tuesday of next week
-    "{relativeWeek} [,] [{dateLeadIn}] {anyWeekday}", // next week on Tuesday
+    "{relativeWeek} [,] [{dateLeadIn} | {the}] {anyWeekday}", // next week on Tuesday
     "{anyWeekday as target} [,] {shiftedDay}", // Tuesday in two weeks
     "{shiftedDay} {dateLeadIn} {weekday as target}", // in two weeks on Tuesday
     "{next} {weekday} | {weekday} {next} | {endOf} [{the} | {this}] {weekday}",
   ],
+  weekdayFromDate: {
+    "[{ordinal nth 1-5}] {weekday} !{dateLeadIn} {after} [{the}] {calendarDate as origin}": {}, // first Monday after 1 March
+    "{weekday} {before} [{the}] {calendarDate as origin}": { isSubtracted: true },
+  },
+  endOfDay: "{endOf} [{the} | {this}] {dayUnit}",
   edgeOfPeriod: {
-    "{endOf} [{the} | {this}] {dayUnit}": { dayOffset: 0 },
+    "{endOfDay}": { dayOffset: 0 },
     "{endOf} [{the} | {this}] {weekUnit}": { weekday: 5, includesToday: true },
     "{endOf} [{the}] {nextWeek}": { weekday: 5 },
     "{endOf} {namedMonth}": { nth: -1 },
     "{endOf} [{the} | {this}] {yearUnit}": { month: 12, day: 31 },
     "[{startOf} [{the}]] {nextWeek}": {},
     "{startOf} {namedMonth}": { day: 1 },
-    "{next} {monthUnit} | {monthUnit} {next}": { monthOffset: 1, day: 1 },
+    "{middleOf} {namedMonth}": { day: 15 },
+    "{nextMonth}": { day: 1 },
   },
 } satisfies Record<string, RuleDefinition>;
 
@@ -108,15 +121,13 @@ export const DATE_RULES = {
   ...RELATIVE_RULES,
   day: {
     "{dateIdiom} | {singleDay} | {shiftedDay} | [{rangeFrom}] {dayRange}": {},
-    "{weekdayOfWeek} | {edgeOfPeriod}": {},
+    "{weekdayOfWeek} | {weekdayFromDate} | {edgeOfPeriod}": {},
     "{this} {anyWeekday}": { includesToday: true },
     "({this} | {next}) {weekend} | {weekend} {next}": { weekday: 6, includesToday: true },
-    // A repeat cannot hold "first Monday of every month", so it gives only the next such day.
-    "{nth} {anyWeekday} {of} {every} {monthUnit}": {},
   },
   /** "Sat" and "Do" are weekdays only where the words around them say so. */
   supportedShortWeekday: [
-    "{shortWeekday} [,] &({timeAfterDate} | {dayPartPhrase} | {dayPart} | {at} {number})", // Sat 9am
+    "{shortWeekday} [,] &({timeAfterDate} | {timeRange} | {dayPartPhrase} | {dayPart} | {at} {number})", // Sat 9am
     "!{upperCase} {shortWeekday} &({end} | {duration} | {urgent})", // gym sat, but not "take the SAT"
     "&{start} &{dotted} {shortWeekday}", // Sat. gym
   ],
@@ -126,11 +137,11 @@ export const DATE_RULES = {
     "{attributeLeadIn}": { role: "attribute" },
   },
   dateWithLeadIn: {
-    "[{leadIn}] [{the}] ({day} | {supportedShortWeekday} | {dayOfMonth})": {},
+    "[{leadIn}] [{the}] ({day} | {supportedShortWeekday} | {dayOfMonth}) !{possessive}": {},
     "!{of} {leadIn} !{upperCase} {shortWeekday} &{phraseEnd}": {}, // on sat
     "&{start} [{the}] {looseDate} &{end}": {},
     "{leadIn} [{the}] {weekend}": { weekday: 6, includesToday: true },
-    "[{leadIn}] ({relativeDay} | {weekday} | {edgeOfPeriod}) s": { role: "possessive" }, // Monday's
+    "[{deadlineLeadIn}] {day} {possessive}": { role: "possessive" }, // Monday's
   },
-  date: "[{dayPartPhrase}] {dateWithLeadIn} [{dayPartPhrase} | {dayPart}]",
+  date: "[{dayPartPhrase}] {dateWithLeadIn} [{dayPartPhrase} | {dayPart} | [{deadlineLeadIn}] {endOfDay}]",
 } satisfies Record<string, RuleDefinition>;

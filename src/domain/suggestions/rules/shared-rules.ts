@@ -16,7 +16,29 @@ const RECURRENCE_RULES = {
     "[{dateLeadIn}] [{the}] [{dayUnit}] {dayNumber} [{of}] {every} {monthUnit}", // the 1st of every month
     "{every} {dayNumber} {of} [{the}] {monthUnit}", // every 1st of the month
   ],
+  repeatWeekday: "{anyWeekday} | {habitualWeekday}",
+  listSeparator: ", [{and}] | {and} | / | + | {ampersand}",
+  nextWeekday: "{listSeparator} [{every} | {the}] {repeatWeekday}",
+  otherWeekdays: "{nextWeekday} [{nextWeekday} [{nextWeekday} [{nextWeekday} [{nextWeekday}]]]]",
+  /** One day of a repeat that has several. */
+  repeatDay: "{repeatWeekday} | {monthDay}",
+  severalRepeatDays: {
+    // Mondays and Fridays
+    "({every} {repeatWeekday} | {habitualDay}) {otherWeekdays} [{dayPart}]": {
+      frequency: "weekly",
+    },
+    // the 1st and 15th of every month
+    "[{dateLeadIn}] [{the}] {dayNumber} {and} {dayOfEveryMonth}": { frequency: "monthly" },
+    // on Monday and Thursday, once each
+    "!{start} [{dateLeadIn}] [{the}] {weekday} {otherWeekdays} &([{time}] [.] {end})": {},
+  },
+  unsupportedRepeat: {
+    "{severalRepeatDays}": { hasSeveralDays: true },
+    "[{dateLeadIn}] [{the}] {nth} {anyWeekday} {of} {every} {monthUnit}": {},
+    "{every} {nth} {anyWeekday} ({of} | {in}) [{the}] {monthUnit}": {},
+  },
   recurrence: {
+    "{habitualDay} [{dayPart}]": { frequency: "weekly" },
     "{every} [{interval}] {period} | {recurrenceIdiom}": {},
     "{frequencyAdverb} &{phraseEnd}": {}, // weekly, but not "weekly report"
     "{dayOfEveryMonth}": { frequency: "monthly" },
@@ -26,7 +48,7 @@ const RECURRENCE_RULES = {
 
 /**
  * How every language combines its words, which are in languages/, into phrases. The syntax of the
- * templates is in grammar/parse-template.ts.
+ * templates is in docs/phrases.md.
  */
 export const SHARED_RULES = {
   ...DATE_RULES,
@@ -38,6 +60,7 @@ export const SHARED_RULES = {
   /** Of two equally long matches, the earlier alternative wins. */
   anyPhrase: {
     "{recurrence}": { kind: "recurrence" },
+    "{unsupportedRepeat}": { kind: "date", isUnsupportedRepeat: true },
     "{context}": { kind: "context" },
     "{date}": { kind: "date" },
     "{time}": { kind: "time" },

@@ -24,7 +24,7 @@ const CLOCK_RULES = {
     "&{leadingZero} &{endsInMinutes} {compactTime 0-959}": { isLiteralHour: true }, // 0730
     "!{leadingZero} &{endsInMinutes} {compactTime 600-2359} !{month}": {}, // 1830
   },
-  colonClock: "{hour} ~ : ~ {minute} [~ : ~ {twoDigits}]",
+  colonClock: "{hour} ~ : ~ {minute} [~ : ~ {twoDigits}] | {hour} (: | ;) {minute} &{meridiem}",
   digitalClock: {
     "{colonClock} [{clockWord} | h | hrs | hs]": { isDigital: true },
     "({hour} | {dottedClock}) {clockWord} [{spokenMinute} !{timeUnit}]": { isDigital: true },
@@ -51,18 +51,20 @@ const CLOCK_RULES = {
 export const TIME_RULES = {
   ...CLOCK_RULES,
   markedClock: "{clearTime} | {hourMarkClock}",
-  rangeEnd: "{markedClock as end} | {bareClock as end} &{numberEnd}",
+  rangeEnd: "[{about}] ({markedClock as end} | {bareClock as end} &{numberEnd})",
   timeRange: [
     "{markedClock} {rangeTo} {rangeEnd}", // 8am until 6
     "{bareClock} {rangeTo} ({clearTime as end} | {hourMarkClock as end} !{of})", // 2-4pm
     "{rangeFrom} ({markedClock} | {bareClock}) ({rangeTo} | {and}) {rangeEnd}", // from 2 to 4
+    "[{rangeFrom}] &{leadingZero} {compactClock} {rangeTo} {compactClock as end} &{numberEnd}", // 0730-0930
   ],
   /** A time where one is likely, whatever word follows: "Friday at eight cinema". */
   expectedClock:
     "{at} [{about}] {bareClock} !({quantityUnit} | {timeUnit} | {address} | {month} | ~ (/ | -))",
   clockTime: [
-    "[{at} | {timeLeadIn}] [{about}] ({clearTime} | {timeRange})",
+    "[{at} | {timeLeadIn} | {until}] [{about}] ({clearTime} | {timeRange})",
     "{at} [{about}] ({hourMarkClock} | {clockIdiom})", // à 3h, at half seven
+    "{at} {compactClock} {anyHourUnit}", // at 1930 hours
     "{at} [{about}] ({bareClock} | {compactClock}) &{hourEnd}", // at 3 with Ana
     "&{start} {expectedClock}",
     "!{for} {timeLeadIn} [{about}] {bareClock} &({relativeDay} | [{dateLeadIn}] {weekday})", // by 5 today
@@ -73,11 +75,13 @@ export const TIME_RULES = {
   time: {
     "[{dayPartPhrase}] {clockTime}": {},
     "{in} [{about}] {timeSpan} [{later}] | {timeSpan} {later}": { isFromNow: true },
+    "&{year} {dateShape via chrono} ~ t ~ {colonClock}": { isLiteralHour: true }, // 2027-03-05T14:30
   },
   /** What is a time right after a date. */
   timeAfterDate: [
     "({dottedClock} | {clockIdiom}) &{numberEnd}", // Friday 7.30
     "{bareClock} {rangeTo} {bareClock as end} &{numberEnd}", // Monday 11-4
+    "{rangeFrom} {bareClock} {rangeTo} {bareClock as end} !({quantityUnit} | {timeUnit} | {month})",
     "[{timeLeadIn}] ({hour 1-12} [{spokenMinute}] | !{year} {compactClock}) &{end}", // tonight 8
     "{expectedClock} | {clearTime}",
   ],
@@ -95,7 +99,7 @@ export const DURATION_RULES = {
     "{durationIdiom} | {minutes 0-9999} {minuteUnit}",
     "{hours} {anyHourUnit} [{extraMinutes}]", // 1h 30m, one hour and a half
     "{hours 0-99} {anyHourUnit} [{and}] {minutes 10-59} &{numberEnd}", // one hour thirty
-    "{hours 0-99} ~ h ~ &{twoDigits} {minutes 0-59}", // 1h30
+    "{hours 0-99} ~ {anyHourUnit} ~ &{twoDigits} {minutes 0-59}", // 1h30
     "{minutes 5-120} ~ !{upperCase} m &{phraseEnd}", // 15m, but not "10m cable" or "3M"
   ],
   duration: "[{for}] [{about}] {timeSpan}",

@@ -1,0 +1,75 @@
+import { extractTaskCandidates } from "./extract-task-candidates";
+import { parseTaskText } from "./parse-task-text";
+
+// A Wednesday.
+const NOW = new Date(2027, 1, 10, 10, 15);
+
+function parse(text: string, locale = "en-US", now = NOW) {
+  return parseTaskText(text, { now, locale });
+}
+
+describe("repeats", () => {
+  test.each([
+    ["en-US", "Gym every Friday", "weekly", 1, "2027-02-12"],
+    ["en-US", "Bins every other Tuesday", "weekly", 2, "2027-02-16"],
+    ["en-US", "Review every Friday from March 1", "weekly", 1, "2027-03-05"],
+    ["en-US", "Pills daily at 8am", "daily", 1, "2027-02-11"],
+    ["en-US", "Rent on the 1st of every month", "monthly", 1, "2027-03-01"],
+    ["de-DE", "Gießen jeden 2. Tag", "daily", 2, "2027-02-10"],
+    ["fr-FR", "Loyer tous les mois", "monthly", 1, "2027-02-10"],
+    ["es-ES", "Seguro cada año", "yearly", 1, "2027-02-10"],
+  ])("in %s, %j repeats %s with interval %i from %s", (locale, text, frequency, interval, date) => {
+    expect(parse(text, locale)).toMatchObject({
+      dueDate: date,
+      recurrence: { frequency, interval, anchorDate: date },
+    });
+  });
+
+  test("a repeat on weekdays that is typed on a Saturday starts on Monday", () => {
+    expect(parse("Standup every weekday", "en-US", new Date(2027, 1, 13)).recurrence).toEqual({
+      frequency: "weekdays",
+      interval: 1,
+      anchorDate: "2027-02-15",
+    });
+  });
+
+  test.each([
+    ["en-US", "Send the weekly report"],
+    ["es-ES", "Dentista martes 9:30"],
+  ])("in %s, %j does not repeat", (locale, text) => {
+    expect(parse(text, locale).recurrence).toBeNull();
+  });
+
+  test.each([
+    ["en-US", "Yoga every Monday and Thursday", "2027-02-11"],
+    ["en-US", "Yoga every Mon/Wed/Fri", "2027-02-12"],
+    ["en-US", "Rent on the 1st and 15th of every month", "2027-02-15"],
+    ["en-US", "Club first Monday of every month", "2027-03-01"],
+    ["en-US", "Walk every day except Sunday", null],
+    ["de-DE", "Sport montags und donnerstags", "2027-02-11"],
+    ["fr-FR", "Sport tous les lundis et jeudis", "2027-02-11"],
+    ["es-ES", "Gimnasio los lunes y jueves", "2027-02-11"],
+  ])("in %s, %j gives no partial repeat and keeps its words", (locale, text, dueDate) => {
+    expect(parse(text, locale)).toMatchObject({
+      dueDate,
+      recurrence: null,
+      titleWithoutPhrases: text,
+    });
+  });
+
+  test("the last day of a repeat is not its first", () => {
+    expect(parse("Piano every Tuesday until June 1")).toMatchObject({
+      dueDate: "2027-02-16",
+      titleWithoutPhrases: "Piano until June 1",
+    });
+  });
+});
+
+test("a repeat on two weekdays is offered as a weekly task for each", () => {
+  const text = "Gym every Monday and Thursday at 6pm";
+  const task = { title: "Gym", startTime: "18:00", recurrence: { frequency: "weekly" } };
+  expect(extractTaskCandidates(text, { now: NOW, locale: "en-US" })).toMatchObject([
+    { ...task, dueDate: "2027-02-15" },
+    { ...task, dueDate: "2027-02-11" },
+  ]);
+});
