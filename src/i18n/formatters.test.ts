@@ -18,6 +18,12 @@ test.each([
   expect(getFormatters(languageTag).formatDate("2027-02-10", "short")).toBe(expectedText);
 });
 
+test("a time range over several days names its dates", () => {
+  const interval = { start: new Date("2027-02-22T08:00"), end: new Date("2027-03-04T08:00") };
+
+  expect(getFormatters("en-GB").formatTimeRange(interval)).toBe("22 Feb 08:00 – 4 Mar 08:00");
+});
+
 test.each([
   ["2027-02-09", "Yesterday"],
   ["2027-02-11", "Tomorrow"],

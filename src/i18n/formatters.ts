@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import type { TFunction } from "i18next";
 
-import type { Interval } from "@/domain/time/interval";
+import { MS_PER_DAY, type Interval } from "@/domain/time/interval";
 import {
   addDays,
   countDaysBetween,
@@ -39,6 +39,7 @@ export type Formatters = {
   formatWeekday: (weekday: number, style: "weekday" | "shortWeekday") => string;
   formatTime: (instant: Date) => string;
   formatClockTime: (time: ClockTime) => string;
+  /** "09:00–09:30", or from 12 hours on "22 Feb 08:00 – 4 Mar 08:00" */
   formatTimeRange: (interval: Interval) => string;
   /** "Tomorrow 09:00" */
   formatRelativeTime: (instant: Date, today: LocalDate) => string;
@@ -76,6 +77,11 @@ export function createFormatters(locale: DeviceLocale, t: TFunction): Formatters
   const formatTime: Formatters["formatTime"] = (instant) => dayjs(instant).format(timePattern);
 
   const formatTimeRange: Formatters["formatTimeRange"] = ({ start, end }) => {
+    if (end.getTime() - start.getTime() >= MS_PER_DAY / 2) {
+      return [start, end]
+        .map((instant) => `${formatDate(toLocalDate(instant), "short")} ${formatTime(instant)}`)
+        .join(" – ");
+    }
     const hasSharedMeridiem =
       !locale.uses24HourClock && dayjs(start).format("A") === dayjs(end).format("A");
     const startText = hasSharedMeridiem ? dayjs(start).format("h:mm") : formatTime(start);
