@@ -5,6 +5,7 @@ import {
   createDerivedTask,
   hasUserEdits,
   isUserTimestamp,
+  isWithdrawn,
   withdrawDerivedTask,
 } from "@/domain/task/derived-task";
 import { getReplacementId } from "@/domain/task/replacement-id";
@@ -31,8 +32,10 @@ function getNextOccurrenceDate(task: Task, rule: Recurrence, completedAt: string
 }
 
 /** A tombstone stays one when the series went on from it, or the user deleted it afterwards. */
-function canRevive({ deletedAt, completedAt }: Task, previousCompletedAt: string): boolean {
-  return deletedAt !== null && completedAt === null && deletedAt <= previousCompletedAt;
+function canRevive(nextTask: Task, previousCompletedAt: string): boolean {
+  if (nextTask.deletedAt === null || nextTask.completedAt !== null) return false;
+  // The two instants can come from different clocks, so they decide only for a user's deletion.
+  return isWithdrawn(nextTask) || nextTask.deletedAt <= previousCompletedAt;
 }
 
 function createNextOccurrence(getTask: GetTask, task: Task, stamp: EditStamp): Task | undefined {

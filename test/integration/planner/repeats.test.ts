@@ -134,6 +134,17 @@ describe("taking a completion back", () => {
     expect(getOpenTasks()).toMatchObject([{ dueDate: "2027-02-13", title: "Call the roofer" }]);
   });
 
+  test("that a fast clock made, and completing again, continues the series", async () => {
+    otherDevice.clock.skewMs = HOUR_MS;
+    await completeTask(otherDevice, id);
+    await syncDevices(otherDevice, device);
+    await reopenTask();
+
+    await completeTask(device, id);
+
+    expect(getOpenDates()).toEqual(["2027-02-11"]);
+  });
+
   test("works a second time", async () => {
     for (let count = 0; count < 2; count += 1) {
       const undo = await completeTask(device, id);
