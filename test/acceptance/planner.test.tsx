@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { registerNotificationHandler } from "@/lib/reminders/handle-notification-response";
 import { reconcileReminders } from "@/lib/reminders/reconcile-reminders";
 
+import { signIn } from "../integration/sync/sync-devices";
 import { buildTask, toIsoInstant } from "../support/build-task";
 import type { TestRuntime } from "../support/load-test-runtime";
 import { advanceTime, captureText, changeAppState, press, renderApp } from "../support/render-app";
@@ -37,6 +38,17 @@ describe("reminders", () => {
 
     expect(listFireTimes(runtime)).toEqual([new Date("2027-02-10T13:00")]);
     expect(screen.queryByText(OFFER)).toBeNull();
+  });
+
+  test("go, like the widgets' tasks, when a switch of account removes the tasks", async () => {
+    const runtime = await renderApp({ tasks: [block], prepare: enableReminders });
+    await act(() => signIn(runtime));
+
+    await act(() => signIn(runtime, "other-account", "remove"));
+    await advanceTime(1000);
+
+    expect(listFireTimes(runtime)).toEqual([]);
+    expect(runtime.services.sharedStore.snapshot?.tasks).toEqual([]);
   });
 
   test("follow the lead time in Settings", async () => {

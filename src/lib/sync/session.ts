@@ -57,11 +57,12 @@ export async function startSession(
   }
   const previousAccountId = account.getSnapshot().accountId;
   if (accountId !== previousAccountId) {
+    // The cursor goes first, so that after an interruption the previous account is pulled again.
+    await resetSync(context, null);
     const hasEverSynced = previousAccountId !== null;
     await tasks.write(() => ({
       removedIds: findForeignTombstoneIds(tasks.getSnapshot(), { hasEverSynced }),
     }));
-    await resetSync(context, null);
   }
   await services.secureStore.setItem(SESSION_TOKEN_KEY, sessionToken);
   await account.update(() => ({ mode: "on", accountId }));
