@@ -218,6 +218,31 @@ describe("Review with several tasks", () => {
     expect(tasks.getSnapshot()[0]).toMatchObject({ title: "Sign the form", dueDate: "2027-02-19" });
   });
 
+  describe("that fill more than a page", () => {
+    const text = Array.from({ length: 25 }, (_, index) => `Pay bill ${index} by 3 March`).join(
+      "\n",
+    );
+
+    test("the rest are shown on request", async () => {
+      await renderApp();
+      await captureText(text);
+      expect(screen.getAllByRole("checkbox")).toHaveLength(20);
+
+      await press("Show 5 more");
+
+      expect(screen.getAllByRole("checkbox")).toHaveLength(25);
+    });
+
+    test("Save includes those that are not shown", async () => {
+      const { tasks } = await renderApp();
+      await captureText(text);
+
+      await press("Save 25");
+
+      expect(tasks.getSnapshot()).toHaveLength(25);
+    });
+  });
+
   test("as one task, the due date is the first deadline", async () => {
     const { tasks } = await renderApp();
     await captureText(LETTER);

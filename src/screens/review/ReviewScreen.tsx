@@ -15,8 +15,8 @@ import { useTaskForm } from "@/hooks/use-task-form";
 import { buildReview, type Capture, type ReviewCandidate } from "@/lib/capture/build-review";
 import { buildFormValues, taskFormSchema } from "@/lib/tasks/task-form-values";
 
-import { CandidateCard } from "./CandidateCard";
 import { CandidateEditor } from "./CandidateEditor";
+import { CANDIDATE_PAGE_SIZE, CandidateList } from "./CandidateList";
 import { CaptureSummary } from "./CaptureSummary";
 import { SingleTaskReview } from "./SingleTaskReview";
 import { useReviewExits, type NextStep } from "./use-review-exits";
@@ -44,6 +44,8 @@ export function ReviewScreen({ capture }: { capture: Capture }): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
   const [mode, setMode] = useState(review.initialMode);
   const [candidates, setCandidates] = useState(review.candidates);
+  // Held here, because the list unmounts while a candidate is edited.
+  const [visibleCount, setVisibleCount] = useState(CANDIDATE_PAGE_SIZE);
   const [editedCandidate, setEditedCandidate] = useState<ReviewCandidate | null>(null);
   const checkedCandidates = candidates.filter((candidate) => candidate.isChecked);
   const taskCount = mode === "single" ? 1 : checkedCandidates.length;
@@ -93,6 +95,7 @@ export function ReviewScreen({ capture }: { capture: Capture }): ReactNode {
           label={t("common.discard")}
           variant="destructive"
           isCompact
+          maxFontScale={1.4}
           onPress={() => void discardCapture()}
         />
       }
@@ -130,14 +133,13 @@ export function ReviewScreen({ capture }: { capture: Capture }): ReactNode {
       {mode === "single" ? (
         <SingleTaskReview form={form} review={review} />
       ) : (
-        candidates.map((candidate) => (
-          <CandidateCard
-            key={candidate.id}
-            candidate={candidate}
-            onToggle={() => updateCandidate(candidate.id, { isChecked: !candidate.isChecked })}
-            onEdit={() => setEditedCandidate(candidate)}
-          />
-        ))
+        <CandidateList
+          candidates={candidates}
+          visibleCount={visibleCount}
+          onShowMore={() => setVisibleCount(visibleCount + CANDIDATE_PAGE_SIZE)}
+          onToggle={({ id, isChecked }) => updateCandidate(id, { isChecked: !isChecked })}
+          onEdit={setEditedCandidate}
+        />
       )}
     </StackScreen>
   );
