@@ -56,6 +56,9 @@ export function returnToCapture(capture: Capture): void {
   if (capture.source === "typed" || capture.source === "voice") openSheet({ kind: "capture" });
 }
 
+/** Typed text outlives a voice capture or a scan, because it was neither saved nor discarded. */
 export function resetCapture(): void {
-  useCaptureStore.setState(EMPTY_STATE);
+  const { reviewedCapture, typedText } = useCaptureStore.getState();
+  const isTypedTextKept = reviewedCapture !== null && reviewedCapture.source !== "typed";
+  useCaptureStore.setState({ ...EMPTY_STATE, typedText: isTypedTextKept ? typedText : "" });
 }

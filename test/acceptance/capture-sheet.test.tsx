@@ -3,6 +3,7 @@ import { router } from "expo-router";
 
 import { toIsoInstant } from "../support/build-task";
 import { advanceTime, captureText, enterText, press, renderApp } from "../support/render-app";
+import { speakText } from "../support/voice-capture";
 
 const INPUT_LABEL = "What do you need to do?";
 
@@ -73,6 +74,20 @@ describe("the Capture sheet", () => {
     await press("Back");
 
     expect(await screen.findByLabelText(INPUT_LABEL)).toHaveProp("value", "Call plumber");
+  });
+
+  test("typed text is still there after a spoken task is saved", async () => {
+    const runtime = await renderApp();
+    await press("Capture a task");
+    await enterText(INPUT_LABEL, "Call plumber");
+    await press("Speak");
+    await speakText(runtime, "Buy stamps");
+    await press("Continue");
+    await press("Save");
+
+    await press("Capture a task");
+
+    expect(screen.getByLabelText(INPUT_LABEL)).toHaveProp("value", "Call plumber");
   });
 
   test("a capture survives an assistant's task that is saved above it", async () => {
