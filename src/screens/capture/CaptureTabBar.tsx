@@ -60,13 +60,15 @@ export function CaptureTabBar({
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: "row", borderRadius: radius.card, backgroundColor: colors.track },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignContent: "center",
     alignItems: "center",
     justifyContent: "center",
-    columnGap: spacing.xs + 2,
+    columnGap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     minHeight: sizes.touchTarget,
     borderRadius: radius.card,
     borderWidth: 2,

@@ -1,19 +1,17 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { Icon } from "@/components/Icon";
 import { useScanStore } from "@/hooks/scan-store";
 import { closeSheet } from "@/hooks/sheet-store";
 import { useRemainingCaptures } from "@/hooks/use-allowance";
 import { PageSourceList } from "@/screens/scan/PageSourceList";
 import { ProblemBanners } from "@/screens/scan/ProblemBanners";
 import { useAddPages } from "@/screens/scan/use-add-pages";
-import { spacing } from "@/theme";
+
+import { PrivacyNote } from "./PrivacyNote";
 
 function openEditor(): void {
   closeSheet();
@@ -44,19 +42,11 @@ export function ScanTab(): ReactNode {
         />
       )}
       <PageSourceList onPick={addPages} />
-      <View style={styles.note}>
-        <Icon name="lock-closed" size={13} color="textSecondary" />
-        <AppText variant="caption" color="textSecondary" style={styles.noteText}>
-          {t("scan.privacy")}
-          {remainingCount ? ` · ${t("scan.remaining", { count: remainingCount })}` : ""}
-        </AppText>
-      </View>
+      <PrivacyNote
+        text={t("scan.privacy")}
+        allowanceText={remainingCount ? t("scan.remaining", { count: remainingCount }) : null}
+      />
       <Button label={t("common.continue")} isBusy={isPicking} onPress={openEditor} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.xs },
-  noteText: { flexShrink: 1 },
-});

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { Button } from "@/components/Button";
 import { HighlightedPhrases } from "@/components/HighlightedPhrases";
@@ -13,12 +14,24 @@ import { spacing, typography } from "@/theme";
 
 import { SuggestionChips } from "./SuggestionChips";
 
+const MIN_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 5;
+const LARGE_FONT_SCALE = 1.3;
+
+function getInputHeights(fontScale: number): { minHeight: number; maxHeight: number } {
+  const lineHeight = typography.input.lineHeight * fontScale;
+  // With large text the field does not grow, so that Continue stays above the keyboard.
+  const maxLineCount = fontScale > LARGE_FONT_SCALE ? MIN_LINE_COUNT : MAX_LINE_COUNT;
+  return { minHeight: MIN_LINE_COUNT * lineHeight, maxHeight: maxLineCount * lineHeight };
+}
+
 export function TypeTab(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const { StyledTextInput } = useServices();
   const { languageTag } = useDeviceLocale();
+  const { fontScale } = useWindowDimensions();
   const now = useNow();
   const { typedText, ignoredKinds } = useCaptureStore();
   const suggestion = parseTaskText(typedText, { now, locale: languageTag, ignoredKinds });
@@ -39,7 +52,7 @@ export function TypeTab(): ReactNode {
         multiline
         value={typedText}
         onChangeText={handleChangeText}
-        style={styles.input}
+        style={[styles.input, getInputHeights(fontScale)]}
       >
         <HighlightedPhrases text={typedText} phrases={suggestion.phrases} />
       </StyledTextInput>
@@ -56,8 +69,6 @@ export function TypeTab(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   input: {
     ...typography.input,
-    minHeight: 3 * typography.input.lineHeight,
-    maxHeight: 5 * typography.input.lineHeight,
     paddingHorizontal: spacing.xs / 2,
     paddingVertical: 0,
     textAlignVertical: "top",

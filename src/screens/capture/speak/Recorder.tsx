@@ -2,15 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { Icon } from "@/components/Icon";
 import { continueToReview, useCaptureStore } from "@/hooks/capture-store";
 import { useRemainingCaptures } from "@/hooks/use-allowance";
 import { useServices } from "@/hooks/use-runtime";
 import { spacing } from "@/theme";
 
+import { PrivacyNote } from "../PrivacyNote";
 import { LevelMeter, useLevelHistory } from "./LevelMeter";
 import { RecordButton } from "./RecordButton";
 import { SpeechNotice } from "./SpeechNotice";
@@ -23,19 +22,11 @@ function findStopCause(state: RecorderState): "timeLimit" | "interrupted" | unde
   return state === "timeLimit" || state === "interrupted" ? state : undefined;
 }
 
-function PrivacyNote(): ReactNode {
+function useAllowanceText(): string | null {
   const { t } = useTranslation();
-  const remainingCount = useRemainingCaptures("voice");
-  const allowanceText =
-    remainingCount === 0
-      ? t("voice.noneLeft")
-      : t("voice.remaining", { count: remainingCount ?? 0 });
-  return (
-    <AppText variant="caption" color="textSecondary" isCentered>
-      <Icon name="lock-closed" size={12} color="textSecondary" /> {t("voice.onDevice")}
-      {remainingCount !== null && ` · ${allowanceText}`}
-    </AppText>
-  );
+  const count = useRemainingCaptures("voice");
+  if (count === null) return null;
+  return count === 0 ? t("voice.noneLeft") : t("voice.remaining", { count });
 }
 
 /** `locale` is installed on the device. */
@@ -43,6 +34,7 @@ export function Recorder({ locale }: { locale: string }): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useServices();
   const transcript = useCaptureStore((capture) => capture.transcript);
+  const allowanceText = useAllowanceText();
   const [levels, addLevel] = useLevelHistory();
   const { state, start, stop, clear } = useRecorder(locale, addLevel);
   const isRecording = state === "recording";
@@ -108,7 +100,7 @@ export function Recorder({ locale }: { locale: string }): ReactNode {
         hint={hasText ? t("voice.tapToAdd") : t("voice.tapToSpeak")}
         onPress={isRecording ? stop : start}
       />
-      <PrivacyNote />
+      <PrivacyNote text={t("voice.onDevice")} allowanceText={allowanceText} />
       <Button
         label={t("common.continue")}
         isDisabled={!hasText}

@@ -12,6 +12,8 @@ import { spacing, typography } from "@/theme";
 // A fixed height keeps the stop button under the thumb while the text grows.
 const HEIGHT = 4 * typography.input.lineHeight;
 
+const MAX_PLACEHOLDER_FONT_SCALE = 1.5;
+
 type TranscriptProps = { text: string; placeholder: string };
 
 export function Transcript({ text, placeholder }: TranscriptProps): ReactNode {
@@ -28,7 +30,12 @@ export function Transcript({ text, placeholder }: TranscriptProps): ReactNode {
       style={[styles.frame, { height: HEIGHT * fontScale }]}
       contentContainerStyle={styles.content}
     >
-      <AppText variant="input" color={text === "" ? "textSecondary" : "textPrimary"} isCentered>
+      <AppText
+        variant="input"
+        color={text === "" ? "textSecondary" : "textPrimary"}
+        maxFontSizeMultiplier={text === "" ? MAX_PLACEHOLDER_FONT_SCALE : undefined}
+        isCentered
+      >
         {text === "" ? placeholder : <HighlightedPhrases text={text} phrases={phrases} />}
       </AppText>
     </ScrollView>
