@@ -183,6 +183,14 @@ describe("Reshuffle", () => {
     );
   });
 
+  test("the preview shows a task's due date", async () => {
+    await renderApp({ tasks: [buildBlock("13:00", { dueDate: "2027-02-12" })], now });
+
+    await press("Reshuffle");
+
+    expect(screen.getByText("Due: Friday")).toBeOnTheScreen();
+  });
+
   test("a task that does not fit stays missed", async () => {
     await renderWithCalendar([fullWeek], { tasks: [buildBlock("13:00")], now });
 

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { CalendarGate } from "@/components/CalendarGate";
 import { Chip, ChipGroup } from "@/components/Chip";
 import { EmptyState } from "@/components/EmptyState";
+import { LiveRegion } from "@/components/LiveRegion";
 import { describeSlot, isAfterDueDate } from "@/domain/scheduling/describe-slot";
 import {
   findFreeSlots,
@@ -15,9 +17,11 @@ import type { Task } from "@/domain/task/task";
 import { getDayInterval } from "@/domain/time/interval";
 import { addDays } from "@/domain/time/local-date";
 import { useCalendarEvents } from "@/hooks/use-calendar-events";
+import { useFormatters } from "@/hooks/use-locale";
 import { useNow, useToday } from "@/hooks/use-now";
 import { useSettings } from "@/hooks/use-settings";
 import { useTasks } from "@/hooks/use-tasks";
+import { spacing } from "@/theme";
 
 import { SlotCard } from "./SlotCard";
 
@@ -25,6 +29,7 @@ type SlotListProps = { task: Task; onSelect: (start: Date) => void };
 
 export function SlotList({ task, onSelect }: SlotListProps): ReactNode {
   const { t } = useTranslation();
+  const { formatRelativeInterval } = useFormatters();
   const now = getStartOfMinute(useNow());
   const today = useToday();
   const tasks = useTasks();
@@ -50,6 +55,7 @@ export function SlotList({ task, onSelect }: SlotListProps): ReactNode {
     durationMin: task.durationMin,
     searchRange: searchDate === null ? undefined : getDayInterval(searchDate),
   });
+  const [firstSlot] = slots;
 
   return (
     <>
@@ -68,16 +74,19 @@ export function SlotList({ task, onSelect }: SlotListProps): ReactNode {
         </ChipGroup>
       )}
       <CalendarGate calendar={calendar}>
-        {slots.map((slot) => (
-          <SlotCard
-            key={slot.start.getTime()}
-            slot={slot}
-            context={describeSlot(slot, busyIntervals, settings)}
-            isLate={isAfterDueDate(slot, task.dueDate)}
-            onPress={() => onSelect(slot.start)}
-          />
-        ))}
-        {slots.length === 0 && (
+        {firstSlot ? (
+          <LiveRegion text={formatRelativeInterval(firstSlot, today)} style={styles.slots}>
+            {slots.map((slot) => (
+              <SlotCard
+                key={slot.start.getTime()}
+                slot={slot}
+                context={describeSlot(slot, busyIntervals, settings)}
+                isLate={isAfterDueDate(slot, task.dueDate)}
+                onPress={() => onSelect(slot.start)}
+              />
+            ))}
+          </LiveRegion>
+        ) : (
           <EmptyState
             icon="time-outline"
             title={searchDate === null ? t("findTime.noSlot") : t("findTime.noSlotOnDueDate")}
@@ -88,3 +97,5 @@ export function SlotList({ task, onSelect }: SlotListProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ slots: { gap: spacing.md } });

@@ -69,6 +69,8 @@ type PlacementCardProps = { placement: Placement; onChoose: (choice: ReshuffleCh
 
 export function PlacementCard({ placement, onChoose }: PlacementCardProps): ReactNode {
   const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatters();
+  const today = useToday();
   const { task, slot } = placement;
   const isUnplaced = placement.choice === "move" && slot === null;
   const options = (task.scheduledStart === null ? NEW_TASK_CHOICES : MISSED_TASK_CHOICES).map(
@@ -86,6 +88,11 @@ export function PlacementCard({ placement, onChoose }: PlacementCardProps): Reac
         </AppText>
         {task.priority === "high" && <Icon name="flag" size={15} color="priorityHigh" />}
       </View>
+      {task.dueDate !== null && (
+        <AppText variant="caption" color="textSecondary">
+          {t("task.due", { date: formatRelativeDate(task.dueDate, today) })}
+        </AppText>
+      )}
       <PlacementOutcome {...placement} />
       {slot !== null && isAfterDueDate(slot, task.dueDate) && (
         <AppText variant="caption" color="priorityHigh">

@@ -5,6 +5,7 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { CalendarGate } from "@/components/CalendarGate";
 import { EmptyState } from "@/components/EmptyState";
+import { LiveRegion } from "@/components/LiveRegion";
 import { Sheet } from "@/components/Sheet";
 
 import { PlacementCard } from "./PlacementCard";
@@ -45,11 +46,13 @@ export function ReshuffleSheet({ taskIds, onClose }: ReshuffleSheetProps): React
       {confirmLabel === null ? (
         <Button label={t("common.close")} variant="secondary" onPress={onClose} />
       ) : (
-        <Button
-          label={confirmLabel}
-          isBusy={status === "saving"}
-          onPress={() => void confirmAndClose()}
-        />
+        <LiveRegion text={confirmLabel}>
+          <Button
+            label={confirmLabel}
+            isBusy={status === "saving"}
+            onPress={() => void confirmAndClose()}
+          />
+        </LiveRegion>
       )}
     </>
   );
