@@ -38,8 +38,13 @@ function isDatePart(token: Token): boolean {
 function breaksPhrase(previous: RawLine, line: RawLine, grammar: Grammar): boolean {
   const tail = previous.tokens.slice(-PHRASE_WINDOW);
   const head = line.tokens.slice(0, PHRASE_WINDOW);
-  if (!tail.some(isDatePart) || hasRuleAt(createPassage(line.tokens, grammar), "dateShape", 0))
-    return false;
+  if (!tail.some(isDatePart)) return false;
+  const passage = createPassage(line.tokens, grammar);
+  const canContinue =
+    head.some(isDatePart) ||
+    hasRuleAt(passage, "timeUnit", 0) ||
+    hasRuleAt(passage, "dayPartPhrase", 0);
+  if (!canContinue || hasRuleAt(passage, "dateShape", 0)) return false;
   return findPhrases([...tail, ...head], grammar).matches.some(
     ({ kind, fields, startIndex, endIndex }) =>
       startIndex < tail.length &&

@@ -38,7 +38,9 @@ function dropCopula(passage: Passage, isDropped: boolean[]): void {
   const copula = findRule(passage, "copula");
   if (!copula) return;
   const followsPhrases = copula.startIndex > 0 && isDropped.indexOf(false) === copula.startIndex;
-  if (!followsPhrases && !isDropped[copula.endIndex]) return;
+  // A German sentence goes on after its date: "ist am 1. April fällig".
+  const precedesPhrase = isDropped[copula.endIndex] && !passage.grammar.language.isVerbLast;
+  if (!followsPhrases && !precedesPhrase) return;
   const restIndex = isDropped.indexOf(false, copula.endIndex);
   const isNewClause = hasRuleAt(passage, "and", restIndex);
   isDropped.fill(true, copula.startIndex, isNewClause ? undefined : copula.endIndex);
@@ -83,7 +85,8 @@ function isCommaOfPhrase(passage: Passage, isDropped: readonly boolean[], index:
   const [followsPhrase, precedesPhrase] = [isDropped[index - 1], isDropped[index + 1]];
   if (followsPhrase && precedesPhrase) return true;
   const nextIndex = isDropped.indexOf(false, index + 1);
-  return Boolean(followsPhrase || precedesPhrase) && hasRuleAt(passage, "functionWord", nextIndex);
+  const closesPhrase = followsPhrase && passage.grammar.language.isVerbLast; // "am Freitag, 5. März, im"
+  return Boolean(closesPhrase || precedesPhrase) && hasRuleAt(passage, "functionWord", nextIndex);
 }
 
 /** For each token, whether the title does without it. */
@@ -101,9 +104,9 @@ export function markDroppedTokens(passage: Passage, phrases: readonly TaskPhrase
     isDropped.fill(true, index, matchRuleAt(passage, "schedulingVerb", index) ?? index);
     if (text === ",") isDropped[index] ||= isCommaOfPhrase(passage, isDropped, index);
   });
+  dropLeadingWords(passage, isDropped);
   dropCopula(passage, isDropped);
   dropDatedAsides(passage, isDropped);
-  dropLeadingWords(passage, isDropped);
   dropTrailingWords(passage, isDropped);
   return isDropped;
 }

@@ -46,7 +46,9 @@ function listIndexesAhead({ sentence, phrases, index }: Position): number[] {
 function startsTaskAfterJoiner(position: Position, clause: Clause): boolean {
   const { sentence, phrases, index } = position;
   const nextIndex = skipRules(sentence, ["filler", "dayPartPhrase"], index + 1);
-  if (hasRuleAt(sentence, "taskOpener", nextIndex)) return true;
+  // The opener of "et d'appeler" includes the joiner.
+  if ([index, nextIndex].some((openerIndex) => hasRuleAt(sentence, "taskOpener", openerIndex)))
+    return true;
   const indexesAhead = listIndexesAhead({ ...position, index: nextIndex });
   if (sentence.grammar.language.isVerbLast) {
     const isVerb = (verbIndex: number): boolean =>

@@ -1,7 +1,10 @@
-import { Chrono, configuration } from "chrono-node/en";
+import type * as ChronoEnglish from "chrono-node/en";
 
 import type { Fields } from "./fields";
 import type { Token } from "./tokenize";
+
+// Required like the other locales: an import would add a second, ESM copy of chrono-node to the bundle.
+const { Chrono, configuration }: typeof ChronoEnglish = require("chrono-node/en");
 
 const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const YEAR_LENGTH = 4;
@@ -9,10 +12,10 @@ const SAMPLE_DATES = ["5/3", "5/mar", "2028/3/5"];
 // Without a year chrono-node checks the day against one near its reference, so that is a leap year.
 const REFERENCE_DATE = new Date(2028, 5, 1);
 
-const parsersByOrder = new Map<boolean, Chrono>();
+const parsersByOrder = new Map<boolean, ChronoEnglish.Chrono>();
 
 /** Keeps only the parsers for calendar dates, and no refiner: those merge and shift results. */
-function createParser(isDayFirst: boolean): Chrono {
+function createParser(isDayFirst: boolean): ChronoEnglish.Chrono {
   const parsers = configuration.createConfiguration(true, isDayFirst).parsers.filter((parser) => {
     const chrono = new Chrono({ parsers: [parser], refiners: [] });
     return SAMPLE_DATES.some((text) => chrono.parse(text, REFERENCE_DATE)[0]?.text === text);
@@ -20,7 +23,7 @@ function createParser(isDayFirst: boolean): Chrono {
   return new Chrono({ parsers, refiners: [] });
 }
 
-function getParser(isDayFirst: boolean): Chrono {
+function getParser(isDayFirst: boolean): ChronoEnglish.Chrono {
   let parser = parsersByOrder.get(isDayFirst);
   if (!parser) {
     parser = createParser(isDayFirst);

@@ -89,10 +89,11 @@ function createRuleGetter(ruleSets: readonly RuleSet[]): Grammar["getRule"] {
   };
 }
 
+/** Hermes on iOS mislabels the parts of formatToParts, so the order is read from the text. */
 function isMonthFirstLocale(locale: string): boolean {
-  const format = new Intl.DateTimeFormat(locale, { month: "numeric", day: "numeric" });
-  const partTypes = format.formatToParts(0).map((part) => part.type);
-  return partTypes.indexOf("month") < partTypes.indexOf("day");
+  const options = { month: "numeric", day: "numeric", timeZone: "UTC" } as const;
+  const text = new Intl.DateTimeFormat(locale, options).format(Date.UTC(2000, 10, 22));
+  return /11.*22/.test(text);
 }
 
 /** Keeps the part of `locale` that Intl accepts: "de-DE" for "de_DE@euro". */

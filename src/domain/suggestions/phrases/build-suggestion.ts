@@ -14,15 +14,12 @@ export function buildSuggestion(
   context: ParseContext,
 ): TaskSuggestion {
   const values = resolveTask(phrases, context);
-  const keptStarts = phrases.flatMap(({ fields, start }) =>
-    fields.isUnsupportedRepeat ? start : [],
-  );
+  const keptPhrase = phrases.find(({ fields }) => fields.isUnsupportedRepeat);
   const { title, notes } = splitTitleAndNotes(text);
   const titleStart = text.length - text.trimStart().length;
   const spans = values.phrases
-    .filter(({ start }) => !keptStarts.includes(start))
-    .map(({ start, end }) => ({ start: start - titleStart, end: end - titleStart }))
-    .filter(({ start }) => start < title.length);
+    .filter(({ start }) => start - titleStart < title.length && start !== keptPhrase?.start)
+    .map(({ start, end }) => ({ start: start - titleStart, end: end - titleStart }));
   const shortTitle = spans.length === 0 ? title : removeSpans(title, spans);
   const titleWithoutPhrases = LETTER_OR_DIGIT.test(shortTitle) ? shortTitle : title;
   return { title, notes, titleWithoutPhrases, ...values };

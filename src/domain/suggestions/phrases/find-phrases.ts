@@ -26,8 +26,8 @@ function isName(passage: Passage, { kind, fields, startIndex, endIndex }: Phrase
 }
 
 function dropNames(passage: Passage): Passage {
+  if (!passage.matches.some((match) => isName(passage, match))) return passage;
   const matches = passage.matches.filter((match) => !isName(passage, match));
-  if (matches.length === passage.matches.length) return passage;
   // A time without any other date shows that the day of "Add Sunday Brunch at 11" is meant.
   const kinds = matches.map(({ kind }) => kind);
   const needsDate = kinds.includes("time") && !kinds.includes("date");

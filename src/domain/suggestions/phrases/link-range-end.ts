@@ -6,6 +6,7 @@ function isClockTime({ kind, fields }: PhraseMatch): boolean {
 
 /** In "at 2pm with Ana until 4pm", the second time becomes the duration of the first. */
 export function linkRangeEnd(sentence: Passage, matches: PhraseMatch[]): PhraseMatch[] {
+  if (matches.length < 2) return matches;
   const [first, second, third] = matches.filter(isClockTime);
   if (!first || !second || third) return matches;
   const isFromTo =

@@ -1,6 +1,6 @@
 type Span = { start: number; end: number };
 
-const WRAPPED_WORD = /(\p{L})-\r?\n(?=\p{Ll})/gu;
+const WRAP_HYPHEN = /-(?<=\p{L}-)\r?\n(?=\p{Ll})/gu;
 const EMPTY_BRACKETS = /\([ ,]*\)|\[[ ,]*\]/g;
 const REPEATED_SEPARATORS = / ?([,;:]| [-–—|])(?: ?(?:[,;:|]|[-–—](?= |$)))+/g;
 const SPACE_BEFORE_PUNCTUATION = /[ ,]+(?=[,.?](?: |$))/g;
@@ -13,7 +13,7 @@ export function removeSpans(text: string, spans: readonly Span[]): string {
   );
   return keptParts
     .join(" ")
-    .replace(WRAPPED_WORD, "$1")
+    .replace(WRAP_HYPHEN, "")
     .replace(/\s+/g, " ")
     .replace(EMPTY_BRACKETS, "")
     .replace(/ {2}/g, " ")

@@ -1,6 +1,7 @@
 import type { Dayjs } from "dayjs";
 
-import { DEFAULT_DURATION_MIN, MAX_DURATION_MIN, MIN_DURATION_MIN } from "@/domain/task/task";
+import { clampDuration } from "@/domain/task/clamp-duration";
+import { DEFAULT_DURATION_MIN } from "@/domain/task/task";
 import { toLocalDate } from "@/domain/time/local-date";
 
 import { getGrammar } from "../grammar/grammar";
@@ -100,7 +101,7 @@ export function resolveTask(
     chosen.duration && !chosen.duration.fields.end
       ? resolveMinutes(chosen.duration.fields)
       : length || DEFAULT_DURATION_MIN;
-  const durationMin = Math.min(Math.max(statedMinutes, MIN_DURATION_MIN), MAX_DURATION_MIN);
+  const durationMin = clampDuration(statedMinutes);
   return {
     dueDate,
     startTime: minuteOfDay === undefined ? null : formatMinuteOfDay(minuteOfDay),
