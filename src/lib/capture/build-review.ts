@@ -63,8 +63,8 @@ export function buildReview(
   const offeredCandidates = foundCandidates.length >= minCandidateCount ? foundCandidates : [];
   const candidates = offeredCandidates.map((candidate) => ({
     id: createId(),
-    // A preset time or duration cannot apply to several tasks.
-    values: buildFormValues(candidate, { dueDate: presetFields?.dueDate }),
+    // A preset time or duration cannot apply to several tasks, and a heading's date is no phrase.
+    values: buildFormValues(candidate, { dueDate: candidate.dueDate ?? presetFields?.dueDate }),
     isChecked: true,
     sourceText: candidate.sourceText,
     phrases: candidate.phrases,
