@@ -2,7 +2,7 @@ import { findDocumentTasks } from "./documents/find-document-tasks";
 import { findSpokenTasks } from "./documents/find-spoken-tasks";
 import { shortenTitle } from "./documents/build-title";
 import { readLines } from "./documents/read-lines";
-import { findDatePhrase, type TaskSource } from "./documents/task-source";
+import type { TaskSource } from "./documents/task-source";
 import { getGrammar } from "./grammar/grammar";
 import { createClock } from "./phrases/clock";
 import { resolveTask } from "./phrases/resolve-task";
@@ -12,11 +12,15 @@ const LINE_BREAK = /[\r\n]/;
 
 /** A repeat holds one day, so "gym every Monday and Thursday" becomes a task for each. */
 function splitRepeat(source: TaskSource): TaskSource[] {
-  const repeat = findDatePhrase(source.phrases);
+  const repeat = source.phrases.find(({ dayPhrases }) => dayPhrases);
   if (!repeat?.dayPhrases) return [source];
   return repeat.dayPhrases.map((dayPhrase) => ({
     ...source,
-    phrases: source.phrases.map((phrase) => (phrase === repeat ? dayPhrase : phrase)),
+    phrases: source.phrases.flatMap((phrase) => {
+      if (phrase === repeat) return dayPhrase;
+      // Another date can start a repeat, but would make the tasks of single days all the same.
+      return phrase.kind === "date" && dayPhrase.kind === "date" ? [] : phrase;
+    }),
   }));
 }
 

@@ -60,6 +60,10 @@ describe("dates", () => {
     expect(parse(text).dueDate).toBeNull();
   });
 
+  test("the last weekday of a month that has just passed is next year's", () => {
+    expect(parse("Party the last Thursday in December").dueDate).toBe("2027-12-30");
+  });
+
   test("a deadline wins over the date of what the task is about", () => {
     expect(parse("Buy a gift for Sunday's party by Friday").dueDate).toBe("2027-02-12");
   });
@@ -111,6 +115,10 @@ describe("times", () => {
       dueDate: "2027-02-11",
       startTime: null,
     });
+  });
+
+  test("a spoken duration may exceed a hundred minutes", () => {
+    expect(parse("Write for a hundred and twenty minutes").durationMin).toBe(120);
   });
 
   test("a range may cross midnight", () => {

@@ -73,3 +73,11 @@ test("a repeat on two weekdays is offered as a weekly task for each", () => {
     { ...task, dueDate: "2027-02-11" },
   ]);
 });
+
+test("a repeat on two weekdays starts on the first of each from a stated date", () => {
+  const text = "Piano every Tuesday and Friday from March 1";
+  expect(extractTaskCandidates(text, { now: NOW, locale: "en-US" })).toMatchObject([
+    { title: "Piano", dueDate: "2027-03-02" },
+    { title: "Piano", dueDate: "2027-03-05" },
+  ]);
+});

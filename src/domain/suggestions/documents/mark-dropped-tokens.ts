@@ -42,7 +42,7 @@ function dropCopula(passage: Passage, isDropped: boolean[]): void {
   const precedesPhrase = isDropped[copula.endIndex] && !passage.grammar.language.isVerbLast;
   if (!followsPhrases && !precedesPhrase) return;
   const restIndex = isDropped.indexOf(false, copula.endIndex);
-  const isNewClause = hasRuleAt(passage, "and", restIndex);
+  const isNewClause = hasRuleAt(passage, "and", restIndex) && passage.tokens.at(-1)?.text === ".";
   isDropped.fill(true, copula.startIndex, isNewClause ? undefined : copula.endIndex);
 }
 
@@ -93,10 +93,10 @@ function isCommaOfPhrase(passage: Passage, isDropped: readonly boolean[], index:
 export function markDroppedTokens(passage: Passage, phrases: readonly TaskPhrase[]): boolean[] {
   const { tokens } = passage;
   // A repeat on several days becomes several tasks, but any other unsupported one would be lost.
-  const spans = phrases.filter(
-    ({ kind, fields }) =>
-      kind !== "context" && (!fields.isUnsupportedRepeat || fields.hasSeveralDays),
-  );
+  const spans = [
+    ...phrases.filter(({ kind, fields }) => kind !== "context" && !fields.isUnsupportedRepeat),
+    ...passage.matches.filter(({ fields }) => fields.hasSeveralDays),
+  ];
   const isDropped = tokens.map((token) =>
     spans.some(({ start, end }) => token.start >= start && token.end <= end),
   );

@@ -70,6 +70,7 @@ type DurationFields = {
   hundredths?: number;
   quarters?: number;
   minutes?: number;
+  hundredMinutes?: number;
 };
 
 /** What a template captured. A sequence merges the fields of its parts, and later ones win. */

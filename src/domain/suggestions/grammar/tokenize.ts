@@ -45,7 +45,7 @@ const DASH = /[\u2010-\u2015\u2212]/;
 const APOSTROPHE = /^['’`´]$/;
 const MISREAD_ONE = /^[li](?=[\do]*\d)/;
 /** "3l/03/27". Only the separator tells this "l" from a litre. */
-const MISREAD_ONE_IN_DATE = /(\d)[lI](?=[/.]\d)/g;
+const MISREAD_ONE_IN_DATE = /(\d)[lI](?=[/.]\d\d)/g;
 const MISREAD_ZERO = /(\d)o(?![a-np-z])|(\d)oo(?![a-z])|^o(?=\d\d?$)/g;
 
 export function foldText(text: string): string {

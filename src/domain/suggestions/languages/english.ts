@@ -153,6 +153,7 @@ export const ENGLISH: Language = {
     for: "for | takes | lasting",
     hourUnit: "hour | hours | hr | hrs",
     minuteUnit: "minute | minutes | min | mins",
+    hundred: "(a | one) hundred [and]",
     fraction: {
       "[a | one] half [a | an] | ½ | 1 / 2": { quarters: 2 },
       "[a | one] quarter [of an] | ¼ | 1 / 4": { quarters: 1 },

@@ -100,6 +100,7 @@ export const FRENCH: Language = {
     for: "pendant | durant | pour | durée [:] | en | de",
     hourUnit: "heure | heures",
     minuteUnit: "mn",
+    hundred: "cent",
     fraction: {
       "[un | une] (demi | demie)": { quarters: 2 },
       "[un] quart": { quarters: 1 },

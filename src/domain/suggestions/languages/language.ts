@@ -69,6 +69,7 @@ type PhraseRuleName =
   | "for"
   | "hourUnit"
   | "minuteUnit"
+  | "hundred"
   | "fraction"
   | "durationIdiom"
   // Repeats and priority

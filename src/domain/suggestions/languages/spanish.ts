@@ -103,6 +103,7 @@ export const SPANISH: Language = {
     for: "durante | por | de | duración [:]",
     hourUnit: "hora | horas | horita | hs",
     minuteUnit: "minuto | minutos | minutitos",
+    hundred: "cien | ciento",
     fraction: {
       media: { quarters: 2 },
       "[un] cuarto": { quarters: 1 },

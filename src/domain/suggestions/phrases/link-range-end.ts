@@ -9,6 +9,8 @@ export function linkRangeEnd(sentence: Passage, matches: PhraseMatch[]): PhraseM
   if (matches.length < 2) return matches;
   const [first, second, third] = matches.filter(isClockTime);
   if (!first || !second || third) return matches;
+  const tokensBetween = sentence.tokens.slice(first.endIndex, second.startIndex);
+  if (tokensBetween.some(({ text }) => text === ",")) return matches;
   const isFromTo =
     !matches.some(({ endIndex }) => endIndex === second.startIndex) &&
     hasRuleAt(sentence, "rangeFrom", first.startIndex) &&

@@ -92,5 +92,9 @@ export function resolveTime(fields: Fields, hints: ClockHints): ResolvedTime {
 
 export function resolveMinutes(fields: Fields): number {
   const { hours = 0, tenths = 0, hundredths = 0, quarters = 0, minutes = 0 } = fields;
-  return Math.round((hours + tenths / 10 + hundredths / 100 + quarters / 4) * 60) + minutes;
+  return (
+    Math.round((hours + tenths / 10 + hundredths / 100 + quarters / 4) * 60) +
+    minutes +
+    (fields.hundredMinutes ?? 0) * 100
+  );
 }

@@ -100,6 +100,8 @@ function isPastMention(
 ): boolean {
   if (getMonth(fields) === undefined || (fields.year ?? fields.end?.year) !== undefined)
     return false;
+  // The "last" of "the last Thursday in November" is no sign of the past.
+  if (fields.nth !== undefined) return false;
   const dayCount = (date.valueOf() - today.valueOf()) / MS_PER_DAY;
   if (dayCount <= RECENT_DAY_COUNT) return false;
   const isRecent = DAYS_PER_YEAR - dayCount <= RECENT_DAY_COUNT;

@@ -95,8 +95,9 @@ export const DURATION_RULES = {
     "[{hours 1-99} {and} | &{digits} {hours 1-99}] {fraction} [{of}]", // two and a half
   ],
   extraMinutes: "[{and}] {fraction} | [{and} | ,] {minutes 1-59} ({minuteUnit} | ~ m)",
+  hundredMinutes: { "{hundred} [{minutes 1-99}] {minuteUnit}": { hundredMinutes: 1 } },
   timeSpan: [
-    "{durationIdiom} | {minutes 0-9999} {minuteUnit}",
+    "{durationIdiom} | {hundredMinutes} | {minutes 0-9999} {minuteUnit}",
     "{hours} {anyHourUnit} [{extraMinutes}]", // 1h 30m, one hour and a half
     "{hours 0-99} {anyHourUnit} [{and}] {minutes 10-59} &{numberEnd}", // one hour thirty
     "{hours 0-99} ~ {anyHourUnit} ~ &{twoDigits} {minutes 0-59}", // 1h30
