@@ -102,7 +102,9 @@ export function ListRow({
           {content}
         </Touchable>
       ) : (
-        <View style={contentStyle}>{content}</View>
+        <View accessible style={contentStyle}>
+          {content}
+        </View>
       )}
       {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
     </View>

@@ -8,7 +8,8 @@ export const SCREEN_VARIANTS: Record<string, Device> = {
   narrow: { width: 320, height: 640, languageTag: "de-DE", fontScale: 1 },
   // en-US also has the 12-hour clock.
   "large-text": { width: 390, height: 844, languageTag: "en-US", fontScale: 2 },
-  wide: { width: 1100, height: 800, languageTag: "fr-FR", fontScale: 1 },
+  tablet: { width: 768, height: 1024, languageTag: "es-ES", fontScale: 1 },
+  desktop: { width: 1100, height: 800, languageTag: "fr-FR", fontScale: 1 },
 };
 
 type Fiber = {

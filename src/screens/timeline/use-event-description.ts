@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 
 import type { CalendarEvent, DeviceCalendar } from "@/domain/calendar/calendar-event";
-import { MS_PER_DAY } from "@/domain/time/interval";
-import { toLocalDate } from "@/domain/time/local-date";
 import { useFormatters } from "@/hooks/use-locale";
 import { useServices } from "@/hooks/use-runtime";
 
@@ -21,16 +19,11 @@ export type EventProps = { event: CalendarEvent; calendars: readonly DeviceCalen
 export function useEventDescription({ event, calendars }: EventProps): EventDescription {
   const { t } = useTranslation();
   const { showDialog } = useServices();
-  const { formatDate, formatTime, formatTimeRange } = useFormatters();
+  const { formatTime, formatTimeRange } = useFormatters();
 
   const formatEventTime = (): string => {
-    const lengthMs = event.end.getTime() - event.start.getTime();
     if (event.allDay) return t("calendar.allDay");
-    if (lengthMs <= 0) return formatTime(event.start);
-    if (lengthMs < MS_PER_DAY / 2) return formatTimeRange(event);
-    return [event.start, event.end]
-      .map((instant) => `${formatDate(toLocalDate(instant), "short")} ${formatTime(instant)}`)
-      .join(" – ");
+    return event.end > event.start ? formatTimeRange(event) : formatTime(event.start);
   };
 
   const title = event.title || t("calendar.untitledEvent");

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { MAX_DURATION_MIN, MIN_DURATION_MIN, type Task } from "@/domain/task/task";
+import { clampDuration } from "@/domain/task/clamp-duration";
+import type { Task } from "@/domain/task/task";
 import { useFormatters } from "@/hooks/use-locale";
 import { useTaskActions } from "@/hooks/use-task-actions";
 
@@ -10,7 +11,7 @@ export function useResizeTask(): (task: Task, durationMin: number) => Promise<bo
   const { formatDuration } = useFormatters();
   const { applyEdits } = useTaskActions();
   return (task, requestedMin) => {
-    const durationMin = Math.min(Math.max(requestedMin, MIN_DURATION_MIN), MAX_DURATION_MIN);
+    const durationMin = clampDuration(requestedMin);
     return applyEdits(
       [{ id: task.id, changes: { durationMin } }],
       t("timeline.resized", { duration: formatDuration(durationMin) }),

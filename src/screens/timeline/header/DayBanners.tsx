@@ -34,14 +34,14 @@ function CalendarInvitation(): ReactNode {
 export function DayBanners(view: DayView): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const notices = useDayNotices(view);
-  const [expandedLabel, setExpandedLabel] = useState<string>();
+  const [expandedKey, setExpandedKey] = useState<string>();
 
-  const expandedNotice = notices.find(({ label }) => label === expandedLabel) ?? notices[0];
+  const expandedNotice = notices.find(({ key }) => key === expandedKey) ?? notices[0];
   if (expandedNotice === undefined) return <CalendarInvitation />;
 
   const maxBannerCount = height / fontScale >= MIN_HEIGHT_FOR_TWO_BANNERS ? 2 : 1;
   if (notices.length <= maxBannerCount) {
-    return notices.map(({ icon, banner }) => <Fragment key={icon}>{banner}</Fragment>);
+    return notices.map(({ key, banner }) => <Fragment key={key}>{banner}</Fragment>);
   }
   return (
     <View>
@@ -49,14 +49,14 @@ export function DayBanners(view: DayView): ReactNode {
       <ChipGroup>
         {notices
           .filter((notice) => notice !== expandedNotice)
-          .map(({ label, icon, tone }) => (
+          .map(({ key, label, icon, tone }) => (
             <Chip
-              key={label}
+              key={key}
               label={label}
               icon={icon}
               tone={tone}
               maxFontScale={MAX_LABEL_FONT_SCALE}
-              onPress={() => setExpandedLabel(label)}
+              onPress={() => setExpandedKey(key)}
             />
           ))}
       </ChipGroup>

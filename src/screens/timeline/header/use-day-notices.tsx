@@ -17,7 +17,11 @@ const UNREADABLE_KEY = "unreadable";
 const MAX_QUOTED_TITLE_LENGTH = 28;
 
 /** Something to say on Today: in full as `banner`, or as a chip with `label`. */
-type DayNotice = Pick<BannerProps, "tone" | "icon"> & { label: string; banner: ReactNode };
+type DayNotice = Pick<BannerProps, "tone" | "icon"> & {
+  key: string;
+  label: string;
+  banner: ReactNode;
+};
 
 /** Held in memory only, because an overlap's key is made from a calendar event. */
 const useDismissedKeysStore = create<{ keys: readonly string[] }>(() => ({ keys: [] }));
@@ -35,8 +39,8 @@ function getConflictKey({ task, event }: EventConflict): string {
   return [task.id, task.scheduledStart, event.eventId].join();
 }
 
-function createNotice(label: string, props: BannerProps): DayNotice {
-  return { label, tone: props.tone, icon: props.icon, banner: <Banner {...props} /> };
+function createNotice(key: string, label: string, props: BannerProps): DayNotice {
+  return { key, label, tone: props.tone, icon: props.icon, banner: <Banner {...props} /> };
 }
 
 /** Most urgent first, with one overlap at a time. The reminder offer waits while there is a problem. */
@@ -54,11 +58,13 @@ export function useDayNotices({ calendar, conflicts, missedCount }: DayView): Da
     const text = t("reshuffle.missed", { count: missedCount });
     const onPress = (): void => openSheet({ kind: "reshuffle" });
     const action = { label: t("reshuffle.title"), icon: "shuffle", onPress } as const;
-    notices.push(createNotice(text, { tone: "error", icon: "time-outline", text, action }));
+    notices.push(
+      createNotice("missed", text, { tone: "error", icon: "time-outline", text, action }),
+    );
   }
   if (conflict) {
     notices.push(
-      createNotice(t("timeline.notice.overlap"), {
+      createNotice("overlap", t("timeline.notice.overlap"), {
         tone: "warning",
         icon: "warning-outline",
         text: t("timeline.overlap", {
@@ -75,7 +81,7 @@ export function useDayNotices({ calendar, conflicts, missedCount }: DayView): Da
   }
   if (calendar.error !== null) {
     notices.push(
-      createNotice(t("calendar.access"), {
+      createNotice("calendar", t("calendar.access"), {
         tone: "info",
         icon: "calendar-outline",
         text: t(`calendar.error.${calendar.error}`),
@@ -85,7 +91,7 @@ export function useDayNotices({ calendar, conflicts, missedCount }: DayView): Da
   }
   if (unreadableCount > 0 && !dismissedKeys.includes(UNREADABLE_KEY)) {
     notices.push(
-      createNotice(t("timeline.notice.unreadable"), {
+      createNotice(UNREADABLE_KEY, t("timeline.notice.unreadable"), {
         tone: "warning",
         icon: "alert-circle-outline",
         text: t("task.unreadable", { count: unreadableCount }),
@@ -95,10 +101,11 @@ export function useDayNotices({ calendar, conflicts, missedCount }: DayView): Da
   }
   const hasSyncProblem = syncStatus !== null && syncStatus.pauseCause !== "off";
   if (reminderOffer !== null && notices.length === 0 && !hasSyncProblem) {
-    notices.push(createNotice(t("reminders.title"), reminderOffer));
+    notices.push(createNotice("reminders", t("reminders.title"), reminderOffer));
   }
   if (syncStatus !== null) {
     notices.push({
+      key: "sync",
       label: t("sync.status.paused"),
       tone: hasSyncProblem ? "warning" : "info",
       icon: "cloud-offline-outline",
