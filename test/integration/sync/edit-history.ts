@@ -43,7 +43,7 @@ export class EditHistory {
         const edits = this.getEdits(id, name);
         const latestEdits = edits.filter((edit) => edits.every(({ stamp }) => stamp <= edit.stamp));
         const isKept = latestEdits.some(({ value }) => isDeepStrictEqual(task?.[name], value));
-        return isKept ? [] : latestEdits;
+        return isKept ? [] : latestEdits.filter((edit) => !this.isOverruledWithdrawal(edit));
       });
     });
   }
@@ -74,6 +74,14 @@ export class EditHistory {
       const edits = this.getEdits(id, "deletedAt").slice(1);
       return this.purgedIds.has(id) && edits.every(({ value }) => value !== null);
     });
+  }
+
+  /** Undoing a completion must not remove a next occurrence that another device has edited. */
+  private isOverruledWithdrawal({ deviceId, id, name, value, stamp }: Edit): boolean {
+    if (name !== "deletedAt" || value === null || isUserTimestamp(stamp)) return false;
+    return this.edits.some(
+      (edit) => edit.id === id && edit.deviceId !== deviceId && isUserTimestamp(edit.stamp),
+    );
   }
 
   private getEdits(id: string, name: TaskFieldName): Edit[] {
