@@ -228,12 +228,14 @@ describe("Settings", () => {
   });
 
   test("the last working day cannot be turned off", async () => {
-    await renderApp({ url: "/settings", settings: { workDays: [1] } });
+    const { settings } = await renderApp({ url: "/settings", settings: { workDays: [1] } });
     await press(/^Working days/);
 
     fireEvent(screen.getByLabelText("Monday"), "valueChange", false);
+    fireEvent(screen.getByLabelText("Tuesday"), "valueChange", true);
+    await press("Done");
 
-    expect(screen.getByLabelText("Monday")).toBeChecked();
+    expect(settings.getSnapshot().workDays).toEqual([1, 2]);
   });
 
   test("the minimum gap moves in steps of five minutes", async () => {
