@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, useRef, type ReactNode } from "react";
+import { memo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Swipeable, {
@@ -30,6 +30,8 @@ export const SwipeableTask = memo(function SwipeableTask({
   const { toggleCompletion, deleteTask } = useTaskActions();
   const task = useTask(listedTask.id) ?? listedTask;
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The actions' icons and labels are mounted only during a swipe, which makes each new row cheaper.
+  const [isSwiping, setIsSwiping] = useState(false);
   const wasDone = listedTask.completedAt !== null;
   const toggleLabel = wasDone ? t("task.action.reopen") : t("task.action.complete");
 
@@ -47,20 +49,31 @@ export const SwipeableTask = memo(function SwipeableTask({
         renderLeftActions={() => (
           <SwipeAction
             edge="left"
+            hasContent={isSwiping}
             icon={wasDone ? "arrow-undo" : "checkmark"}
             label={toggleLabel}
           />
         )}
         renderRightActions={() => (
-          <SwipeAction edge="right" icon="trash-outline" label={t("task.action.delete")} />
+          <SwipeAction
+            edge="right"
+            hasContent={isSwiping}
+            icon="trash-outline"
+            label={t("task.action.delete")}
+          />
         )}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableWillOpen={(direction) => void handleSwipe(direction)}
         containerStyle={styles.container}
       >
         <TaskCard
           task={task}
           isMissed={isMissed}
-          onPress={() => router.navigate(`/task/${task.id}`)}
+          onPress={() => {
+            // With a mouse, the release that ends a swipe is a press too.
+            if (!isSwiping) router.navigate(`/task/${task.id}`);
+          }}
           onToggleCompletion={() => void toggleCompletion(task)}
           accessibilityActions={[
             { name: "toggleCompletion", label: toggleLabel },
@@ -75,19 +88,26 @@ export const SwipeableTask = memo(function SwipeableTask({
   );
 });
 
-type SwipeActionProps = { edge: "left" | "right"; icon: IconName; label: string };
+type SwipeActionProps = {
+  edge: "left" | "right";
+  icon: IconName;
+  label: string;
+  hasContent: boolean;
+};
 
-function SwipeAction({ edge, icon, label }: SwipeActionProps): ReactNode {
+function SwipeAction({ edge, icon, label, hasContent }: SwipeActionProps): ReactNode {
   const colors = useColors();
   const backgroundColor = edge === "left" ? colors.primary : colors.error;
   return (
     <View aria-hidden style={[styles.action, styles[edge], { backgroundColor }]}>
-      <View style={styles.actionContent}>
-        <Icon name={icon} color="onPrimary" />
-        <AppText variant="micro" color="onPrimary" isCentered maxFontSizeMultiplier={1.2}>
-          {label}
-        </AppText>
-      </View>
+      {hasContent && (
+        <View style={styles.actionContent}>
+          <Icon name={icon} color="onPrimary" />
+          <AppText variant="micro" color="onPrimary" isCentered maxFontSizeMultiplier={1.2}>
+            {label}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
