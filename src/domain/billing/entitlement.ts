@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { instantSchema } from "@/domain/task/task";
 
-export const OFFLINE_PERIOD_DAYS = 14;
+const OFFLINE_PERIOD_DAYS = 14;
 const OFFLINE_PERIOD_MS = OFFLINE_PERIOD_DAYS * 24 * 60 * 60 * 1000;
 
 export const entitlementSchema = z.object({

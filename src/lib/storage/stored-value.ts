@@ -12,14 +12,21 @@ export type StoredValue<Value> = Observable<Value> & {
   update: (getNextValue: (value: Value) => Value) => Promise<void>;
 };
 
-type StoredValueOptions<Value> = { key: string; schema: ZodType<Value>; defaultValue: Value };
+type StoredValueOptions<Value> = {
+  key: string;
+  schema: ZodType<Value>;
+  defaultValue: Value;
+  /** Used when the key exists but does not parse, where `defaultValue` would not be safe. */
+  unreadableValue?: Value;
+};
 
 export async function loadStoredValue<Value>(
   storage: Pick<KeyValueStore, "getItem" | "setItem">,
-  { key, schema, defaultValue }: StoredValueOptions<Value>,
+  { key, schema, defaultValue, unreadableValue = defaultValue }: StoredValueOptions<Value>,
 ): Promise<StoredValue<Value>> {
+  const storedJson = await storage.getItem(key);
   const current = new ObservableValue(
-    parseJson(await storage.getItem(key), schema) ?? defaultValue,
+    storedJson === null ? defaultValue : (parseJson(storedJson, schema) ?? unreadableValue),
   );
   const queue = new SerialQueue();
   return {

@@ -38,6 +38,8 @@ export async function loadSyncContext(dependencies: SyncDependencies): Promise<S
       key: "syncAccount",
       schema: accountSchema,
       defaultValue: { mode: "off", accountId: null },
+      // The tasks may belong to any account, so the next sign-in must ask before it uploads them.
+      unreadableValue: { mode: "signedOut", accountId: "unknown" },
     }),
     cursor: await loadStoredValue(storage, {
       key: "syncCursor",

@@ -211,3 +211,13 @@ describe("erasing the synced data", () => {
     expect(device.sync.account.getSnapshot().mode).toBe("on");
   });
 });
+
+test("after the account record became unreadable, a sign-in asks before uploading", async () => {
+  device.services.storage.values.set("syncAccount", "{");
+  const restartedDevice = await restartDevice(device);
+  const chooseTransfer = jest.fn(async () => null);
+
+  await restartedDevice.sync.signIn(chooseTransfer);
+
+  expect(chooseTransfer).toHaveBeenCalled();
+});
