@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { sizes, spacing } from "@/theme";
 
@@ -19,9 +19,14 @@ export type ScreenHeaderProps = {
 
 export function ScreenHeader({ title, onBack, isModal, action }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
+  // Equal sides centre the title, but an enlarged action can need more than its half.
+  const sideStyle = [
+    styles.side,
+    useWindowDimensions().fontScale > 1 && Boolean(action) && styles.fittedSide,
+  ];
   return (
     <View style={[layoutStyles.column, styles.header]}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           icon={isModal ? "close" : "chevron-back"}
           label={isModal ? t("common.close") : t("common.back")}
@@ -39,7 +44,7 @@ export function ScreenHeader({ title, onBack, isModal, action }: ScreenHeaderPro
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.trailingSide]}>{action}</View>
+      <View style={[sideStyle, styles.trailingSide]}>{action}</View>
     </View>
   );
 }
@@ -52,6 +57,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget },
+  fittedSide: { flexBasis: "auto" },
   trailingSide: { alignItems: "flex-end" },
   title: { flexShrink: 1 },
 });

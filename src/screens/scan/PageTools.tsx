@@ -23,6 +23,7 @@ const SLIDER_LABEL_WIDTH = 104;
 /** The tool row without its labels: margins, gaps, icons and the delete button. */
 const TOOL_ROW_FIXED_WIDTH = 240;
 const CHARACTER_WIDTH = 7.5;
+const MAX_CROP_FONT_SCALE = 1.15;
 
 const LIGHTING_ICONS = { brightness: "sunny-outline", contrast: "contrast-outline" } as const;
 
@@ -116,7 +117,7 @@ export function PageTools({
           isSelected={isCropping}
           isMultiSelect
           onPress={onToggleCrop}
-          style={styles.crop}
+          maxFontScale={hasRoomForLabels ? undefined : MAX_CROP_FONT_SCALE}
         />
         {tools.map((tool) =>
           hasRoomForLabels ? (
@@ -143,7 +144,6 @@ export function PageTools({
 
 const styles = StyleSheet.create({
   toolRow: { flexDirection: "row", alignItems: "center", gap: 6 },
-  crop: { flexShrink: 1 },
   sliderRow: {
     flexDirection: "row",
     flexWrap: "wrap",

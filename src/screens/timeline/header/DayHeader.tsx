@@ -12,10 +12,15 @@ import { WeekSelector } from "./WeekSelector";
 /** Very large text in a small window can pass this share of it; the header then scrolls. */
 const MAX_HEIGHT_FRACTION = 0.5;
 
+/** In a window lower than this for each unit of text scale, banners need the progress row's room. */
+const MIN_HEIGHT_FOR_PROGRESS = 360;
+
 export function DayHeader(view: DayView): ReactNode {
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const { height, fontScale } = useWindowDimensions();
+  const isProgressShown = view.hasTasks && height / fontScale >= MIN_HEIGHT_FOR_PROGRESS;
+  const maxHeight = height * MAX_HEIGHT_FRACTION;
   return (
-    <View>
+    <View style={styles.header}>
       <DayTitle date={view.date} />
       <ScrollView
         alwaysBounceVertical={false}
@@ -25,7 +30,7 @@ export function DayHeader(view: DayView): ReactNode {
         contentContainerStyle={styles.content}
       >
         <WeekSelector date={view.date} />
-        {view.hasTasks && <DayProgress {...view} />}
+        {isProgressShown && <DayProgress {...view} />}
         <DayBanners {...view} />
       </ScrollView>
     </View>
@@ -33,5 +38,6 @@ export function DayHeader(view: DayView): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  header: { flexShrink: 1 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: 10 },
 });

@@ -31,6 +31,7 @@ export function UnscheduledTray({ tasks }: { tasks: readonly Task[] }): ReactNod
   const collapsedHeight =
     height / fontScale >= MIN_HEIGHT_FOR_CARD ? COLLAPSED_LIST_HEIGHT * fontScale : 0;
   const maxHeight = isExpanded ? height * EXPANDED_HEIGHT_FRACTION : collapsedHeight;
+  const expandedMinHeight = sizes.touchTarget + COLLAPSED_LIST_HEIGHT * fontScale;
   const heightStyle = useAnimatedStyle(() => ({
     maxHeight: withTiming(maxHeight, {
       duration: isExpanded ? motion.enterMs : motion.exitMs,
@@ -44,7 +45,7 @@ export function UnscheduledTray({ tasks }: { tasks: readonly Task[] }): ReactNod
     });
 
   return (
-    <View style={styles.tray}>
+    <View style={[styles.tray, isExpanded && { minHeight: expandedMinHeight }]}>
       <GestureDetector gesture={swipe}>
         <View collapsable={false}>
           <Touchable
@@ -71,7 +72,8 @@ export function UnscheduledTray({ tasks }: { tasks: readonly Task[] }): ReactNod
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tray: { flexShrink: 1, borderTopWidth: 1, borderTopColor: colors.border },
+  // Where height is short, the tray shrinks to its minimum before the header does.
+  tray: { flexShrink: 1000, borderTopWidth: 1, borderTopColor: colors.border },
   heading: {
     flexDirection: "row",
     alignItems: "center",
