@@ -1,5 +1,3 @@
-import dayjs from "dayjs";
-
 import { buildFreeEntitlement } from "@/domain/billing/entitlement";
 import { getBillingPeriod, PRODUCT_IDS } from "@/domain/billing/plans";
 import type {
@@ -9,6 +7,7 @@ import type {
   Product,
   ProductsResult,
 } from "@/lib/services/billing-service";
+import dayjs from "dayjs";
 
 const PRODUCTS: Product[] = [
   {

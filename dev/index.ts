@@ -1,10 +1,9 @@
 // The entry of a development build on a phone: the real services, except those that need accounts.
+import { createDeviceServices } from "@/platform/create-device-services";
+import { registerHeadlessHandlers } from "@/platform/headless-handlers";
 import { registerDevMenuItems } from "expo-dev-client";
 import { getItem, setItem } from "expo-secure-store";
 import { DevSettings } from "react-native";
-
-import { createDeviceServices } from "@/platform/create-device-services";
-import { registerHeadlessHandlers } from "@/platform/headless-handlers";
 
 import { FakeBillingService } from "./FakeBillingService";
 import { createPhoneSyncServices } from "./phone-sync-services";

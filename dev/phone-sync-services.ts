@@ -1,7 +1,6 @@
-import Constants from "expo-constants";
-
 import type { Services } from "@/lib/services/services";
 import { showDialog } from "@/platform/dialogs";
+import Constants from "expo-constants";
 
 import { getDevSyncServer } from "./dev-sync-server";
 import { createTestIdentityProvider } from "./test-identity-provider";

@@ -3,11 +3,11 @@ import type { Services } from "@/lib/services/services";
 import { registerApp } from "@/register-app";
 
 import type { Scenario } from "./scenario";
-import { syncScenarios } from "./scenarios/sync-scenarios";
 import { plannerScenarios } from "./scenarios/planner-scenarios";
+import { planningScenarios } from "./scenarios/planning-scenarios";
 import { scaleScenarios } from "./scenarios/scale-scenarios";
 import { scanScenarios } from "./scenarios/scan-scenarios";
-import { planningScenarios } from "./scenarios/planning-scenarios";
+import { syncScenarios } from "./scenarios/sync-scenarios";
 import { taskScenarios } from "./scenarios/task-scenarios";
 import { voiceScenarios } from "./scenarios/voice-scenarios";
 

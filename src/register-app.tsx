@@ -1,8 +1,8 @@
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 
-import { createRuntimeLoader, type Runtime } from "@/lib/runtime/runtime";
 import { registerNotificationHandler } from "@/lib/reminders/handle-notification-response";
+import { createRuntimeLoader, type Runtime } from "@/lib/runtime/runtime";
 import type { Services } from "@/lib/services/services";
 import { Routes } from "@/Routes";
 import { AppProviders } from "@/screens/root/AppProviders";

@@ -1,9 +1,8 @@
-import type { ReactNode } from "react";
-
 import { toClockTime, toInstant, toLocalDate } from "@/domain/time/local-date";
 import { useColors } from "@/hooks/use-theme";
 import type { DateTimePickerProps } from "@/lib/services/date-time-picker";
 import { fonts, radius, sizes, spacing } from "@/theme";
+import type { ReactNode } from "react";
 
 import { PreviewMonthCalendar } from "./PreviewMonthCalendar";
 

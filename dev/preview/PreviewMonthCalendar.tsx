@@ -1,7 +1,3 @@
-import dayjs from "dayjs";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
-
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { Touchable } from "@/components/Touchable";
@@ -9,6 +5,9 @@ import { addDays, getWeekDates, toLocalDate, type LocalDate } from "@/domain/tim
 import { useDeviceLocale, useFormatters } from "@/hooks/use-locale";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { radius, sizes } from "@/theme";
+import dayjs from "dayjs";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 
 const WEEK_ROW_COUNT = 6;
 const MAX_FONT_SCALE = 1.3;

@@ -1,9 +1,8 @@
+import { useColors } from "@/hooks/use-theme";
+import type { StyledTextInputProps } from "@/lib/services/styled-text-input";
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
-
-import { useColors } from "@/hooks/use-theme";
-import type { StyledTextInputProps } from "@/lib/services/styled-text-input";
 
 /** A browser's text area cannot style parts of its text, so the styled copy lies behind it. */
 export function PreviewStyledTextInput({

@@ -1,23 +1,22 @@
+import type { SecureStore } from "@/lib/services/secure-store";
+import type { Services } from "@/lib/services/services";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 
-import type { SecureStore } from "@/lib/services/secure-store";
-import type { Services } from "@/lib/services/services";
-
-import { FakeCalendarReader } from "../../test/fakes/FakeCalendarReader";
-import { FakeTimeZoneMonitor } from "../../test/fakes/FakeTimeZoneMonitor";
-import { FakeSharedStore } from "../../test/fakes/FakeSharedStore";
-import { FakeBillingService } from "../FakeBillingService";
-import { FakeNotifications } from "../../test/fakes/FakeNotifications";
 import { getPreviewLocale } from "./get-preview-locale";
 import { showPreviewDialog } from "./preview-dialog";
-import { previewTextFiles } from "./preview-text-files";
 import { createPreviewSyncServices } from "./preview-sync-services";
+import { previewTextFiles } from "./preview-text-files";
 import { PreviewDateTimePicker } from "./PreviewDateTimePicker";
-import { ScriptedSpeechRecognizer } from "./ScriptedSpeechRecognizer";
 import { PreviewStyledTextInput } from "./PreviewStyledTextInput";
 import { createPreviewScanServices } from "./scan/create-preview-scan-services";
+import { ScriptedSpeechRecognizer } from "./ScriptedSpeechRecognizer";
+import { FakeCalendarReader } from "../../test/fakes/FakeCalendarReader";
+import { FakeNotifications } from "../../test/fakes/FakeNotifications";
+import { FakeSharedStore } from "../../test/fakes/FakeSharedStore";
+import { FakeTimeZoneMonitor } from "../../test/fakes/FakeTimeZoneMonitor";
+import { FakeBillingService } from "../FakeBillingService";
 
 const previewSecureStore: SecureStore = {
   getItem: (key) => AsyncStorage.getItem(`secure:${key}`),

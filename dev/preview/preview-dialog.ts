@@ -1,7 +1,6 @@
-import { Appearance } from "react-native";
-
 import type { ShowDialog } from "@/lib/services/dialogs";
 import { darkColors, fonts, lightColors } from "@/theme";
+import { Appearance } from "react-native";
 
 function createElement<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,

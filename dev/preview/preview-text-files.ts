@@ -1,6 +1,5 @@
-import { getDocumentAsync } from "expo-document-picker";
-
 import type { TextFiles } from "@/lib/services/text-files";
+import { getDocumentAsync } from "expo-document-picker";
 
 /** The browser's file chooser, and a download in place of the share sheet. */
 export const previewTextFiles: TextFiles = {

@@ -1,8 +1,7 @@
-import { v5 as createUuidV5 } from "uuid";
-
 import type { TaskFields, TaskSource } from "@/domain/task/task";
 import { addDays, toInstant, toLocalDate } from "@/domain/time/local-date";
 import type { Runtime } from "@/lib/runtime/runtime";
+import { v5 as createUuidV5 } from "uuid";
 
 import { InMemoryKeyValueStore } from "../../test/fakes/InMemoryKeyValueStore";
 import type { Scenario } from "../scenario";

@@ -1,6 +1,6 @@
-import { setTimeZone } from "../../test/support/set-time-zone";
 import { createI18n } from "./create-i18n";
 import { createFormatters } from "./formatters";
+import { setTimeZone } from "../../test/support/set-time-zone";
 
 function getFormatters(languageTag, uses24HourClock = true) {
   return createFormatters(

@@ -4,13 +4,13 @@ import { ImageFormat } from "@shopify/react-native-skia";
 import { mapQuad } from "@/domain/scan/geometry";
 import { NO_EDITS, rotatePage, type PageEdits } from "@/domain/scan/page-edits";
 
+import { renderPage } from "./render-page";
 import {
   buildImage,
   buildQuadrantImage,
   COLORS,
   inspectImage,
 } from "../../test/support/scan-images";
-import { renderPage } from "./render-page";
 
 jest.mock("@shopify/react-native-skia", () => {
   const headless = jest.requireActual("@shopify/react-native-skia/lib/commonjs/headless");

@@ -3,12 +3,12 @@ import { AppRegistry, Platform } from "react-native";
 import type { Task } from "@/domain/task/task";
 import { refreshSharedStore } from "@/lib/shared-store/refresh-shared-store";
 
+import { registerHeadlessHandlers } from "./headless-handlers";
+import { createSharedStore } from "./shared-store.android";
 import { widgetAlarmModule } from "../../modules/widget-alarm";
 import { buildTask, toIsoInstant } from "../../test/support/build-task";
 import type { FakeServices } from "../../test/support/create-fake-services";
 import { loadTestRuntime } from "../../test/support/load-test-runtime";
-import { registerHeadlessHandlers } from "./headless-handlers";
-import { createSharedStore } from "./shared-store.android";
 
 type Tree = { props: Record<string, unknown>; children?: Tree[] };
 

@@ -2,8 +2,8 @@ import { Platform } from "react-native";
 
 import { PRODUCT_IDS } from "@/domain/billing/plans";
 
-import { storeBilling } from "../../modules/store-billing";
 import { storeBillingService } from "./billing-service";
+import { storeBilling } from "../../modules/store-billing";
 
 jest.mock("../../modules/store-billing", () => ({
   storeBilling: {

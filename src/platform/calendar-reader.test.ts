@@ -1,8 +1,8 @@
 import * as Calendar from "expo-calendar";
 import { PermissionsAndroid, Platform } from "react-native";
 
-import { buildEvent, buildInterval } from "../../test/support/build-event";
 import { deviceCalendarReader } from "./calendar-reader";
+import { buildEvent, buildInterval } from "../../test/support/build-event";
 
 jest.mock("expo-calendar", () => ({
   AttendeeStatus: { DECLINED: "declined" },

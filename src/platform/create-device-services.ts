@@ -5,22 +5,22 @@ import { openSettings, openURL } from "expo-linking";
 import { parseServerUrl } from "@/lib/api/parse-server-url";
 import type { Services } from "@/lib/services/services";
 
-import { deviceCalendarReader } from "./calendar-reader";
 import { storeBillingService } from "./billing-service";
+import { deviceCalendarReader } from "./calendar-reader";
 import { createDeviceConnectivity } from "./connectivity";
 import { getDeviceLocale } from "./device-locale";
 import { showDialog } from "./dialogs";
 import { playHaptic } from "./haptics";
+import { deviceIdentityProvider } from "./identity/identity-provider";
 import { deviceKeyValueStore } from "./key-value-store";
 import { createDeviceNotifications } from "./notifications";
-import { createDeviceTextFiles } from "./text-files";
-import { deviceIdentityProvider } from "./identity/identity-provider";
 import { deviceScanServices } from "./scan/scan-services";
 import { deviceSecureStore } from "./secure-store";
 import { createSharedStore } from "./shared-store";
-import { deviceSpeechRecognizer } from "./speech-recognizer";
 import { SheetTextInput } from "./SheetTextInput";
+import { deviceSpeechRecognizer } from "./speech-recognizer";
 import { SystemDateTimePicker } from "./SystemDateTimePicker";
+import { createDeviceTextFiles } from "./text-files";
 import { createTimeZoneMonitor } from "./time-zone";
 
 export function createDeviceServices(): Services {

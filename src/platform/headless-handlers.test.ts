@@ -1,8 +1,8 @@
 import { registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
-import { loadTestRuntime } from "../../test/support/load-test-runtime";
 import { registerHeadlessHandlers } from "./headless-handlers";
+import { loadTestRuntime } from "../../test/support/load-test-runtime";
 
 jest.mock("react-native-android-widget", () => ({ registerWidgetTaskHandler: jest.fn() }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));

@@ -4,11 +4,11 @@ import { refreshSharedStore } from "@/lib/shared-store/refresh-shared-store";
 import { snapshotSchema } from "@/lib/shared-store/snapshot";
 import type { IosWidgetProps } from "@/widgets/ios-timeline";
 
+import { createSharedStore } from "./shared-store.ios";
 import { sharedStoreModule } from "../../modules/shared-store";
 import { buildTask, toIsoInstant } from "../../test/support/build-task";
 import type { FakeServices } from "../../test/support/create-fake-services";
 import { loadTestRuntime } from "../../test/support/load-test-runtime";
-import { createSharedStore } from "./shared-store.ios";
 
 const mockCommandFiles = new Map<string, string>();
 let mockTimeline: WidgetTimelineEntry<IosWidgetProps>[] = [];

@@ -12,13 +12,13 @@ import {
 import { darkColors, lightColors, radius, sizes, spacing, type Colors } from "@/theme";
 
 import { buildIconSvg } from "./android-icons";
-import { COMPLETE_ACTION } from "./widget-names";
 import {
   buildWidgetContent,
   type CaptureButton,
   type WidgetRow,
   type WidgetTranslator,
 } from "./widget-content";
+import { COMPLETE_ACTION } from "./widget-names";
 import type { WidgetEntry } from "./widget-timeline";
 
 const VISIBLE_ROW_COUNT = 3;

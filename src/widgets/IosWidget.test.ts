@@ -1,8 +1,8 @@
+import { buildIosTimeline, getCompletionCommands } from "./ios-timeline";
+import { IosWidget } from "./IosWidget";
 import { buildTask, toIsoInstant } from "../../test/support/build-task";
 import { buildTestSnapshot } from "../../test/support/build-test-snapshot";
 import { collectProps, loadIosWidget } from "../../test/support/ios-widget-runtime";
-import { buildIosTimeline, getCompletionCommands } from "./ios-timeline";
-import { IosWidget } from "./IosWidget";
 
 const MEDIUM = { widgetFamily: "systemMedium" };
 const FAMILIES = ["systemSmall", "systemMedium", "accessoryRectangular"];

@@ -1,8 +1,8 @@
 import type { Task } from "@/domain/task/task";
 
+import { buildWidgetTimeline } from "./widget-timeline";
 import { buildTask, toIsoInstant } from "../../test/support/build-task";
 import { buildTestSnapshot } from "../../test/support/build-test-snapshot";
-import { buildWidgetTimeline } from "./widget-timeline";
 
 const buildBlock = (title: string, start: string, overrides: Partial<Task> = {}) =>
   buildTask({ title, scheduledStart: toIsoInstant(start), ...overrides });

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import * as taskMarks from "@/components/TaskMarks";
 
+import { InMemorySyncServer } from "../InMemorySyncServer";
 import {
   addTask,
   editTask,
@@ -10,7 +11,6 @@ import {
   SUBJECT,
   syncDevices,
 } from "../integration/sync/sync-devices";
-import { InMemorySyncServer } from "../InMemorySyncServer";
 import { buildTask } from "../support/build-task";
 import { loadTestRuntime, type TestRuntime } from "../support/load-test-runtime";
 import {

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Keyboard, Platform } from "react-native";
 
-import { buildTask } from "../support/build-task";
 import { buildEvent } from "../support/build-event";
+import { buildTask } from "../support/build-task";
 import { buildBlock, renderWithCalendar } from "../support/planning";
 import { press, renderApp } from "../support/render-app";
 

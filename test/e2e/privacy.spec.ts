@@ -2,11 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import { expect, type Page, type Request } from "@playwright/test";
 
-import openApiDocument from "../../server/openapi.json";
 import { captureText, openApp, pressButton, test } from "./support/app";
 import { chooseFile } from "./support/choose-file";
 import { chooseFiles, LETTER_PHOTO, openScanTab } from "./support/scan";
 import { openSpeakTab, recordUntil } from "./support/voice";
+import openApiDocument from "../../server/openapi.json";
 
 const { SessionRequest, PushRequest, SyncTask } = openApiDocument.components.schemas;
 

@@ -5,8 +5,8 @@ import { runInNewContext } from "node:vm";
 
 import { IOSConfig } from "expo/config-plugins";
 
-import { WIDGET_NAME } from "../../src/widgets/widget-names";
 import { getNativePath, readNativeFile } from "./read-native-file";
+import { WIDGET_NAME } from "../../src/widgets/widget-names";
 
 const RESOURCES = "android/app/src/main/res";
 const CAPTURE_LINKS = ["type", "speak", "scan"].map((tab) => `fernday://capture?tab=${tab}`);

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
-import { openApp, test } from "../e2e/support/app";
 import { captureScreen } from "./capture-screen";
+import { openApp, test } from "../e2e/support/app";
 
 const SCREENS = [
   {

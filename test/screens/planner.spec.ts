@@ -1,6 +1,6 @@
+import { captureScreen } from "./capture-screen";
 import { openApp, pressButton, test } from "../e2e/support/app";
 import { chooseFile } from "../e2e/support/choose-file";
-import { captureScreen } from "./capture-screen";
 
 const buildFile = (text: string) => ({
   name: "Home.csv",

@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import { captureScreen } from "./capture-screen";
 import { openApp, pressButton, test } from "../e2e/support/app";
 import { liftAt } from "../e2e/support/drag";
-import { captureScreen } from "./capture-screen";
 
 async function selectDay(page: Page, name: RegExp): Promise<void> {
   await page.getByRole("radio", { name }).click();

@@ -1,7 +1,7 @@
 import { test as testWithErrors } from "@playwright/test";
 
-import { openApp, pressButton, test } from "../e2e/support/app";
 import { captureScreen } from "./capture-screen";
+import { openApp, pressButton, test } from "../e2e/support/app";
 
 test("an unknown route", async ({ page }) => {
   await openApp(page, { path: "/no-such-page" });

@@ -1,3 +1,4 @@
+import { captureScreen } from "./capture-screen";
 import { openApp, pressButton, test } from "../e2e/support/app";
 import {
   BILL_SCAN,
@@ -11,7 +12,6 @@ import {
   startDrag,
   THREE_PAGE_PDF,
 } from "../e2e/support/scan";
-import { captureScreen } from "./capture-screen";
 
 test.slow();
 

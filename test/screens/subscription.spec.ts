@@ -1,5 +1,5 @@
-import { openApp, pressButton, test } from "../e2e/support/app";
 import { captureScreen } from "./capture-screen";
+import { openApp, pressButton, test } from "../e2e/support/app";
 
 test("the Paywall after the free scans, with a cancelled purchase and nothing to restore", async ({
   page,

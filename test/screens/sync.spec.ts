@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { openApp, pressButton, test } from "../e2e/support/app";
 import { captureScreen } from "./capture-screen";
+import { openApp, pressButton, test } from "../e2e/support/app";
 
 async function captureSettings(page: Page, name: string, rowLabel: string): Promise<void> {
   await page.getByRole("tab", { name: "Settings" }).click();

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
-import { captureText, openApp, pressButton, test } from "../e2e/support/app";
 import { captureScreen } from "./capture-screen";
+import { captureText, openApp, pressButton, test } from "../e2e/support/app";
 
 const LETTER = `Dear Parents,
 Please return the consent form by 19 February. The £14 for the museum trip is due 26/02.

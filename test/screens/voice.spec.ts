@@ -1,6 +1,6 @@
+import { captureScreen } from "./capture-screen";
 import { openApp, pressButton, test } from "../e2e/support/app";
 import { openSpeakTab, recordUntil } from "../e2e/support/voice";
-import { captureScreen } from "./capture-screen";
 
 test("Speak, from the first tap to the time limit", async ({ page }) => {
   await page.clock.install();

@@ -3,21 +3,21 @@ import { randomUUID } from "node:crypto";
 import type { DeviceLocale } from "@/lib/services/device-locale";
 import type { Services } from "@/lib/services/services";
 
+import { FakeBillingService } from "../../dev/FakeBillingService";
 import { createFakeScanServices } from "../fakes/create-fake-scan-services";
 import { FakeCalendarReader } from "../fakes/FakeCalendarReader";
-import { FakeBillingService } from "../../dev/FakeBillingService";
 import { FakeConnectivity } from "../fakes/FakeConnectivity";
 import { FakeDateTimePicker } from "../fakes/FakeDateTimePicker";
 import { FakeDialogs } from "../fakes/FakeDialogs";
-import { FakeTimeZoneMonitor } from "../fakes/FakeTimeZoneMonitor";
-import { FakeSharedStore } from "../fakes/FakeSharedStore";
-import { FakeNotifications } from "../fakes/FakeNotifications";
-import { FakeTextFiles } from "../fakes/FakeTextFiles";
-import { FakeSpeechRecognizer } from "../fakes/FakeSpeechRecognizer";
 import { FakeIdentityProvider } from "../fakes/FakeIdentityProvider";
+import { FakeNotifications } from "../fakes/FakeNotifications";
+import { FakeSharedStore } from "../fakes/FakeSharedStore";
+import { FakeSpeechRecognizer } from "../fakes/FakeSpeechRecognizer";
+import { FakeStyledTextInput } from "../fakes/FakeStyledTextInput";
+import { FakeTextFiles } from "../fakes/FakeTextFiles";
+import { FakeTimeZoneMonitor } from "../fakes/FakeTimeZoneMonitor";
 import { InMemoryKeyValueStore } from "../fakes/InMemoryKeyValueStore";
 import { InMemorySyncServer } from "../InMemorySyncServer";
-import { FakeStyledTextInput } from "../fakes/FakeStyledTextInput";
 
 /** Every service as a fake. The type keeps each fake's switches visible to tests. */
 export function createFakeServices() {

@@ -5,9 +5,9 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import type { CalendarEvent } from "@/domain/calendar/calendar-event";
 import type { Task } from "@/domain/task/task";
 
-import { FakeCalendarReader } from "../fakes/FakeCalendarReader";
 import { buildTask, toIsoInstant } from "./build-task";
 import { advanceTime, renderApp } from "./render-app";
+import { FakeCalendarReader } from "../fakes/FakeCalendarReader";
 
 type RenderAppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 

@@ -4,8 +4,8 @@ import { createContext, Script } from "node:vm";
 import type { ReadCalendar } from "@/intents/read-intent-events";
 import type { IntentInput, IntentOutput } from "@/intents/run-intent";
 
-import buildAssistantBundle from "../../plugins/build-assistant-bundle";
 import type { FakeServices } from "./create-fake-services";
+import buildAssistantBundle from "../../plugins/build-assistant-bundle";
 
 type Intent = Pick<IntentInput, "action" | "title" | "dateMs" | "durationMin">;
 

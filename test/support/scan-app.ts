@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildQuadrantImage } from "./scan-images";
 import type { TestRuntime } from "./load-test-runtime";
 import { advanceTime, press } from "./render-app";
+import { buildQuadrantImage } from "./scan-images";
 
 /** A real image, which its width tells apart from others. */
 export function buildPageImage(width = 40): Uint8Array {

@@ -2,9 +2,9 @@ import { act } from "@testing-library/react-native";
 
 import { ALLOWANCE_KEY } from "@/lib/capture/allowance-counters";
 
-import { InMemoryKeyValueStore } from "../fakes/InMemoryKeyValueStore";
 import type { TestRuntime } from "./load-test-runtime";
 import { press } from "./render-app";
+import { InMemoryKeyValueStore } from "../fakes/InMemoryKeyValueStore";
 
 export function createStorageWithCounts(counts: { scanSaved?: number; voiceSaved?: number }) {
   const record = JSON.stringify({ scanSaved: 0, voiceSaved: 0, ...counts });

@@ -1,10 +1,10 @@
 import type { PageSource } from "@/lib/services/page-picker";
 import type { ScanServices } from "@/lib/services/scan-services";
 
-import { InMemoryScanFileStore } from "../../../test/fakes/InMemoryScanFileStore";
 import { encodeImage, fetchBlob } from "./browser-images";
 import { pdfiumRenderer } from "./pdfium-renderer";
 import { tesseractRecognizer } from "./tesseract-recognizer";
+import { InMemoryScanFileStore } from "../../../test/fakes/InMemoryScanFileStore";
 
 function chooseFiles(source: PageSource): Promise<File[]> {
   return new Promise((resolve) => {

@@ -1,6 +1,5 @@
-import { PDFiumLibrary, type PDFiumDocument } from "@hyzyla/pdfium";
-
 import type { PdfRenderer } from "@/lib/services/pdf-renderer";
+import { PDFiumLibrary, type PDFiumDocument } from "@hyzyla/pdfium";
 
 import { encodeImage, fetchBlob } from "./browser-images";
 

@@ -1,7 +1,6 @@
-import { createWorker, OEM, PSM, type Line } from "tesseract.js";
-
 import type { RecognizedLine } from "@/domain/scan/reading-order";
 import { TESSERACT_CODES, type TextRecognizer } from "@/lib/services/text-recognizer";
+import { createWorker, OEM, PSM, type Line } from "tesseract.js";
 
 import { fetchBlob } from "./browser-images";
 

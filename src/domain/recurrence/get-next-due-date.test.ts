@@ -4,8 +4,8 @@ import fc from "fast-check";
 import { FREQUENCIES, type Recurrence } from "@/domain/task/task";
 import { addDays, getWeekday } from "@/domain/time/local-date";
 
-import { setTimeZone } from "../../../test/support/set-time-zone";
 import { getNextDueDate } from "./get-next-due-date";
+import { setTimeZone } from "../../../test/support/set-time-zone";
 
 test.each([
   ["daily", 1, "2027-02-10", "2027-02-10", "2027-02-11"],

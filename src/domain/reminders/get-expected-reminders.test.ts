@@ -5,13 +5,13 @@ import type { Task } from "@/domain/task/task";
 import { addMinutes } from "@/domain/time/interval";
 import { toLocalDate } from "@/domain/time/local-date";
 
-import { buildTask, toIsoInstant } from "../../../test/support/build-task";
 import {
   getExpectedReminders,
   getTaskReminder,
   MAX_REMINDER_COUNT,
   type ReminderOptions,
 } from "./get-expected-reminders";
+import { buildTask, toIsoInstant } from "../../../test/support/build-task";
 
 const NOW = new Date("2027-02-10T08:00");
 const OPTIONS = { isEnabled: true, leadMin: 10, dueTime: "09:00", snoozesByTaskId: {} };

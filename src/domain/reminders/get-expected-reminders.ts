@@ -1,5 +1,5 @@
-import { compareIsoValues } from "@/domain/task/task-order";
 import type { Task } from "@/domain/task/task";
+import { compareIsoValues } from "@/domain/task/task-order";
 import { isTaskActive } from "@/domain/task/task-status";
 import { addMinutes } from "@/domain/time/interval";
 import { toInstant, toLocalDate, type ClockTime } from "@/domain/time/local-date";

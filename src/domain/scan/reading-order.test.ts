@@ -1,6 +1,6 @@
-import { buildLine } from "../../../test/fakes/FakeTextRecognizer";
 import { mapQuad } from "./geometry";
 import { buildPageText, type RecognizedLine } from "./reading-order";
+import { buildLine } from "../../../test/fakes/FakeTextRecognizer";
 
 function buildColumn(texts: string[], left: number, top = 0) {
   return texts.map((text, index) => buildLine(text, left, top + 30 * index));

@@ -1,6 +1,6 @@
+import { countTasksInWeek, getDayPlan, getUnscheduledTasks } from "./day-plan";
 import { buildTask, toIsoInstant } from "../../../test/support/build-task";
 import { setTimeZone } from "../../../test/support/set-time-zone";
-import { countTasksInWeek, getDayPlan, getUnscheduledTasks } from "./day-plan";
 
 const TODAY = "2027-02-10";
 const noon = toIsoInstant("2027-02-10T12:00");

@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from "@/lib/settings/settings";
 
-import { buildEvent, buildInterval } from "../../../test/support/build-event";
 import { describeSlot, isAfterDueDate } from "./describe-slot";
+import { buildEvent, buildInterval } from "../../../test/support/build-event";
 
 const busyIntervals = [buildEvent("12:00", "13:00", { title: "Lunch" })];
 

@@ -4,8 +4,8 @@ import fc from "fast-check";
 import { addMinutes, hasOverlap, type Interval } from "@/domain/time/interval";
 import { addDays, getWeekday, toInstant, toLocalDate } from "@/domain/time/local-date";
 
-import { setTimeZone } from "../../../test/support/set-time-zone";
 import { findFreeSlots, type FindFreeSlotsOptions } from "./find-free-slots";
+import { setTimeZone } from "../../../test/support/set-time-zone";
 
 // Each date is three days before a daylight saving change, where the zone has one.
 const ZONES_AND_DATES = [

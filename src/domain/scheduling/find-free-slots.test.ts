@@ -1,9 +1,9 @@
 import dayjs from "dayjs";
 
-import { buildInterval } from "../../../test/support/build-event";
-import { setTimeZone } from "../../../test/support/set-time-zone";
 import { findFreeSlots, type FindFreeSlotsOptions } from "./find-free-slots";
 import { countFreeMinutes } from "./free-gaps";
+import { buildInterval } from "../../../test/support/build-event";
+import { setTimeZone } from "../../../test/support/set-time-zone";
 
 const WORKING_HOURS = { workStart: "09:00", workEnd: "18:00", workDays: [0, 1, 2, 3, 4, 5, 6] };
 

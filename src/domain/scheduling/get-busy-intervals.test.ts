@@ -1,6 +1,6 @@
+import { getBusyIntervals } from "./get-busy-intervals";
 import { buildEvent, buildInterval } from "../../../test/support/build-event";
 import { buildTask, toIsoInstant } from "../../../test/support/build-task";
-import { getBusyIntervals } from "./get-busy-intervals";
 
 const scheduledStart = toIsoInstant("2027-02-10T13:00");
 

@@ -3,9 +3,9 @@ import dayjs from "dayjs";
 import type { Task } from "@/domain/task/task";
 import { DEFAULT_SETTINGS } from "@/lib/settings/settings";
 
+import { getReshuffleEdits, planReshuffle } from "./plan-reshuffle";
 import { buildEvent } from "../../../test/support/build-event";
 import { buildTask, toIsoInstant } from "../../../test/support/build-task";
-import { getReshuffleEdits, planReshuffle } from "./plan-reshuffle";
 
 const now = new Date("2027-02-10T14:00");
 

@@ -1,14 +1,14 @@
 import { getDayInterval } from "@/domain/time/interval";
 import { toClockTime } from "@/domain/time/local-date";
 
-import { buildEvent } from "../../../test/support/build-event";
-import { buildTask, toIsoInstant } from "../../../test/support/build-task";
 import {
   buildTimelineEntries,
   findEventConflicts,
   getAllDayEvents,
   getTappedStart,
 } from "./timeline-entries";
+import { buildEvent } from "../../../test/support/build-event";
+import { buildTask, toIsoInstant } from "../../../test/support/build-task";
 
 const day = getDayInterval("2027-02-10");
 const now = new Date("2027-02-10T08:00");

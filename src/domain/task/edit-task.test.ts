@@ -1,5 +1,5 @@
-import { buildTask } from "../../../test/support/build-task";
 import { editTask } from "./edit-task";
+import { buildTask } from "../../../test/support/build-task";
 
 const STAMP = { instant: "2027-02-10T09:00:00.000Z", deviceId: "second-device" };
 const syncedTask = buildTask({ syncState: "synced", pendingFields: [] });

@@ -1,5 +1,5 @@
-import { buildTask } from "../../../test/support/build-task";
 import { filterTasks, insertDueGroups, searchTasks } from "./task-list";
+import { buildTask } from "../../../test/support/build-task";
 
 const NOW = new Date("2027-02-10T12:00");
 

@@ -1,5 +1,5 @@
-import { buildTask } from "../../../test/support/build-task";
 import { getScheduledInterval, getTaskStatus } from "./task-status";
+import { buildTask } from "../../../test/support/build-task";
 
 const START = "2027-02-10T13:00:00.000Z";
 

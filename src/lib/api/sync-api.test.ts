@@ -4,8 +4,8 @@ import type { AddressInfo } from "node:net";
 
 import { toSharedTask } from "@/domain/sync/reconcile";
 
-import { buildTask } from "../../../test/support/build-task";
 import { createSessionApi } from "./sync-api";
+import { buildTask } from "../../../test/support/build-task";
 
 let server: Server;
 

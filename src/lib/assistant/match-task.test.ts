@@ -1,5 +1,5 @@
-import { buildTask, toIsoInstant } from "../../../test/support/build-task";
 import { findMatchingTask } from "./match-task";
+import { buildTask, toIsoInstant } from "../../../test/support/build-task";
 
 const NOW = new Date("2027-02-10T11:40");
 

@@ -4,8 +4,8 @@ import { buildFreeEntitlement } from "@/domain/billing/entitlement";
 import { PRODUCT_IDS } from "@/domain/billing/plans";
 import { saveCapture } from "@/lib/capture/save-capture";
 
-import { loadTestRuntime, type TestRuntime } from "../../../test/support/load-test-runtime";
 import { purchasePlan, refreshEntitlement, restorePurchases } from "./subscription";
+import { loadTestRuntime, type TestRuntime } from "../../../test/support/load-test-runtime";
 
 const isPro = (runtime: TestRuntime) => runtime.entitlement.getSnapshot().isPro;
 

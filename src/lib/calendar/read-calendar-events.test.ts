@@ -2,10 +2,10 @@ import { getDayInterval } from "@/domain/time/interval";
 import { DEFAULT_SETTINGS, type Settings } from "@/lib/settings/settings";
 import { ObservableValue } from "@/lib/storage/observable-value";
 
+import { CALENDAR_TIMEOUT_MS, readCalendarEvents } from "./read-calendar-events";
 import { FakeCalendarReader } from "../../../test/fakes/FakeCalendarReader";
 import { buildEvent } from "../../../test/support/build-event";
 import { setTimeZone } from "../../../test/support/set-time-zone";
-import { CALENDAR_TIMEOUT_MS, readCalendarEvents } from "./read-calendar-events";
 
 const workEvent = buildEvent("10:00", "11:00");
 const homeEvent = buildEvent("12:00", "13:00", { calendarId: "home" });

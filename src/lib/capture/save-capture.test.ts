@@ -3,10 +3,10 @@ import { randomUUID } from "node:crypto";
 import { PRODUCT_IDS } from "@/domain/billing/plans";
 import { purchasePlan } from "@/lib/billing/subscription";
 
-import { FaultyKeyValueStore } from "../../../test/fakes/FaultyKeyValueStore";
-import { loadTestRuntime, type TestRuntime } from "../../../test/support/load-test-runtime";
 import { ALLOWANCE_KEY } from "./allowance-counters";
 import { saveCapture } from "./save-capture";
+import { FaultyKeyValueStore } from "../../../test/fakes/FaultyKeyValueStore";
+import { loadTestRuntime, type TestRuntime } from "../../../test/support/load-test-runtime";
 
 function buildDrafts(count: number) {
   return Array.from({ length: count }, (_, index) => ({

@@ -2,8 +2,8 @@ import { readFileSync } from "node:fs";
 
 import Papa from "papaparse";
 
-import { setTimeZone } from "../../../test/support/set-time-zone";
 import { readCsv } from "./read-csv";
+import { setTimeZone } from "../../../test/support/set-time-zone";
 
 const NOW = new Date("2027-02-10T08:00");
 const TODOIST = readFileSync("test/fixtures/import/todoist.csv", "utf8");

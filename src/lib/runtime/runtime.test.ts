@@ -1,6 +1,6 @@
+import { createRuntimeLoader, loadRuntime } from "./runtime";
 import { createFakeServices } from "../../../test/support/create-fake-services";
 import { NewerStorageError } from "../storage/storage-version";
-import { createRuntimeLoader, loadRuntime } from "./runtime";
 
 test("the ids of the first launch stay the same after a restart", async () => {
   const services = createFakeServices();

@@ -1,6 +1,6 @@
-import { createFakeServices } from "../../../test/support/create-fake-services";
 import { extractText } from "./extract-text";
 import { createPage } from "./scan-page";
+import { createFakeServices } from "../../../test/support/create-fake-services";
 
 async function setUp() {
   const services = createFakeServices();

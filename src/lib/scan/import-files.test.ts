@@ -1,11 +1,11 @@
 import { MAX_PAGE_COUNT } from "@/domain/scan/limits";
 
-import type { FakeFile } from "../../../test/fakes/FakePagePicker";
-import { createFakeServices } from "../../../test/support/create-fake-services";
-import { buildFile, PDF_FILE } from "../../../test/support/scan-files";
 import { importFiles } from "./import-files";
 import { purgeScanFiles } from "./scan-job";
 import type { ScanPage } from "./scan-page";
+import type { FakeFile } from "../../../test/fakes/FakePagePicker";
+import { createFakeServices } from "../../../test/support/create-fake-services";
+import { buildFile, PDF_FILE } from "../../../test/support/scan-files";
 
 const PHOTO = buildFile("photo.jpg", "\xff\xd8\xffphoto");
 

@@ -1,9 +1,9 @@
 import type { ComponentType } from "react";
 
+import type { BillingService } from "./billing-service";
 import type { CalendarReader } from "./calendar-reader";
 import type { Connectivity } from "./connectivity";
 import type { DateTimePickerProps } from "./date-time-picker";
-import type { BillingService } from "./billing-service";
 import type { DeviceLocale } from "./device-locale";
 import type { ShowDialog } from "./dialogs";
 import type { PlayHaptic } from "./haptics";
@@ -12,12 +12,12 @@ import type { KeyValueStore } from "./key-value-store";
 import type { Notifications } from "./notifications";
 import type { ScanServices } from "./scan-services";
 import type { SecureStore } from "./secure-store";
-import type { TimeZoneMonitor } from "./time-zone";
 import type { SharedStore } from "./shared-store";
-import type { TextFiles } from "./text-files";
-import type { SyncServer } from "./sync-server";
 import type { SpeechRecognizer } from "./speech-recognizer";
 import type { StyledTextInputProps } from "./styled-text-input";
+import type { SyncServer } from "./sync-server";
+import type { TextFiles } from "./text-files";
+import type { TimeZoneMonitor } from "./time-zone";
 
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
 export type Services = {

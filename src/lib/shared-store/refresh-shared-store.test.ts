@@ -5,12 +5,12 @@ import fc from "fast-check";
 import { ALLOWANCE_KEY } from "@/lib/capture/allowance-counters";
 import { loadRuntime } from "@/lib/runtime/runtime";
 
+import type { Command } from "./command";
+import { refreshSharedStore } from "./refresh-shared-store";
 import { InMemoryKeyValueStore } from "../../../test/fakes/InMemoryKeyValueStore";
 import { buildTask, toIsoInstant } from "../../../test/support/build-task";
 import { loadTestRuntime, type TestRuntime } from "../../../test/support/load-test-runtime";
 import { addQueuedCommands } from "../assistant/add-queued-commands";
-import type { Command } from "./command";
-import { refreshSharedStore } from "./refresh-shared-store";
 
 const REQUEST_TIME = toIsoInstant("2027-02-10T10:00");
 const SLOT_START = toIsoInstant("2027-02-10T14:00");

@@ -1,5 +1,5 @@
-import { FakeSpeechRecognizer } from "../../../test/fakes/FakeSpeechRecognizer";
 import { RECORDING_LIMIT_MS, startRecording, STOP_TIMEOUT_MS } from "./recording";
+import { FakeSpeechRecognizer } from "../../../test/fakes/FakeSpeechRecognizer";
 
 const FINAL = { isFinal: true };
 

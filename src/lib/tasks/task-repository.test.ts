@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { InMemoryKeyValueStore } from "../../../test/fakes/InMemoryKeyValueStore";
 import { TaskRepository } from "./task-repository";
+import { InMemoryKeyValueStore } from "../../../test/fakes/InMemoryKeyValueStore";
 
 const getStamp = () => ({ instant: "2027-02-10T09:00:00.000Z", deviceId: "test-device" });
 const buildDraft = (overrides = {}) => ({

@@ -6,10 +6,10 @@ import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
+import { deviceScanServices as scan } from "./scan-services";
 import { ScanSystem } from "../../../modules/scan-system";
 import { TextRecognition } from "../../../modules/text-recognition";
 import { buildLine } from "../../../test/fakes/FakeTextRecognizer";
-import { deviceScanServices as scan } from "./scan-services";
 
 const mockDeleteEntry = jest.fn();
 

@@ -1,11 +1,11 @@
 import { renderPage } from "@/imaging/render-page";
 import type { ScanServices } from "@/lib/services/scan-services";
 
-import { PdfPages } from "../../../modules/pdf-pages";
 import { convertImage, printPdf, shareFiles } from "./page-files";
 import { devicePagePicker } from "./page-picker";
 import { deviceScanFileStore } from "./scan-file-store";
 import { deviceTextRecognizer } from "./text-recognizer";
+import { PdfPages } from "../../../modules/pdf-pages";
 
 export const deviceScanServices: ScanServices = {
   files: deviceScanFileStore,

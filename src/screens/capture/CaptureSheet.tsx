@@ -9,8 +9,8 @@ import { useEndCapture } from "@/hooks/use-end-capture";
 import { useIsSpeechUnsupported } from "@/hooks/use-speech-support";
 
 import { CaptureTabBar } from "./CaptureTabBar";
-import { SpeakTab } from "./SpeakTab";
 import { ScanTab } from "./ScanTab";
+import { SpeakTab } from "./SpeakTab";
 import { TypeTab } from "./TypeTab";
 
 export function CaptureSheet(): ReactNode {

@@ -8,8 +8,8 @@ import { layoutStyles } from "@/components/layout-styles";
 import { useSheetStore } from "@/hooks/sheet-store";
 import { useEntitlementRefresh } from "@/hooks/use-entitlement";
 import { useReminderEffects } from "@/hooks/use-reminders";
-import { useSharedStoreRefresh } from "@/hooks/use-shared-store-refresh";
 import { useScanPurge } from "@/hooks/use-scan-purge";
+import { useSharedStoreRefresh } from "@/hooks/use-shared-store-refresh";
 import { useColors } from "@/hooks/use-theme";
 
 import { SheetHost } from "./SheetHost";

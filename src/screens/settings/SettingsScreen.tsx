@@ -13,13 +13,13 @@ import { useServices } from "@/hooks/use-runtime";
 import { SyncSection } from "@/screens/sync/SyncSection";
 import { spacing } from "@/theme";
 
-import { DataSection } from "./DataSection";
 import { CalendarSection } from "./CalendarSection";
+import { DataSection } from "./DataSection";
 import { PlanningSection } from "./PlanningSection";
 import { PlanSection } from "./PlanSection";
 import { RecognitionSection } from "./RecognitionSection";
-import { SubscriptionSection } from "./SubscriptionSection";
 import { RemindersSection } from "./RemindersSection";
+import { SubscriptionSection } from "./SubscriptionSection";
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -10,11 +10,11 @@ import { importRows } from "@/lib/import/import-rows";
 import { readCsv } from "@/lib/import/read-csv";
 import type { SyncServer } from "@/lib/services/sync-server";
 
+import { startRealServer } from "./start-real-server";
+import { addTasks, signIn, syncDevices } from "./sync-devices";
 import { InMemorySyncServer } from "../../InMemorySyncServer";
 import { buildTask } from "../../support/build-task";
 import { loadTestRuntime } from "../../support/load-test-runtime";
-import { startRealServer } from "./start-real-server";
-import { addTasks, signIn, syncDevices } from "./sync-devices";
 
 const EARLIER = "2027-02-10T09:00:00.000Z";
 const LATER = "2027-02-10T10:00:00.000Z";

@@ -2,8 +2,6 @@ import { v4 as createUuidV4 } from "uuid";
 
 import type { TaskFields } from "@/domain/task/task";
 
-import { InMemoryKeyValueStore } from "../../fakes/InMemoryKeyValueStore";
-import { createAdapter, type ServerRequest } from "../../InMemorySyncServer";
 import { EditHistory } from "./edit-history";
 import {
   addTask,
@@ -16,6 +14,8 @@ import {
   SyncFixture,
   type Device,
 } from "./sync-devices";
+import { InMemoryKeyValueStore } from "../../fakes/InMemoryKeyValueStore";
+import { createAdapter, type ServerRequest } from "../../InMemorySyncServer";
 
 const DEVICE_COUNT = 4;
 const STEP_COUNT = 120;

@@ -12,7 +12,7 @@ const LIFT_DELAY_MS = 300;
 
 type DraggableProps = {
   taskId: string;
-  mode: "move" | "place";
+  mode: "move" | "schedule";
   /** A press that starts at least this far below the top edge resizes. */
   resizeFromY?: number;
   isDisabled?: boolean;

@@ -35,7 +35,7 @@ function PointerFollower({ task, geometry }: DragSession): ReactNode {
 /** An unscheduled task on its way to the timeline. Its parent must start at the window's origin. */
 export function DraggedCard(): ReactNode {
   const session = useDragStore((state) => state.session);
-  return session?.geometry.mode === "place" ? <PointerFollower {...session} /> : null;
+  return session?.geometry.mode === "schedule" ? <PointerFollower {...session} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -21,10 +21,10 @@ import { useServices } from "@/hooks/use-runtime";
 import { createThemedStyles, useColors } from "@/hooks/use-theme";
 import { priorityTones, radius, shadows, sizes, spacing, tones, typography } from "@/theme";
 
-import { BlockText } from "../grid/BlockText";
-import { MAX_LABEL_FONT_SCALE, useGridMetrics } from "../grid/use-grid-metrics";
 import { useDragController, type DragSession } from "./drag-context";
 import { getDragValue, getScrollSpeed, snapMinutes } from "./drag-geometry";
+import { BlockText } from "../grid/BlockText";
+import { MAX_LABEL_FONT_SCALE, useGridMetrics } from "../grid/use-grid-metrics";
 
 const SNAP_TIMING = { duration: 70, easing: Easing.out(Easing.quad) };
 
@@ -82,7 +82,7 @@ export function DropPreview({ session, day, contentHeight }: DropPreviewProps): 
     const top = (isResizing ? fixedStartMin : minutes) * pointsPerMinute;
     const lengthMin = Math.max(isResizing ? minutes : durationMin, MIN_BLOCK_MIN);
     // A task that enters the timeline has no previous position to glide from.
-    const translateY = geometry.mode === "place" ? top : withTiming(top, SNAP_TIMING);
+    const translateY = geometry.mode === "schedule" ? top : withTiming(top, SNAP_TIMING);
     return {
       opacity: 1,
       height: withTiming(lengthMin * pointsPerMinute, SNAP_TIMING),

@@ -1,5 +1,5 @@
-import { GRID_TOP_PADDING } from "../grid/use-grid-metrics";
 import { getDragValue, getScrollSpeed, type DragGeometry } from "./drag-geometry";
+import { GRID_TOP_PADDING } from "../grid/use-grid-metrics";
 
 const viewport = { x: 0, y: 200, width: 390, height: 400 };
 const move: DragGeometry = {
@@ -11,7 +11,7 @@ const move: DragGeometry = {
   maxValue: 1435,
   pointsPerMinute: 1,
 };
-const place: DragGeometry = { ...move, mode: "place", originMin: 0 };
+const schedule: DragGeometry = { ...move, mode: "schedule", originMin: 0 };
 
 test("scrolling under a still pointer moves the block", () => {
   expect(getDragValue(move, { x: 100, y: 400 }, 560, viewport)).toBe(660);
@@ -22,14 +22,14 @@ test("a block cannot leave the day", () => {
 });
 
 test("an unscheduled task takes the time under the pointer", () => {
-  expect(getDragValue(place, { x: 100, y: 300 + GRID_TOP_PADDING }, 500, viewport)).toBe(600);
+  expect(getDragValue(schedule, { x: 100, y: 300 + GRID_TOP_PADDING }, 500, viewport)).toBe(600);
 });
 
 test.each([
   ["below", { x: 100, y: 650 }],
   ["beside", { x: 500, y: 400 }],
 ])("an unscheduled task %s the timeline has no time", (_position, pointer) => {
-  expect(getDragValue(place, pointer, 500, viewport)).toBeNull();
+  expect(getDragValue(schedule, pointer, 500, viewport)).toBeNull();
 });
 
 test.each([

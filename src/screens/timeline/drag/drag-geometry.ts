@@ -5,8 +5,8 @@ import { GRID_TOP_PADDING } from "../grid/use-grid-metrics";
 const SCROLL_ZONE_HEIGHT = 56;
 const MAX_SCROLL_POINTS_PER_MS = 0.6;
 
-/** "place" drags an unscheduled task onto the timeline. */
-export type DragMode = "move" | "resize" | "place";
+/** "schedule" drags an unscheduled task onto the timeline. */
+export type DragMode = "move" | "resize" | "schedule";
 
 /** In window coordinates. */
 export type Point = { x: number; y: number };
@@ -18,7 +18,7 @@ export type Frame = Point & { width: number; height: number };
  */
 export type DragGeometry = {
   mode: DragMode;
-  /** The value before the drag, or for "place" the value when the pointer is at 00:00. */
+  /** The value before the drag, or for "schedule" the value when the pointer is at 00:00. */
   originMin: number;
   originPointerY: number;
   originScrollY: number;
@@ -45,9 +45,9 @@ export function getDragValue(
   viewport: Frame,
 ): number | null {
   "worklet";
-  const isPlacing = geometry.mode === "place";
-  if (isPlacing && !isInsideFrame(pointer, viewport)) return null;
-  const originY = isPlacing
+  const isScheduling = geometry.mode === "schedule";
+  if (isScheduling && !isInsideFrame(pointer, viewport)) return null;
+  const originY = isScheduling
     ? viewport.y + GRID_TOP_PADDING
     : geometry.originPointerY + geometry.originScrollY;
   const minutes = geometry.originMin + (pointer.y + scrollY - originY) / geometry.pointsPerMinute;
@@ -58,8 +58,8 @@ export function getDragValue(
 export function getScrollSpeed(geometry: DragGeometry, pointer: Point, viewport: Frame): number {
   "worklet";
   if (viewport.height === 0) return 0;
-  const isPlacing = geometry.mode === "place";
-  if (isPlacing && !isInsideFrame(pointer, viewport)) return 0;
+  const isScheduling = geometry.mode === "schedule";
+  if (isScheduling && !isInsideFrame(pointer, viewport)) return 0;
 
   const zoneHeight = Math.min(SCROLL_ZONE_HEIGHT, viewport.height / 4);
   const topDepth = viewport.y + zoneHeight - pointer.y;
@@ -67,7 +67,7 @@ export function getScrollSpeed(geometry: DragGeometry, pointer: Point, viewport:
   const direction = topDepth > 0 ? -1 : 1;
   const depth = Math.max(topDepth, bottomDepth, 0);
   // A block that is lifted near an edge must not start the scroll until it moves towards it.
-  const travel = isPlacing ? depth : (pointer.y - geometry.originPointerY) * direction;
+  const travel = isScheduling ? depth : (pointer.y - geometry.originPointerY) * direction;
   const intensity = Math.min(Math.max(Math.min(depth, travel), 0) / zoneHeight, 1);
   return intensity === 0 ? 0 : direction * intensity * MAX_SCROLL_POINTS_PER_MS;
 }

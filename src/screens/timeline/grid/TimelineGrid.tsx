@@ -14,14 +14,14 @@ import type { Interval } from "@/domain/time/interval";
 import { useNow } from "@/hooks/use-now";
 import { spacing } from "@/theme";
 
-import { useDragController, useDragStore } from "../drag/drag-context";
-import { DropPreview } from "../drag/DropPreview";
 import { BlockLayer } from "./BlockLayer";
 import { FreeTimeTarget } from "./FreeTimeTarget";
 import { HourLines } from "./HourLines";
 import { NowLine } from "./NowLine";
 import { GRID_TOP_PADDING, useGridMetrics } from "./use-grid-metrics";
 import { useTimelineScroll } from "./use-timeline-scroll";
+import { useDragController, useDragStore } from "../drag/drag-context";
+import { DropPreview } from "../drag/DropPreview";
 
 /** Within this many minutes of an hour, the current time covers that hour's label. */
 const LABEL_CLEARANCE_MIN = 15;

@@ -6,13 +6,13 @@ import type { Interval } from "@/domain/time/interval";
 import { toInstant, toLocalDate } from "@/domain/time/local-date";
 import { useRuntime } from "@/hooks/use-runtime";
 
-import { useDragController, useDragStore } from "../drag/drag-context";
 import { GRID_TOP_PADDING, useGridMetrics } from "./use-grid-metrics";
+import { useDragController, useDragStore } from "../drag/drag-context";
 
 /** The share of the viewport above the current time, or above a block that was just scheduled. */
 const LEAD_FRACTION = 0.4;
 
-type SeenState = { dayStartMs: number; pointsPerMinute: number; scheduledAt: string };
+type ScrollInputs = { dayStartMs: number; pointsPerMinute: number; scheduledAt: string };
 
 function getScheduledAt({ task }: TimelineEntry): string {
   return task?.fieldUpdatedAt.scheduledStart ?? "";
@@ -31,7 +31,7 @@ export function useTimelineScroll(
   const { scrollRef, scrollY } = useDragController();
   const { pointsPerMinute } = useGridMetrics();
   const isMotionReduced = useReducedMotion();
-  const seenState = useRef<SeenState>(undefined);
+  const previousInputsRef = useRef<ScrollInputs>(undefined);
 
   const [latestEntry] = entries
     .filter(({ task }) => task?.deviceId === installation.deviceId)
@@ -67,11 +67,13 @@ export function useTimelineScroll(
 
   useEffect(() => {
     if (!isMeasured) return;
-    const seen = seenState.current;
+    const previousInputs = previousInputsRef.current;
     // A change of text size rescales the grid, so the old offset would show another hour.
-    const isNewGrid = seen?.dayStartMs !== dayStartMs || seen.pointsPerMinute !== pointsPerMinute;
-    if (!isNewGrid && scheduledAt <= seen.scheduledAt) return;
-    seenState.current = { dayStartMs, pointsPerMinute, scheduledAt };
+    const isNewGrid =
+      previousInputs?.dayStartMs !== dayStartMs ||
+      previousInputs.pointsPerMinute !== pointsPerMinute;
+    if (!isNewGrid && scheduledAt <= previousInputs.scheduledAt) return;
+    previousInputsRef.current = { dayStartMs, pointsPerMinute, scheduledAt };
     if (isNewGrid) scrollToOpeningTime();
     else revealLatestEntry();
   }, [isMeasured, dayStartMs, pointsPerMinute, scheduledAt]);

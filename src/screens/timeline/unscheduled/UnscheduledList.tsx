@@ -49,11 +49,11 @@ const UnscheduledRow = memo(function UnscheduledRow({ taskId }: { taskId: string
   return (
     <CollapsingRow isCollapsed={isDone}>
       <View style={styles.row}>
-        <Draggable taskId={taskId} mode="place" isDisabled={isDone}>
+        <Draggable taskId={taskId} mode="schedule" isDisabled={isDone}>
           <TaskCard
             task={task}
             accessory={findTimeButton}
-            accessibilityActions={[{ name: "place", label: t("timeline.action.place") }]}
+            accessibilityActions={[{ name: "schedule", label: t("timeline.action.schedule") }]}
             onAccessibilityAction={openFindTime}
             onPress={() => openTask(taskId)}
             onToggleCompletion={() => void toggleCompletion(task)}
