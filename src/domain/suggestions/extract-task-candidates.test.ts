@@ -1,5 +1,5 @@
-import { readDocumentCases } from "../../../test/fixtures/suggestions/read-cases";
 import { extractTaskCandidates } from "./extract-task-candidates";
+import { readDocumentCases } from "../../../test/fixtures/suggestions/read-cases";
 
 // A Wednesday.
 const NOW = new Date(2027, 1, 10, 10, 15);

@@ -1,6 +1,6 @@
+import { shortenTitle } from "./documents/build-title";
 import { findDocumentTasks } from "./documents/find-document-tasks";
 import { findSpokenTasks } from "./documents/find-spoken-tasks";
-import { shortenTitle } from "./documents/build-title";
 import { readLines } from "./documents/read-lines";
 import type { TaskSource } from "./documents/task-source";
 import { getGrammar } from "./grammar/grammar";

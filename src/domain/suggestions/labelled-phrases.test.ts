@@ -1,5 +1,5 @@
-import { readPhraseCases } from "../../../test/fixtures/suggestions/read-cases";
 import { parseTaskText } from "./parse-task-text";
+import { readPhraseCases } from "../../../test/fixtures/suggestions/read-cases";
 
 describe("the labelled phrases", () => {
   const results = readPhraseCases().map(({ text, now, locale, expected }) => ({

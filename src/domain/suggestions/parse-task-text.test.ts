@@ -80,6 +80,19 @@ describe("dates", () => {
   });
 });
 
+describe("errors of text recognition", () => {
+  test.each([
+    ["en-US", "Call t0morrow", "2027-02-11", "t0morrow"],
+    ["en-US", "Meet tomorrowat 3pm", "2027-02-11", "tomorrow"],
+    ["en-US", "Return byFriday", "2027-02-12", "byFriday"],
+    ["de-DE", "Fällig: 31. M ärz 2027", "2027-03-31", "Fällig: 31. M ärz 2027"],
+    ["es-ES", "Entregar el 5 demarzo", "2027-03-05", "el 5 demarzo"],
+  ])("in %s, %j is due on %s", (locale, text, expectedDate, expectedPhrase) => {
+    expect(parse(text, { locale }).dueDate).toBe(expectedDate);
+    expect(listPhraseTexts(text, { locale })).toContainEqual(["date", expectedPhrase]);
+  });
+});
+
 describe("times", () => {
   test.each([
     ["en-US", "Call at 3pm", "2027-02-10", "15:00"],

@@ -2,11 +2,11 @@ import fc from "fast-check";
 
 import { taskFieldsSchema } from "@/domain/task/task";
 
-import { readDocumentCases, readPhraseCases } from "../../../test/fixtures/suggestions/read-cases";
 import { extractTaskCandidates } from "./extract-task-candidates";
 import { parseTaskText } from "./parse-task-text";
 import { suggestSingleTask } from "./suggest-single-task";
 import type { Phrase, TaskSuggestion } from "./suggestion";
+import { readDocumentCases, readPhraseCases } from "../../../test/fixtures/suggestions/read-cases";
 
 const RUN_COUNT = 500;
 const LOCALES = ["en-US", "en-GB", "de-DE", "fr-FR", "es-ES", "nl-NL", "ja-JP", "pl-PL"];

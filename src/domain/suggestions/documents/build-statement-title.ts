@@ -1,10 +1,10 @@
-import type { GrammarRuleName } from "../grammar/grammar";
-import { listUsedPhrases } from "../phrases/choose-phrases";
-import { hasRule, hasRuleAt, type Passage } from "../phrases/passage";
 import { buildTitle, shortenTitle } from "./build-title";
 import type { Statement } from "./read-statements";
 import { findDatePhrase } from "./task-source";
 import { listContentWords } from "./words";
+import type { GrammarRuleName } from "../grammar/grammar";
+import { listUsedPhrases } from "../phrases/choose-phrases";
+import { hasRule, hasRuleAt, type Passage } from "../phrases/passage";
 
 /** How many statements before "Date: 12 May" may say what happens then. */
 const MAX_TOPIC_DISTANCE = 6;

@@ -1,11 +1,11 @@
 import { truncateText } from "@/domain/task/task-text";
 
-import { findRule, getOffsets, type Passage, slicePassage } from "../phrases/passage";
-import { removeSpans } from "../phrases/remove-spans";
-import type { TaskPhrase } from "../phrases/select-phrases";
 import { markDroppedTokens } from "./mark-dropped-tokens";
 import { findDatePhrase } from "./task-source";
 import { listContentWords } from "./words";
+import { findRule, getOffsets, type Passage, slicePassage } from "../phrases/passage";
+import { removeSpans } from "../phrases/remove-spans";
+import type { TaskPhrase } from "../phrases/select-phrases";
 
 const MAX_SHORT_TITLE_LENGTH = 80;
 const MIN_MAIN_CLAUSE_WORD_COUNT = 2;

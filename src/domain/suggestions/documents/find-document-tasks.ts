@@ -1,7 +1,3 @@
-import { getOffsets, hasRule, hasRuleAt } from "../phrases/passage";
-import { getMonth } from "../phrases/resolve-date";
-import { resolveTime } from "../phrases/resolve-time";
-import type { TaskPhrase } from "../phrases/select-phrases";
 import { buildStatementTitle, isGeneric, refersBack } from "./build-statement-title";
 import type { Line } from "./read-lines";
 import { readStatements, type Statement } from "./read-statements";
@@ -12,6 +8,10 @@ import {
   type TaskSource,
 } from "./task-source";
 import { isInstruction, listContentWords } from "./words";
+import { getOffsets, hasRule, hasRuleAt } from "../phrases/passage";
+import { getMonth } from "../phrases/resolve-date";
+import { resolveTime } from "../phrases/resolve-time";
+import type { TaskPhrase } from "../phrases/select-phrases";
 
 /** How many statements after "Date: 12 May" may give its time. */
 const MAX_TIME_DISTANCE = 2;

@@ -1,7 +1,7 @@
-import { isCapitalized } from "../grammar/tokenize";
-import { findRule, hasRule, hasRuleAt, matchRuleAt, type PhraseMatch } from "../phrases/passage";
 import type { Line } from "./read-lines";
 import { isInstruction, listContentWords } from "./words";
+import { isCapitalized } from "../grammar/tokenize";
+import { findRule, hasRule, hasRuleAt, matchRuleAt, type PhraseMatch } from "../phrases/passage";
 
 const MAX_HEADING_TOKEN_COUNT = 7;
 const MAX_NOTE_TOKEN_COUNT = 12;

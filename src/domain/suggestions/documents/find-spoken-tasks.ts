@@ -1,11 +1,11 @@
-import { listUsedPhrases } from "../phrases/choose-phrases";
-import { getOffsets, hasRule, type Passage } from "../phrases/passage";
-import { selectTaskPhrases, type TaskPhrase } from "../phrases/select-phrases";
 import { buildTitle } from "./build-title";
 import { splitSentences } from "./split-sentences";
 import { splitSpokenList } from "./split-spoken-list";
 import { type CaptureContext, findDatePhrase, type TaskSource } from "./task-source";
 import { isInstruction, listContentWords } from "./words";
+import { listUsedPhrases } from "../phrases/choose-phrases";
+import { getOffsets, hasRule, type Passage } from "../phrases/passage";
+import { selectTaskPhrases, type TaskPhrase } from "../phrases/select-phrases";
 
 function isLeading(clause: Passage, date: TaskPhrase): boolean {
   return (

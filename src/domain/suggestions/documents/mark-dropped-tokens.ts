@@ -1,7 +1,7 @@
+import { matchAnyRuleAt } from "./words";
 import type { Token } from "../grammar/tokenize";
 import { findRule, hasRuleAt, matchRuleAt, type Passage } from "../phrases/passage";
 import type { TaskPhrase } from "../phrases/select-phrases";
-import { matchAnyRuleAt } from "./words";
 
 const MAX_ASIDE_TOKEN_COUNT = 4;
 const CURRENCY_SYMBOLS = ["$", "£", "€"];

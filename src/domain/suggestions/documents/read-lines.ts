@@ -1,9 +1,9 @@
+import { joinWrappedLines, type RawLine } from "./join-wrapped-lines";
 import type { Grammar } from "../grammar/grammar";
 import { type Token, tokenize } from "../grammar/tokenize";
 import { addChronoPhrases } from "../phrases/add-chrono-phrases";
 import { findPhrases } from "../phrases/find-phrases";
 import type { Passage } from "../phrases/passage";
-import { joinWrappedLines, type RawLine } from "./join-wrapped-lines";
 
 /** A line as its writer meant it: lines that only wrapped are one. */
 export type Line = Passage & {

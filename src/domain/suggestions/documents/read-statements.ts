@@ -1,12 +1,12 @@
 import type { Dayjs } from "dayjs";
 
-import { hasRuleAt, type Passage, splitPassage } from "../phrases/passage";
-import { hasDateFields, resolveDate } from "../phrases/resolve-date";
-import { selectTaskPhrases, type TaskPhrase } from "../phrases/select-phrases";
 import { findListItems } from "./find-list-items";
 import type { Line } from "./read-lines";
 import { splitSentences } from "./split-sentences";
 import type { CaptureContext } from "./task-source";
+import { hasRuleAt, type Passage, splitPassage } from "../phrases/passage";
+import { hasDateFields, resolveDate } from "../phrases/resolve-date";
+import { selectTaskPhrases, type TaskPhrase } from "../phrases/select-phrases";
 
 const MAX_HEADER_LINE_COUNT = 20;
 const MAX_ISSUE_AGE_DAYS = 90;

@@ -1,3 +1,4 @@
+import { isVerbAt, listContentWords, mapTokensToPhrases, skipRules } from "./words";
 import {
   hasRuleAt,
   matchRuleAt,
@@ -5,7 +6,6 @@ import {
   type PhraseMatch,
   splitPassage,
 } from "../phrases/passage";
-import { isVerbAt, listContentWords, mapTokensToPhrases, skipRules } from "./words";
 
 /** How far ahead to look for the date or the verb of the next task. */
 const LOOKAHEAD_TOKEN_COUNT = 12;

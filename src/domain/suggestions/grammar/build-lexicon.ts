@@ -1,5 +1,5 @@
-import type { Language } from "../languages/language";
 import { foldText, type Lexicon, type NumberValue } from "./tokenize";
+import type { Language } from "../languages/language";
 
 const MIN_CORRECTED_WORD_LENGTH = 5;
 const MIN_SWAP_LENGTH = 6;
@@ -83,10 +83,28 @@ function listMisspellings(word: string): string[] {
   return misspellings;
 }
 
+function listCalendarNames({ months, weekdays }: Language): string[] {
+  return parseWordTable(`${months},${weekdays}`).map(([name = ""]) => foldText(name));
+}
+
+function listRepairableNames(language: Language): string[] {
+  return [...listCalendarNames(language), ...splitWords(language.relativeDays)].filter(
+    (name) => name.length >= MIN_CORRECTED_WORD_LENGTH,
+  );
+}
+
+function listJoinedWords(language: Language): [string, number][] {
+  const joinableWords = splitWords(language.joinableWords);
+  return listRepairableNames(language).flatMap((name) =>
+    joinableWords.flatMap((word): [string, number][] => [
+      [word + name, word.length],
+      [name + word, name.length],
+    ]),
+  );
+}
+
 function listCorrections(language: Language): (readonly [string, string])[] {
-  const names = parseWordTable(`${language.months},${language.weekdays}`)
-    .map(([name = ""]) => foldText(name))
-    .filter((name) => name.length >= MIN_CORRECTED_WORD_LENGTH);
+  const names = listRepairableNames(language);
   const umlautWords = JSON.stringify(language).match(WORD_WITH_UMLAUT) ?? [];
   return [
     ...names.flatMap((name) => listMisspellings(name).map((typo) => [typo, name] as const)),
@@ -118,5 +136,7 @@ export function buildLexicon(languages: readonly Language[]): Lexicon {
     ordinalSuffixes: new Set(languages.flatMap(({ numbers }) => splitWords(numbers.suffixes))),
     abbreviations: new Set(languages.flatMap(listAbbreviations)),
     corrections: new Map([...MISREAD_TOKENS, ...languages.flatMap(listCorrections)]),
+    calendarNames: new Set(languages.flatMap(listCalendarNames)),
+    joinedWords: new Map(languages.flatMap(listJoinedWords)),
   };
 }

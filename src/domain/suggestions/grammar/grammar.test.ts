@@ -1,10 +1,10 @@
+import { getGrammar, type GrammarRuleName } from "./grammar";
 import { ENGLISH } from "../languages/english";
 import { FRENCH } from "../languages/french";
 import { GERMAN } from "../languages/german";
 import { LANGUAGES } from "../languages/languages";
-import { SHARED_RULES } from "../rules/shared-rules";
 import { parseTaskText } from "../parse-task-text";
-import { getGrammar, type GrammarRuleName } from "./grammar";
+import { SHARED_RULES } from "../rules/shared-rules";
 
 const NOW = new Date(2027, 1, 10);
 const mockLoadedLocales: string[] = [];

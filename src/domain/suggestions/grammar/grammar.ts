@@ -1,7 +1,3 @@
-import { ENGLISH } from "../languages/english";
-import type { Language, RuleName } from "../languages/language";
-import { LANGUAGES } from "../languages/languages";
-import { SHARED_RULES, type SharedRuleName } from "../rules/shared-rules";
 import { createAutomaton, type State } from "./automaton";
 import { buildLexicon, parseWordTable } from "./build-lexicon";
 import type { Fields, RuleDefinition } from "./fields";
@@ -9,6 +5,10 @@ import { parseTemplate } from "./parse-template";
 import { createCapture, createChoice, createSequence, type Pattern } from "./pattern";
 import { TERMINALS } from "./terminals";
 import type { Lexicon } from "./tokenize";
+import { ENGLISH } from "../languages/english";
+import type { Language, RuleName } from "../languages/language";
+import { LANGUAGES } from "../languages/languages";
+import { SHARED_RULES, type SharedRuleName } from "../rules/shared-rules";
 
 export type GrammarRuleName = RuleName | SharedRuleName | "shortWeekday";
 

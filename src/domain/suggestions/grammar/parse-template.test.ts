@@ -1,9 +1,9 @@
-import { ENGLISH } from "../languages/english";
 import { createAutomaton, findMatch } from "./automaton";
 import { buildLexicon } from "./build-lexicon";
 import { parseTemplate } from "./parse-template";
 import { TERMINALS } from "./terminals";
 import { tokenize } from "./tokenize";
+import { ENGLISH } from "../languages/english";
 
 const lexicon = buildLexicon([ENGLISH]);
 

@@ -30,6 +30,10 @@ export type Lexicon = {
   ordinalSuffixes: ReadonlySet<string>;
   abbreviations: ReadonlySet<string>;
   corrections: ReadonlyMap<string, string>;
+  /** The full names of the months and weekdays. */
+  calendarNames: ReadonlySet<string>;
+  /** Two words without their space, and the length of the first: 2 for "byfriday". */
+  joinedWords: ReadonlyMap<string, number>;
 };
 
 // A run of letters and digits, which a hyphen may break across lines, or one other character.
@@ -105,10 +109,24 @@ function createToken(
   };
 }
 
+/** Text recognition may put a space inside a name: "M ärz". */
+function mergeSplitName(previous: Token, token: Token, lexicon: Lexicon): Token | undefined {
+  const name = previous.text + token.text;
+  if (token.gap !== "space" || !lexicon.calendarNames.has(name)) return undefined;
+  const sourceText = previous.sourceText + token.sourceText;
+  return {
+    ...createToken(name, sourceText, previous.start, previous.gap, lexicon),
+    end: token.end,
+  };
+}
+
 /** Adds `token` to the end of `tokens`, or folds it into the token that is there. */
 function appendToken(tokens: Token[], token: Token, lexicon: Lexicon): void {
-  const previous = token.gap === "none" ? tokens[tokens.length - 1] : undefined;
-  if (!previous) {
+  const previous = tokens[tokens.length - 1];
+  const mergedName = previous && mergeSplitName(previous, token, lexicon);
+  if (mergedName) {
+    tokens[tokens.length - 1] = mergedName;
+  } else if (!previous || token.gap !== "none") {
     tokens.push(token);
   } else if (previous.number?.isOrdinal === false && isSuffix(previous, token, lexicon)) {
     previous.text += token.text;
@@ -124,7 +142,7 @@ function appendToken(tokens: Token[], token: Token, lexicon: Lexicon): void {
   }
 }
 
-/** Appends "3pm" as "3" and "pm". */
+/** Appends "3pm" as "3" and "pm", and "byFriday" as "by" and "Friday". */
 function appendChunk(
   tokens: Token[],
   chunk: string,
@@ -134,6 +152,12 @@ function appendChunk(
 ): void {
   const foldedChunk = foldText(chunk);
   const text = lexicon.corrections.get(foldedChunk) ?? foldedChunk;
+  const splitIndex = text.length === chunk.length ? lexicon.joinedWords.get(text) : undefined;
+  if (splitIndex) {
+    appendChunk(tokens, chunk.slice(0, splitIndex), start, gap, lexicon);
+    appendChunk(tokens, chunk.slice(splitIndex), start + splitIndex, "space", lexicon);
+    return;
+  }
   if (!LETTER_BESIDE_DIGIT.test(text)) {
     appendToken(tokens, createToken(text, chunk, start, gap, lexicon), lexicon);
     return;

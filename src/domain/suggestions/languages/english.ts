@@ -9,6 +9,8 @@ export const ENGLISH: Language = {
     thursday|thurs|thur|thu, friday|fri, saturday|saterday`,
   shortWeekdays: "sun, mon, tue|tues, wed|weds, thu|thur|thurs, fri, sat",
   habitualWeekdays: "sundays, mondays, tuesdays, wednesdays, thursdays, fridays, saturdays",
+  relativeDays: "today tomorrow tonight",
+  joinableWords: "at on by due",
   abbreviations:
     "mr mrs ms dr prof st rd ave ref approx appt dept inc ltd tel vs min mins hr hrs ch pp",
   numbers: {
@@ -133,8 +135,8 @@ export const ENGLISH: Language = {
     },
     clearTime:
       "&(half | [a] quarter | {number} [{minuteUnit}] past | {count 13-30} to (noon | midnight)) {clockIdiom} &{numberEnd}",
-    clockTime:
-      "[{at}] {clearTime} (sharp | ish | hours) | {dottedClock} &(train | bus | flight | ferry)",
+    clockTime: `[{at}] {clearTime} (sharp | ish | hours) | from {hour} &{end}
+      | {dottedClock} &(train | bus | flight | ferry)`,
     time: { "after {timeSpan} &{end}": { isFromNow: true } },
     minuteSuffix: { "and a half": { minutesAfter: 30 } },
     morning: "morning | early hours [of the morning] | first thing",
@@ -208,7 +210,7 @@ export const ENGLISH: Language = {
       | slide | slides | figure | version | !{hyphenated} v | ios | android | python | node | size | sizes | room | rm | suite
       | apt | flat | gate | platform | level | floor | aisle | seat | seats | row | route | highway | number | #
       | ref | ext | season | episode | episodes | grade | grades | ages | age | aged | year | week | score
-      | scored | rated | ratio | scale | $ | £ | €`,
+      | bug | scored | rated | ratio | scale | $ | £ | €`,
     quantityUnit: `% | (€ | $ | £) !(~ {digits}) | ° | " | ~ (l | g | k | x) | kg | kgs | mg | ml | cl | km | cm | mm | lb | lbs
       | oz | gal | gb | mb | kwh | mph | ft | tsp | tbsp | inch | inches | mile | miles | cup | cups | pound
       | pounds | gallon | pint | litre | liter | litres | liters | kilo | kilos | dozen | percent | dollars
@@ -217,22 +219,32 @@ export const ENGLISH: Language = {
     streetWord: `street | st | road | rd | avenue | ave | lane | drive | boulevard | blvd | way | close | court
       | place | terrace | crescent | square`,
     honorific: "mr | mrs | ms | miss | dr | prof | aunt | auntie | uncle",
-    namePrefix:
-      "mr | mrs | ms | miss | dr | black | cyber | ruby | tgi | manic | usa | freaky | ash | palm | shrove",
+    namePrefix: "mr | mrs | ms | &{capitalized} (miss | dr)",
+    // A weekday is capitalized in any case, so its capital letter is no sign of a title.
+    mediaVerb: "(read | watch | rewatch | stream | order | listen to) !{weekday}",
+    productNoun: `ticket | tickets | subscription | membership | voucher | shirt | scarf | deals | menu
+      | recipe | article | magazine | album | dvd | poster`,
+    recordNoun: `notes | minutes | receipt | receipts | photos | pictures | email | invoice | letter
+      | leftovers | recording | feedback | referral | statement | charge | message | voicemail`,
     pastPhrase: `[from | on] (yesterday [s] | last [{anyWeekday} | {dayPart} | {weekUnit}
       | {weekend}] [,] [{the}] [{calendarDate}]) [{clockTime}]
       | (since | dated | past | previous) [{the}] {singleDay} | day before yesterday
-      | ((reply | respond) to | answer | type up) {weekday} {possessive}
+      | ((reply | respond) to | answer | (type | write) up | follow up on) {weekday} {possessive}
       | ((i | we | you | he | she | they) (got | bought | met | discussed | sent
       | ordered | took | had | made) | was due | arrived | happened) [on] [{the}] {singleDay}
-      | (notes | minutes | receipt | receipts | photos | pictures | email | invoice
-      | letter | leftovers | recording | feedback | referral) (from | of) [{the}] {singleDay} !{rangeTo}`,
+      | (bought | purchased) [on] {calendarDate} | the {calendarDate} {recordNoun}
+      | {recordNoun} from [{the}] ({singleDay} | {weekend}) !{rangeTo}`,
+    falseName: `(black | tgi | freaky) (friday | fridays) | (cyber | manic | easter) monday
+      | (ruby | shrove) tuesday | ash wednesday | maundy thursday | (palm | easter) sunday | usa today
+      | !{start} &{capitalized} (good friday | blue monday | mail on sunday | psychology today)`,
     ago: "ago | late | overdue",
     falsePhrase: `urgent care | good (morning | afternoon | evening | night)
       | sunday (times | paper | roast | school | best) | (friday night lights | saturday night (live | fever))
       | (today | tonight) (show | programme) | !{start} &{capitalized} the &{capitalized} day after tomorrow
       | tomorrow never | 60 &{capitalized} minutes | fourth of july !{phraseEnd} !{number}
-      | midnight (blue | snack | oil) | high noon | {number} may (be | have | not | need) | 7 - 11 | 9 / 11
+      | midnight (blue | snack | oil) | high noon | {number} may (be | have | not | need) | [at] 7 (- 11 | eleven) | 9 / 11
+      | (buy | order) {digits} ~ / ~ {digits} &{word} !{phraseEnd}
+      | (give | ask | tell | lend | owe) {month} {count 1-31} &{word} !{phraseEnd}
       | (read | study | memorize) &{capitalized} {word} {digits} ~ : ~ {numberCluster} !{meridiem} | some sun
       | (i | we | you | he | she | they | who | have | has | had | just) (sat | wed in)
       | {digits} ~ (a | p) !(~ m) | daily (mail | show | telegraph) | {number} a side | 1 ~ : ~ 1`,

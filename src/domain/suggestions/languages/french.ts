@@ -7,6 +7,8 @@ export const FRENCH: Language = {
   weekdays: "dimanche, lundi|lun, mardi, mercredi, jeudi, vendredi|ven, samedi",
   shortWeekdays: "dim, lun, mar, mer, jeu, ven, sam",
   habitualWeekdays: "dimanches, lundis, mardis, mercredis, jeudis, vendredis, samedis",
+  relativeDays: "demain",
+  joinableWords: "le à",
   abbreviations: "mme mlle av bd env tél réf chap ex",
   numbers: {
     cardinals: `zéro, un|une, deux, trois, quatre, cinq, six, sept, huit, neuf, dix, onze, douze,
@@ -33,7 +35,7 @@ export const FRENCH: Language = {
       | euh | c'est | il | je`,
     today: `aujourd'hui | aujourdhui | auj | ajd | ce jour | dans la journée
       | (maintenant | en ce moment) &{end}`,
-    tomorrow: "demain | 2 ~ main | lendemain | (jour | journée) (suivant | d'après)",
+    tomorrow: "demain | dem | dmn | 2 ~ main | lendemain | (jour | journée) (suivant | d'après)",
     dayAfterTomorrow: "après-demain | surlendemain",
     dayWithPart: { "{this} {dayPart} | ce &midi": { dayOffset: 0 } },
     dateLeadIn: "dès | à partir {of}",
@@ -134,24 +136,26 @@ export const FRENCH: Language = {
     negationFiller: "très | si | trop | vraiment | du tout | d | de | forcément",
     numberLabel: `chapitre | chapitres | chap | exercice | exercices | exos | leçon | salle
       | chambre | porte | quai | voie | ligne | bus | taille | pointure | n ° | no | numéro
-      | article | tome | épisode | saison | étage | note`,
+      | article | tome | épisode | saison | étage | note | échelle | &{upperCase} a ~`,
     quantityUnit: `mètres | grammes | personnes | fois | pouces | degrés | tasse | cuillère
       | baguette | verre | pour cent | ans !{later}`,
     streetWord: "rue | avenue | boulevard | chemin | impasse | allée",
     honorific: "m | mme | monsieur | madame",
     namePrefix: `&{dotted} m | mme | monsieur | madame
-      | (rue | avenue | place | boulevard | quai | journal) du`,
+      | (rue | avenue | place | boulevard | quai | journal) du | (film | magazine) &{relativeDay}`,
+    mediaVerb: "lire | relire | regarder | écouter",
+    recordNoun: `compte rendu | notes | photos | facture | courrier | lettre | mail | message | relevé
+      | ticket`,
     pastPhrase: `[d | de] (hier | avant-hier) [{dayPart}] [{clockTime}]
       | [de | du] [{the}] ({weekday} | semaine | {weekend}) ({last} | passé | passée)
       | (depuis | daté du | datée du | en date du | acheté | commandé | reçu | reçue) [{the}] {singleDay}
-      | il y a ({dateSpan} | {timeSpan})
-      | (compte rendu | notes | photos | facture | courrier | lettre | mail | relevé
-      | ticket) {of} {singleDay} !{rangeTo}`,
+      | il y a ({dateSpan} | {timeSpan})`,
     falsePhrase: `mardi gras | un mars
       | (prendre | composer | appeler) le {digits} &({end} | pour | jusqu'à | à {word})
-      | (de | du) midi | midi libre | (trousse | sortie | numéro | contact | kit | fonds) d'urgence
+      | (de | du) midi | midi libre | le &{capitalized} midi | le four
+      | (trousse | sortie | numéro | contact | kit | fonds | couverture | bouton) d'urgence
       | 20 &{capitalized} minutes | [{leadIn}] [{the}] !(&{start} {dotted}) (mer | jeu) !{number} !{at}
-      | &{capitalized} sam !{number} | (repas | pause) de midi`,
+      | [pour] &{capitalized} sam !{number} | (repas | pause) de midi`,
     correction: `[ah | euh] non [attends | plutôt | pardon] | pardon | plutôt | enfin | je veux dire
       | (reporté | reportée | déplacé) (à | au)`,
     moveVerb:

@@ -1,5 +1,5 @@
-import type { DayPart, Fields } from "../grammar/fields";
 import type { Language } from "./language";
+import type { DayPart, Fields } from "../grammar/fields";
 
 const WEEKDAYS =
   "sonntag, montag|mo, dienstag|di, mittwoch|mi, donnerstag, freitag, samstag|sonnabend|sa";
@@ -31,6 +31,8 @@ export const GERMAN: Language = {
   weekdays: WEEKDAYS,
   shortWeekdays: "so, mo, di, mi, do, fr, sa",
   habitualWeekdays: "sonntags, montags, dienstags, mittwochs, donnerstags, freitags, samstags",
+  relativeDays: "heute morgen übermorgen",
+  joinableWords: "am um bis",
   abbreviations: "nr tg ca bzw ggf evtl inkl zzgl usw str std hr fam kap bzgl wg spät med dipl",
   numbers: {
     cardinals: `null, eins|ein, zwei|zwo, drei, vier, fünf, sechs, sieben, acht, neun, zehn, elf,
@@ -70,7 +72,7 @@ export const GERMAN: Language = {
     weekUnit: "woche | wochen",
     monthUnit: "monat | monate | monaten | monats",
     yearUnit: "jahr | jahre | jahren | jahres",
-    weekend: "wochenende",
+    weekend: "[das] wochenende",
     calendarDate: "{ordinal day 1-31} {ordinal month 1-12} [{year}]",
     next: `[in der] (nächste | nächsten | nächster | nächstes | kommende | kommenden
       | kommender | kommendes)`,
@@ -187,23 +189,28 @@ export const GERMAN: Language = {
     negationFiller: "so | sehr | ganz | mehr | besonders | wirklich | allzu",
     numberLabel: `kapitel | kap | seite | seiten | s | aufgabe | aufgaben | übung | übungen
       | abschnitt | lektion | folie | folien | raum | zimmer | gleis | nr | nummer | größe | klasse
-      | band | folge | staffel | § | note | kw`,
+      | band | folge | staffel | § | paragraph | absatz | artikel | punkt | note | kw`,
     quantityUnit: `prozent | stück | gramm | meter | zoll | personen | leute | grad | seiten | pfund
       | tasse | cent`,
     streetWord: "straße | str",
     honorific: "herr | herrn | frau",
-    namePrefix:
-      "herr | herrn | frau | familie | onkel | tante | straße des | platz des | (bild | welt) am",
+    namePrefix: `herr | herrn | frau | (familie | firma | onkel | tante) | straße des
+      | platz des | (bild | welt) am`,
+    recordNoun: "protokoll | notizen | fotos | mail | nachricht | reste",
     pastPhrase: `[von] (gestern | vorgestern) [{dayPart}] [{clockTime}]
       | [am] {singleDay} (gekauft | bestellt | besprochen | bekommen) (habe | haben | hat)
       | seit [dem] {singleDay}
       | ({last} | vergangenen | vergangene | vorigen | vorige | letztes) ({weekday}
       | woche | {weekend}) [{clockTime}]
       | vom [{anyWeekday} [,]] ({calendarDate} | {looseDate} | {weekday}) !{rangeTo}
-      | (protokoll | notizen | fotos | mail | reste) von {singleDay} | vor ({dateSpan} | {timeSpan})`,
+      | vor ({dateSpan} | {timeSpan})`,
     falsePhrase: `(guten | gute | schönen | einen | den [ganzen]) {dayPart} | ein {month}
       | heute (show | journal) | (zu | zum) mittag | {number} ~ : ~ {number} (gewonnen | verloren)
-      | !{start} so &{end} | für so`,
+      | !{start} so &{end} | für so | zum {dayNumber} (geburtstag | hochzeitstag | jubiläum | mal)`,
+    falseName: [
+      "fr &({capitalized} (anrufen | zurückrufen | schreiben | antworten | fragen | wegen))", // Fr. Müller
+      "({weekday} | {relativeDay} | {urgent}) {hyphenated} !({anyWeekday} | {dayPart}) {word}", // Morgen-Routine
+    ],
     correction: `[ach] nein [warte | doch] | nee | äh | ich meine | quatsch | sondern
       | [doch] lieber | besser | verschoben auf`,
     moveVerb: "verschieben | verschoben | verlegen | verlegt | umbuchen",

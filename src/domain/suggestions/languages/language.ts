@@ -93,6 +93,12 @@ type PhraseRuleName =
   /** Makes the next word part of a name: "Mrs", "rue du". */
   | "namePrefix"
   | "honorific"
+  /** A capitalized day after it starts the title of a work: "watch". */
+  | "mediaVerb"
+  /** Shows that the capitalized words before it are one name: "subscription". */
+  | "productNoun"
+  /** A record of something past, whose date is no due date: "invoice". */
+  | "recordNoun"
   | "pastPhrase"
   | "ago"
   /** Any other words that hold a date, time, duration or priority word and mean none of them. */
@@ -161,6 +167,10 @@ export type Language = {
   shortWeekdays: string;
   /** A table from Sunday of forms that mean every week: "Fridays". */
   habitualWeekdays: string;
+  /** The words for today and tomorrow, whose misspellings are repaired. */
+  relativeDays: string;
+  /** Words that text recognition may join to the name of a day or month: "byFriday". */
+  joinableWords: string;
   /** Other words whose dot does not end a sentence. */
   abbreviations: string;
   numbers: {

@@ -7,6 +7,8 @@ export const SPANISH: Language = {
   weekdays: "domingo, lunes|lun, martes, miércoles|mié, jueves|jue, viernes|vie, sábado|sáb",
   shortWeekdays: "dom|do, lun|lu, mar|ma, mié|miér|mi, jue|ju, vie|vi, sáb|sa",
   habitualWeekdays: "domingos, lunes, martes, miércoles, jueves, viernes, sábados",
+  relativeDays: "mañana",
+  joinableWords: "el de",
   abbreviations: "sr sra srta dra dña avda núm pág págs aprox cap tfno ud uds",
   numbers: {
     cardinals: `cero, uno|una|un, dos, tres, cuatro, cinco, seis, siete, ocho, nueve, diez, once, doce,
@@ -63,7 +65,7 @@ export const SPANISH: Language = {
       "día de navidad": { month: 12, day: 25 },
       nochevieja: { month: 12, day: 31 },
     },
-    at: `(a | al | para | sobre | hacia | desde | hasta | a eso de | a partir de
+    at: `(a | al | para | sobre | hacia | desde | hasta | a eso de | alrededor de | a partir de
       | antes de | después de | son | es) (las | la &(una | 1))`,
     timeLeadIn: "las | a | al | antes del",
     about: "unos | unas | aproximadamente | como | al menos",
@@ -143,21 +145,26 @@ export const SPANISH: Language = {
     negationFiller: "es | muy | tan | nada | hace falta | hacerlo",
     numberLabel: `capítulo | capítulos | cap | página | páginas | pág | págs | ejercicio
       | ejercicios | tema | temas | lección | aula | sala | habitación | puerta | piso | planta
-      | talla | línea | autobús | número | núm | nº | n º | apartado | versión | temporada`,
+      | talla | línea | autobús | número | núm | nº | n º | apartado | versión | temporada | escala`,
     quantityUnit: `litro | litros | metros | gramos | personas | veces | grados | pulgadas | taza
       | docena | pesos | por ciento`,
     streetWord: "calle",
     honorific: "sr | sra | dra | don | doña",
     namePrefix: `sr | sra | señor | señora | don | doña | tío | santo | san
-      | (calle | avenida | avda | plaza | colegio) [del | de]`,
+      | (calle | avenida | avda | plaza | &{capitalized} (colegio | hospital)) [del | de]
+      | (revista | periódico | diario | película) &{relativeDay}`,
+    mediaVerb: "leer | ver | escuchar",
+    recordNoun:
+      "acta | apuntes | notas | fotos | factura | carta | correo | mensaje | recibo | ticket",
     pastPhrase: `[de] (ayer | anteayer | antier | anoche) [{dayPartPhrase}] [{clockTime}]
       | hace ({dateSpan} | {timeSpan})
       | [{of}] [{the}] (({weekday} | semana | {weekend}) (pasado !mañana | pasada)
       | (pasado | pasada) ({weekday} | {calendarDate} | semana | {weekend}))
-      | (acta | apuntes | notas | fotos | factura | carta | correo | recibo | ticket) {of} {singleDay} !{rangeTo}
       | (con fecha [de] | (compré | recibí | pedí | hablamos | llegó) [{the}]) {singleDay}`,
-    falsePhrase: `(turno | horario) de mañana | media mañana | por (correo | mensajería) urgente
-      | (a | con) &{capitalized} (domingo | {shortWeekday}) | 20 &{capitalized} minutos | un {month}
+    falsePhrase: `(turno | horario) de mañana | media mañana | por (correo | mensajería | paquetería) urgente
+      | (a | con | para) &{capitalized} (domingo | {shortWeekday}) !{number}
+      | (ejercicios | páginas | temas | capítulos) (del | de la) {numberRange} | {number} set de {word}
+      | 20 &{capitalized} minutos | un {month}
       | (coger | tomar) el {digits} !{of} | para {count 2-12} &{dayWithPart} | hoy en día
       | viernes santo | [{leadIn}] (el | la | del | al) mar !{number} | (mi | vi) &{end}
       | {leadIn} mi`,

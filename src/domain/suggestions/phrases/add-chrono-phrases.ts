@@ -1,7 +1,7 @@
 import type { Chrono, ParsedComponents, ParsedResult } from "chrono-node";
 
-import type { Fields } from "../grammar/fields";
 import { getOffsets, type Passage, type PhraseMatch } from "./passage";
+import type { Fields } from "../grammar/fields";
 
 type ChronoLocale = { casual: Chrono };
 

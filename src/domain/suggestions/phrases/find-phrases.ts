@@ -1,7 +1,7 @@
+import { createPassage, hasRuleAt, type Passage, type PhraseMatch } from "./passage";
 import { findMatch } from "../grammar/automaton";
 import type { Grammar } from "../grammar/grammar";
 import { isCapitalized, isUpperCase, type Token } from "../grammar/tokenize";
-import { createPassage, hasRuleAt, type Passage, type PhraseMatch } from "./passage";
 
 /** Whether the token at `index` is a capitalized word that neither is a title nor ends a phrase. */
 function isNamePart(passage: Passage, index: number): boolean {

@@ -1,9 +1,9 @@
 import type { Dayjs } from "dayjs";
 
-import { findMatch } from "../grammar/automaton";
 import type { Passage, PhraseMatch } from "./passage";
 import { resolveDate } from "./resolve-date";
 import type { TaskPhrase } from "./select-phrases";
+import { findMatch } from "../grammar/automaton";
 
 /** Reads each day of "every Monday and Thursday" or "the 1st and 15th of every month". */
 export function resolveSeveralDays(

@@ -1,6 +1,6 @@
 import type { DayPart, Fields } from "../grammar/fields";
 
-export const MINUTES_PER_DAY = 1440;
+const MINUTES_PER_DAY = 1440;
 const HALF_DAY = MINUTES_PER_DAY / 2;
 /** "3 at night" is after midnight, and "9 at night" is before it. */
 const LAST_NIGHT_HOUR = 4;

@@ -1,7 +1,6 @@
 import type { Dayjs } from "dayjs";
 
 import { applyCorrections } from "./apply-corrections";
-import { resolveSeveralDays } from "./resolve-several-days";
 import { linkRangeEnd } from "./link-range-end";
 import {
   findRule,
@@ -12,6 +11,7 @@ import {
   type TokenRange,
 } from "./passage";
 import { getMonth, resolveDate } from "./resolve-date";
+import { resolveSeveralDays } from "./resolve-several-days";
 
 /** How many tokens may stand between a label and its date: "Statement date: ". */
 const MAX_LABEL_DISTANCE = 5;

@@ -34,9 +34,16 @@ export const CONTEXT_RULES = {
     "{hours 12-99} {hyphenated} {hourUnit}", // 12-hour cream
     "{every} {timeSpan} | {timeSpan} ({ago} | {before} &{boundary})",
   ],
+  titleDay: "{relativeDay} | {weekday} | {habitualDay} | {namedClock}",
+  falseName: [
+    "{namePrefix} ({calendarDate} | &{capitalized} ({singleDay} | {repeatWeekday} | {month}))", // Mrs May
+    "{mediaVerb} &{capitalized} {titleDay} !({boundary} | {dayPart} | {time} | {duration})", // read Tuesdays with Morrie
+    "!{start} {capitalized} &{capitalized} ({weekday} | {relativeDay}) {productNoun}", // Taco Tuesday menu
+    "{digits} {month} &{capitalized} {streetWord} &{phraseEnd} !{of}", // 10 March Road
+  ],
   falseDate: [
     "{pastPhrase} | {dateSpan} {ago}",
-    "{namePrefix} ({singleDay} | {habitualWeekday} | {shortWeekday} | {month})", // Mrs May
+    "{recordNoun} {of} [{the}] ({singleDay} | {weekend}) !{rangeTo}", // la facture du 5 mars
     "({the} | {of}) !{dotted} !{weekday} {shortWeekday} &{end}", // the sun
     "{for} {dateSpan} !({later} | {after} {relativeDay})", // for 3 days from Monday
     "{dateNegation} [{dateLeadIn}] [{the}] {singleDay}", // not on Monday
@@ -48,6 +55,7 @@ export const CONTEXT_RULES = {
   ],
   context: {
     "[{attributeLeadIn}] [{the}] {falsePhrase} | {falseNumber} | {falseDuration} | {falseDate}": {},
+    "{falseName}": {},
     "{notUrgent}": { isNotUrgent: true },
     // These give no value either, but they decide what "at 7" means.
     "{dayPartPhrase}": {},

@@ -1,7 +1,7 @@
-import type { RuleDefinition } from "../grammar/fields";
 import { CONTEXT_RULES } from "./context-rules";
 import { DATE_RULES } from "./date-rules";
 import { DURATION_RULES, TIME_RULES } from "./time-rules";
+import type { RuleDefinition } from "../grammar/fields";
 
 const RECURRENCE_RULES = {
   interval: "{interval 1-99} [~ .] | {ordinal interval 1-99}",

@@ -69,7 +69,7 @@ export const TIME_RULES = {
     "&{start} {expectedClock}",
     "!{for} {timeLeadIn} [{about}] {bareClock} &({relativeDay} | [{dateLeadIn}] {weekday})", // by 5 today
     "{timeLeadIn} [{about}] ({clockIdiom} | {dottedClock}) &{numberEnd}", // by 5.30
-    "{rangeFrom} {hour} &({end} | {for} {timeSpan})", // from 9 for 2 hours
+    "{rangeFrom} {hour} &({for} {timeSpan})", // from 9 for 2 hours
     "&{hour 5-12} {bareClock} &([,] {dayWithPart})", // 8 tonight
   ],
   time: {
