@@ -20,6 +20,11 @@ export function getLocalDatabaseUrl(databaseName: string): string {
   return `postgresql:///${databaseName}?${parameters.toString()}`;
 }
 
+/** A database belongs to the role that created it, so each user of a machine needs their own. */
+export function getUserDatabaseName(prefix: string): string {
+  return `${prefix}_${userInfo().username.replace(/\W/g, "_")}`;
+}
+
 export function replaceDatabaseName(url: string, databaseName: string): string {
   return url.replace(/^([^/]+\/\/[^/?]*)[^?]*/, `$1/${databaseName}`);
 }

@@ -9,7 +9,11 @@ import { DEFAULT_POOL_SIZE, openDatabase } from "../src/db/database.js";
 import { migrateDatabase } from "../src/db/migrate.js";
 import { serve } from "../src/serve.js";
 import { getSystemTime } from "../src/time.js";
-import { createDatabaseIfMissing, getLocalDatabaseUrl } from "./local-database.js";
+import {
+  createDatabaseIfMissing,
+  getLocalDatabaseUrl,
+  getUserDatabaseName,
+} from "./local-database.js";
 import { verifyTestIdentity } from "./test-identity-verifier.js";
 
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -20,7 +24,7 @@ const RATE_LIMITS = { signInPerMinute: 100_000, accountPerMinute: 100_000 };
 const config = loadConfig(
   z.object({
     DATABASE_URL: commandConfigSchema.shape.DATABASE_URL.default(
-      getLocalDatabaseUrl("fernday_dev"),
+      getLocalDatabaseUrl(getUserDatabaseName("fernday_dev")),
     ),
     HOST: z.string().min(1).default("127.0.0.1"),
     PORT: portSchema,
