@@ -16,6 +16,6 @@ module.exports = {
   userInterfaceStyle,
   extra: { ...extra, router: { sitemap: false } },
   platforms: ["ios", "android", "web"],
-  web: { output: "single", favicon: "../assets/icon.png" },
+  web: { output: "single" },
   experiments: { reactCompiler: true },
 };
