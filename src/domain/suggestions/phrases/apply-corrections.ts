@@ -35,7 +35,7 @@ function isMoveTarget(sentence: Passage, match: PhraseMatch): boolean {
 export function applyCorrections(sentence: Passage): PhraseMatch[] {
   const matches = sentence.matches.map((match) => applyMove(sentence, match));
   if (matches.length < 2) return matches;
-  const keptMatches: PhraseMatch[] = [];
+  const remainingMatches: PhraseMatch[] = [];
   matches.forEach((match, position) => {
     const laterMatches = matches.slice(position + 1, position + 1 + MAX_PHRASE_DISTANCE);
     const next =
@@ -44,8 +44,8 @@ export function applyCorrections(sentence: Passage): PhraseMatch[] {
       // The replacement covers the replaced phrase and the "no wait", so a title loses them too.
       if (next === laterMatches[0]) matches[position + 1] = { ...next, start: match.start };
     } else if (!next || !isMoveTarget(sentence, next)) {
-      keptMatches.push(match);
+      remainingMatches.push(match);
     }
   });
-  return keptMatches;
+  return remainingMatches;
 }

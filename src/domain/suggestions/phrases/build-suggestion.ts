@@ -14,11 +14,11 @@ export function buildSuggestion(
   context: ParseContext,
 ): TaskSuggestion {
   const values = resolveTask(phrases, context);
-  const keptPhrase = phrases.find(({ fields }) => fields.isUnsupportedRepeat);
+  const retainedPhrase = phrases.find(({ fields }) => fields.isUnsupportedRepeat);
   const { title, notes } = splitTitleAndNotes(text);
   const titleStart = text.length - text.trimStart().length;
   const spans = values.phrases
-    .filter(({ start }) => start - titleStart < title.length && start !== keptPhrase?.start)
+    .filter(({ start }) => start - titleStart < title.length && start !== retainedPhrase?.start)
     .map(({ start, end }) => ({ start: start - titleStart, end: end - titleStart }));
   const shortTitle = spans.length === 0 ? title : removeSpans(title, spans);
   const titleWithoutPhrases = LETTER_OR_DIGIT.test(shortTitle) ? shortTitle : title;

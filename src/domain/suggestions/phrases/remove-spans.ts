@@ -8,10 +8,10 @@ const EDGE_SEPARATORS = /^[ ,;:.!¡·|–—-]+|[ ,;:·|–—-]+$/g;
 
 /** Cuts the ascending `spans` out of `text` and tidies the punctuation around them. */
 export function removeSpans(text: string, spans: readonly Span[]): string {
-  const keptParts = [...spans, { start: text.length }].map(({ start }, index) =>
+  const remainingParts = [...spans, { start: text.length }].map(({ start }, index) =>
     text.slice(spans[index - 1]?.end ?? 0, start),
   );
-  return keptParts
+  return remainingParts
     .join(" ")
     .replace(WRAP_HYPHEN, "")
     .replace(/\s+/g, " ")
