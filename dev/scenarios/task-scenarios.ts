@@ -90,6 +90,9 @@ export const taskScenarios: Record<string, Scenario> = {
   "unreadable-record": {
     replaceServices: () => ({ storage: new InMemoryKeyValueStore({ "task:damaged": "{" }) }),
   },
+  "unreadable-settings": {
+    replaceServices: () => ({ storage: new InMemoryKeyValueStore({ settings: "{" }) }),
+  },
   /** Opening the Capture sheet throws. */
   "render-error": {
     replaceServices: () => ({

@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Keyboard, Platform } from "react-native";
 
+import { InMemoryKeyValueStore } from "../fakes/InMemoryKeyValueStore";
 import { buildEvent } from "../support/build-event";
 import { buildTask } from "../support/build-task";
+import { loadTestRuntime } from "../support/load-test-runtime";
 import { buildBlock, renderWithCalendar } from "../support/planning";
 import { press, renderApp } from "../support/render-app";
 
@@ -65,4 +67,24 @@ test("a sheet hides the keyboard when it opens", async () => {
   await press("Choose a date");
 
   expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+describe.each(["settings", "reminders"])("an unreadable %s record", (key) => {
+  const renderUnreadableRecord = () =>
+    renderApp({ services: { storage: new InMemoryKeyValueStore({ [key]: "{" }) } });
+
+  test("is reported", async () => {
+    await renderUnreadableRecord();
+
+    expect(screen.getByText(/^Some settings couldn’t be read/)).toBeOnTheScreen();
+  });
+
+  test("is replaced when its notice is dismissed", async () => {
+    const { services } = await renderUnreadableRecord();
+
+    await press("Dismiss");
+
+    const { settings, reminders } = await loadTestRuntime({ services });
+    expect([settings.wasUnreadable, reminders.settings.wasUnreadable]).toEqual([false, false]);
+  });
 });

@@ -95,6 +95,12 @@ test("a removed calendar", async ({ page }) => {
   await captureScreen(page, "settings-calendars");
 });
 
+test("unreadable settings", async ({ page }) => {
+  await openApp(page, { scenario: "unreadable-settings" });
+  await page.getByText("Some settings couldn’t be read").waitFor();
+  await captureScreen(page, "today-unreadable-settings");
+});
+
 test("a slow calendar, and a day that is all done", async ({ page }) => {
   await openApp(page, { scenario: "sample-day,calendar-slow" });
   await pressButton(page, "Find Time for Pay the water bill");

@@ -9,7 +9,7 @@ import {
 import { sharedTaskSchema } from "@/domain/task/task";
 import type { KeyValueStore } from "@/lib/services/key-value-store";
 import { ObservableValue, type Observable } from "@/lib/storage/observable-value";
-import { parseJson } from "@/lib/storage/parse-json";
+import { parseValidFields } from "@/lib/storage/parse-json";
 import { SerialQueue } from "@/lib/storage/serial-queue";
 
 export const ALLOWANCE_KEY = "allowance";
@@ -19,7 +19,12 @@ const pendingSaveSchema = z.object({
   taskIds: z.array(z.string()),
 });
 
-const recordSchema = allowanceCountsSchema.extend({ pendingSave: pendingSaveSchema.optional() });
+// The defaults let a record with an invalid field keep its other fields.
+const recordSchema = z.object({
+  scanSaved: allowanceCountsSchema.shape.scanSaved.default(0),
+  voiceSaved: allowanceCountsSchema.shape.voiceSaved.default(0),
+  pendingSave: pendingSaveSchema.optional(),
+});
 
 type PendingSave = z.infer<typeof pendingSaveSchema>;
 
@@ -44,8 +49,8 @@ export class AllowanceCounters implements Observable<AllowanceCounts> {
     storage: KeyValueStore,
     getTask: (id: string) => unknown,
   ): Promise<AllowanceCounters> {
-    const record = parseJson(await storage.getItem(ALLOWANCE_KEY), recordSchema);
-    const { pendingSave, ...counts } = record ?? { scanSaved: 0, voiceSaved: 0 };
+    const record = parseValidFields(await storage.getItem(ALLOWANCE_KEY), recordSchema);
+    const { pendingSave, ...counts } = record ?? recordSchema.parse({});
     const counters = new AllowanceCounters(storage, counts);
     if (pendingSave !== undefined) {
       const taskIds = pendingSave.taskIds.filter((id) => getTask(id) !== undefined);

@@ -5,7 +5,7 @@ import { loadStoredValue, type StoredValue } from "@/lib/storage/stored-value";
 
 const clockTimeSchema = z.iso.time({ precision: -1 });
 
-// Every field has a default, so stored settings from before a field existed still load.
+// Every field has a default, so a record with a missing or invalid field keeps its other fields.
 export const settingsSchema = z.object({
   calendarEnabled: z.boolean().default(false),
   /** Empty reads every calendar. */

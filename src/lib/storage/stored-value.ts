@@ -3,20 +3,24 @@ import type { ZodType } from "zod";
 import type { KeyValueStore } from "@/lib/services/key-value-store";
 
 import { ObservableValue, type Observable } from "./observable-value";
-import { parseJson } from "./parse-json";
+import { parseJson, parseValidFields } from "./parse-json";
 import { SerialQueue } from "./serial-queue";
 
 /** One JSON value under one storage key. */
 export type StoredValue<Value> = Observable<Value> & {
   /** Subscribers see the new value only once it is stored. Rejects when the write fails. */
   update: (getNextValue: (value: Value) => Value) => Promise<void>;
+  /** The stored JSON did not parse at load. It stays in storage until the next write. */
+  wasUnreadable: boolean;
+  /** Stores the current value, which replaces unreadable JSON. */
+  rewrite: () => Promise<void>;
 };
 
 type StoredValueOptions<Value> = {
   key: string;
   schema: ZodType<Value>;
   defaultValue: Value;
-  /** Used when the key exists but does not parse, where `defaultValue` would not be safe. */
+  /** Used when the key exists but gives no value, where `defaultValue` would not be safe. */
   unreadableValue?: Value;
 };
 
@@ -25,8 +29,10 @@ export async function loadStoredValue<Value>(
   { key, schema, defaultValue, unreadableValue = defaultValue }: StoredValueOptions<Value>,
 ): Promise<StoredValue<Value>> {
   const storedJson = await storage.getItem(key);
-  const current = new ObservableValue(
-    storedJson === null ? defaultValue : (parseJson(storedJson, schema) ?? unreadableValue),
+  const parsedValue = storedJson === null ? defaultValue : parseJson(storedJson, schema);
+  const wasUnreadable = parsedValue === undefined;
+  const current = new ObservableValue<Value>(
+    wasUnreadable ? (parseValidFields(storedJson, schema) ?? unreadableValue) : parsedValue,
   );
   const queue = new SerialQueue();
   return {
@@ -40,5 +46,7 @@ export async function loadStoredValue<Value>(
         await storage.setItem(key, json);
         current.set(value);
       }),
+    wasUnreadable,
+    rewrite: () => queue.run(() => storage.setItem(key, JSON.stringify(current.getSnapshot()))),
   };
 }

@@ -12,8 +12,10 @@ import { useRuntime } from "@/hooks/use-runtime";
 import type { DayView } from "../use-day-view";
 import { SyncBanner, usePausedSyncStatus } from "./SyncBanner";
 import { useReminderOffer } from "./use-reminder-offer";
+import { useSettingsNotice } from "./use-settings-notice";
 
 const UNREADABLE_KEY = "unreadable";
+const SETTINGS_KEY = "settings";
 const MAX_QUOTED_TITLE_LENGTH = 28;
 
 /** Something to say on Today: in full as `banner`, or as a chip with `label`. */
@@ -51,6 +53,7 @@ export function useDayNotices({ calendar, conflicts, missedCount }: DayView): Da
   const dismissedKeys = useDismissedKeysStore((state) => state.keys);
   const syncStatus = usePausedSyncStatus();
   const reminderOffer = useReminderOffer();
+  const settingsNotice = useSettingsNotice(() => dismissBanner(SETTINGS_KEY));
   const conflict = conflicts.find((other) => !dismissedKeys.includes(getConflictKey(other)));
   const notices: DayNotice[] = [];
 
@@ -98,6 +101,9 @@ export function useDayNotices({ calendar, conflicts, missedCount }: DayView): Da
         onDismiss: () => dismissBanner(UNREADABLE_KEY),
       }),
     );
+  }
+  if (settingsNotice !== null && !dismissedKeys.includes(SETTINGS_KEY)) {
+    notices.push(createNotice(SETTINGS_KEY, t("timeline.notice.settings"), settingsNotice));
   }
   const hasSyncProblem = syncStatus !== null && syncStatus.pauseCause !== "off";
   if (reminderOffer !== null && notices.length === 0 && !hasSyncProblem) {
