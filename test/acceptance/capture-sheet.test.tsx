@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 import { toIsoInstant } from "../support/build-task";
 import { advanceTime, captureText, enterText, press, renderApp } from "../support/render-app";
-import { speakText } from "../support/voice-capture";
+import { createStorageWithCounts, openSpeakTab, speakText } from "../support/voice-capture";
 
 const INPUT_LABEL = "What do you need to do?";
 
@@ -102,6 +102,58 @@ describe("the Capture sheet", () => {
     expect(tasks.getSnapshot().map(({ title }) => title)).toEqual(["Buy milk", "Call plumber"]);
     expect(screen).toHavePathname("/");
   });
+});
+
+describe("a screen that is opened from the Capture sheet", () => {
+  async function openPaywallFromScanTab() {
+    await renderApp({ services: { storage: createStorageWithCounts({ scanSaved: 3 }) } });
+    await press("Capture a task");
+    await enterText(INPUT_LABEL, "Call plumber");
+    await press("Scan");
+    await press("See plans");
+  }
+
+  test.each<[string, () => Promise<void>]>([
+    ["closing", () => press("Close")],
+    ["the back gesture", () => act(async () => router.back())],
+    ["buying", () => press("Buy").then(() => press("Continue"))],
+  ])("the Paywall returns to the Scan tab after %s", async (_name, leavePaywall) => {
+    await openPaywallFromScanTab();
+
+    await leavePaywall();
+
+    expect(await screen.findByRole("tab", { name: "Scan" })).toBeSelected();
+  });
+
+  test("the typed text is still there after the Paywall", async () => {
+    await openPaywallFromScanTab();
+
+    await press("Close");
+    await press("Type");
+
+    expect(screen.getByLabelText(INPUT_LABEL)).toHaveProp("value", "Call plumber");
+  });
+
+  test("the language chooser returns to the Speak tab", async () => {
+    const { services } = await renderApp();
+    services.speechRecognizer.locales = { installedLocales: ["de-DE"], downloadableLocales: [] };
+    await openSpeakTab();
+    await press("Choose a language");
+    await press("German");
+
+    await press("Back");
+
+    expect(await screen.findByLabelText("Start recording")).toBeOnTheScreen();
+  });
+});
+
+test("the Paywall that is opened from Settings does not return to the Capture sheet", async () => {
+  await renderApp({ url: "/settings" });
+  await press("Get Pro");
+
+  await press("Close");
+
+  expect(screen.queryByLabelText(INPUT_LABEL)).toBeNull();
 });
 
 describe("a capture that is started on Friday's page", () => {

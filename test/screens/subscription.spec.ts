@@ -15,6 +15,17 @@ test("the Paywall after the free scans, with a cancelled purchase and nothing to
   await captureScreen(page, "paywall-nothing-to-restore");
 });
 
+test("the Scan tab after the Paywall that it opened", async ({ page }) => {
+  await openApp(page, { scenario: "allowance-used" });
+  await pressButton(page, "Capture a task");
+  await page.getByRole("tab", { name: "Scan" }).click();
+  await pressButton(page, "See plans");
+  await page.getByRole("dialog", { name: "Capture" }).waitFor({ state: "detached" });
+  await pressButton(page, "Close");
+  await page.getByText("No free scans left").waitFor();
+  await captureScreen(page, "capture-scan-after-paywall");
+});
+
 test("the Paywall with a slow store", async ({ page }) => {
   await page.clock.install();
   await openApp(page, { path: "/paywall", scenario: "store-slow" });

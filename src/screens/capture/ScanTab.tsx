@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { useScanStore } from "@/hooks/scan-store";
 import { closeSheet } from "@/hooks/sheet-store";
 import { useRemainingCaptures } from "@/hooks/use-allowance";
+import { navigateFromCapture } from "@/hooks/use-return-to-capture";
 import { PageSourceList } from "@/screens/scan/PageSourceList";
 import { ProblemBanners } from "@/screens/scan/ProblemBanners";
 import { useAddPages } from "@/screens/scan/use-add-pages";
@@ -19,8 +20,7 @@ function openEditor(): void {
 }
 
 function openPaywall(): void {
-  closeSheet();
-  router.navigate("/paywall?reason=scan");
+  navigateFromCapture({ pathname: "/paywall", params: { reason: "scan" } });
 }
 
 export function ScanTab(): ReactNode {

@@ -1,10 +1,9 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { closeSheet } from "@/hooks/sheet-store";
 import { useRecognitionLocale } from "@/hooks/use-recognition-locale";
+import { navigateFromCapture } from "@/hooks/use-return-to-capture";
 import { useServices } from "@/hooks/use-runtime";
 import { refreshSpeechLocales, useSpeechSupport } from "@/hooks/use-speech-support";
 import { useColors } from "@/hooks/use-theme";
@@ -14,8 +13,7 @@ import { Recorder } from "./speak/Recorder";
 import { SpeechNotice } from "./speak/SpeechNotice";
 
 function openLanguageSettings(): void {
-  closeSheet();
-  router.navigate("/recognition-language");
+  navigateFromCapture({ pathname: "/recognition-language" });
 }
 
 function SpeakContent(): ReactNode {

@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { StackScreen } from "@/components/StackScreen";
 import { navigateBack } from "@/hooks/navigate-back";
 import { useProEntitlement } from "@/hooks/use-entitlement";
+import { useReturnToCapture } from "@/hooks/use-return-to-capture";
 
 import type { PaywallReason } from "./PaywallHero";
 import { PaywallOffer } from "./PaywallOffer";
@@ -20,6 +21,7 @@ export function PaywallScreen({ reason }: { reason: PaywallReason }): ReactNode 
   const isPro = useProEntitlement() !== null;
   const [wasProAtOpen] = useState(isPro);
   const successTitle = t("billing.outcome.pro.title");
+  useReturnToCapture();
 
   useEffect(() => {
     if (!isPro || wasProAtOpen || !isFocused) return;

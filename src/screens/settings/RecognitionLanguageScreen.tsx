@@ -5,6 +5,7 @@ import { ListRow } from "@/components/ListRow";
 import { Section } from "@/components/Section";
 import { StackScreen } from "@/components/StackScreen";
 import { useDeviceLocale } from "@/hooks/use-locale";
+import { useReturnToCapture } from "@/hooks/use-return-to-capture";
 import { useSettings, useUpdateSettings } from "@/hooks/use-settings";
 import { useSpeechSupport } from "@/hooks/use-speech-support";
 
@@ -32,6 +33,7 @@ function LanguageRow({ locale }: LanguageRowProps): ReactNode {
 
 export function RecognitionLanguageScreen(): ReactNode {
   const { t } = useTranslation();
+  useReturnToCapture();
   return (
     <StackScreen title={t("voice.language.title")}>
       <Section footer={t("voice.language.footer")}>
