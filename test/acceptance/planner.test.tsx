@@ -61,6 +61,36 @@ describe("reminders", () => {
     expect(listFireTimes(runtime)).toEqual([new Date("2027-02-10T12:45")]);
   });
 
+  test("come at the start of a block that is nearer than a new lead time", async () => {
+    const start = new Date("2027-02-10T08:10");
+    const tasks = [buildTask({ scheduledStart: start.toISOString() })];
+    const runtime = await renderApp({ url: "/settings", tasks, prepare: enableReminders });
+
+    await press("Scheduled tasks, At the start");
+    await press("15 min before");
+    await advanceTime(1000);
+
+    expect(listFireTimes(runtime)).toEqual([start]);
+  });
+
+  test("are scheduled again on return from Android's permission for exact alarms", async () => {
+    const { services } = await renderApp({
+      url: "/settings",
+      tasks: [block],
+      prepare: (runtime) => {
+        runtime.services.notifications.openExactAlarmSettings = async () => undefined;
+        return enableReminders(runtime);
+      },
+    });
+
+    await press(/^Remind on the minute/);
+    await changeAppState("background");
+    await changeAppState("active");
+    await advanceTime(1000);
+
+    expect(services.notifications.scheduleCount).toBe(2);
+  });
+
   test("that the system denies are explained until it allows them", async () => {
     const runtime = await renderApp({ url: "/settings", tasks: [block] });
     runtime.services.notifications.permissionAnswer = "denied";

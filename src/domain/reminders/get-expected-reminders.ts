@@ -15,6 +15,8 @@ export type ReminderOptions = {
   isEnabled: boolean;
   /** Minutes before a block starts. */
   leadMin: number;
+  /** When the user last turned reminders on or chose `leadMin`. */
+  leadChosenAt?: string;
   /** When an unscheduled task is announced on its due date. */
   dueTime: ClockTime;
   snoozesByTaskId: Readonly<Record<string, Snooze>>;
@@ -30,9 +32,7 @@ export function getTaskTime(task: Task): string | null {
   return isTaskActive(task) ? (task.scheduledStart ?? task.dueDate) : null;
 }
 
-function getFireTime(task: Task, taskTime: string, options: ReminderOptions): Date {
-  const snooze = options.snoozesByTaskId[task.id];
-  if (snooze?.taskTime === taskTime) return new Date(snooze.until);
+function getRegularFireTime(task: Task, taskTime: string, options: ReminderOptions): Date {
   if (task.scheduledStart === null) return toInstant(taskTime, options.dueTime);
 
   const start = new Date(task.scheduledStart);
@@ -40,7 +40,17 @@ function getFireTime(task: Task, taskTime: string, options: ReminderOptions): Da
   // A block that was planned at shorter notice than the lead time is announced when it starts.
   // The timestamp of an imported or repeated block is in 1970, so its creation counts too.
   const plannedInstants = [task.fieldUpdatedAt.scheduledStart, task.createdAt];
+  if (options.leadChosenAt !== undefined) plannedInstants.push(options.leadChosenAt);
   return plannedInstants.every((instant) => leadTime > new Date(instant)) ? leadTime : start;
+}
+
+/** A snooze only postpones, so snoozing an outdated notification cannot cancel a later reminder. */
+function getFireTime(task: Task, taskTime: string, options: ReminderOptions): Date {
+  const regularTime = getRegularFireTime(task, taskTime, options);
+  const snooze = options.snoozesByTaskId[task.id];
+  if (snooze?.taskTime !== taskTime) return regularTime;
+  const snoozeEnd = new Date(snooze.until);
+  return snoozeEnd > regularTime ? snoozeEnd : regularTime;
 }
 
 /** The task's one reminder, whether or not its time has passed. */

@@ -3,7 +3,8 @@ import type { Runtime } from "@/lib/runtime/runtime";
 
 import { getNotificationId, getNotificationTaskId } from "./notification-id";
 
-async function applyExpectedReminders({ services, tasks, reminders }: Runtime): Promise<void> {
+/** Resolves with whether the system accepted every reminder. */
+async function applyExpectedReminders({ services, tasks, reminders }: Runtime): Promise<boolean> {
   const { notifications } = services;
   const listedIds = new Set(await notifications.listIds());
   const settings = reminders.settings.getSnapshot();
@@ -32,11 +33,18 @@ async function applyExpectedReminders({ services, tasks, reminders }: Runtime): 
     await notifications.remove(id);
     reminders.scheduledIds.delete(id);
   }
+  // iOS refuses a fireAt that has passed since `now`, which must not block the later reminders.
+  let isComplete = true;
   for (const [id, reminder] of expectedById) {
     if (listedIds.has(id) && reminders.scheduledIds.has(id)) continue;
-    await notifications.schedule(id, reminder);
-    reminders.scheduledIds.add(id);
+    try {
+      await notifications.schedule(id, reminder);
+      reminders.scheduledIds.add(id);
+    } catch {
+      isComplete = false;
+    }
   }
+  return isComplete;
 }
 
 /**
@@ -48,7 +56,7 @@ export function reconcileReminders(runtime: Runtime): Promise<void> {
   return queue
     .run(() => applyExpectedReminders(runtime))
     .then(
-      () => hasFailed.set(false),
+      (isComplete) => hasFailed.set(!isComplete),
       () => hasFailed.set(true),
     );
 }

@@ -58,6 +58,23 @@ function LeadTimeRow(): ReactNode {
   );
 }
 
+function ExactAlarmRow({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { scheduledIds } = useRuntime().reminders;
+  // An alarm that was set before the permission stays inexact, so each is scheduled again.
+  useForegroundEffect(() => scheduledIds.clear());
+
+  return (
+    <ListRow
+      icon="alarm-outline"
+      label={t("reminders.exact.label")}
+      detail={t("reminders.exact.detail")}
+      isLink
+      onPress={onPress}
+    />
+  );
+}
+
 /** Says why reminders that are turned on will not arrive. */
 function ReminderProblem(): ReactNode {
   const { t } = useTranslation();
@@ -119,13 +136,7 @@ export function RemindersSection(): ReactNode {
           />
         )}
         {isEnabled && openExactAlarmSettings && (
-          <ListRow
-            icon="alarm-outline"
-            label={t("reminders.exact.label")}
-            detail={t("reminders.exact.detail")}
-            isLink
-            onPress={() => void openExactAlarmSettings()}
-          />
+          <ExactAlarmRow onPress={() => void openExactAlarmSettings()} />
         )}
       </Section>
       {isEnabled && <ReminderProblem />}

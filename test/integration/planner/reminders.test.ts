@@ -2,6 +2,7 @@ import { registerNotificationHandler } from "@/lib/reminders/handle-notification
 import { reconcileReminders } from "@/lib/reminders/reconcile-reminders";
 
 import type { FakeNotifications } from "../../fakes/FakeNotifications";
+import { buildTask } from "../../support/build-task";
 import {
   editTask,
   HOUR_MS,
@@ -78,6 +79,16 @@ describe("reconciling", () => {
     expect(getFireTimes()).toEqual([]);
   });
 
+  test("schedules the later reminders when the system refuses the first", async () => {
+    await editTask(device, id, { title: "Call the roofer" });
+    await device.tasks.createTasks([buildTask({ dueDate: "2027-02-11" })]);
+    jest.spyOn(notifications, "schedule").mockRejectedValueOnce(new Error("fireAt has passed"));
+
+    await reconcileReminders(device);
+
+    expect(notifications.listReminders()).toMatchObject([{ dueDate: "2027-02-11" }]);
+  });
+
   test("records a refusal by the system, and recovers at the next call", async () => {
     await editTask(device, id, { title: "Call the roofer" });
     notifications.isFailing = true;
@@ -139,6 +150,17 @@ describe("without a screen", () => {
     await notifications.respond("Call plumber", "complete");
 
     expect(device.tasks.getTask(id)?.completedAt).toBe("2027-02-10T12:30:00.000Z");
+  });
+
+  test("Snooze keeps the reminder of a task that the assistant has moved meanwhile", async () => {
+    const scheduledStart = "2027-02-12T13:00:00.000Z";
+    const requestedAt = "2027-02-10T12:30:00.000Z";
+    const command = { type: "scheduleTask", taskId: id, scheduledStart, requestedAt };
+    device.services.sharedStore.queueCommand({ id: "move", json: JSON.stringify(command) });
+
+    await notifications.respond("Call plumber", "snooze");
+
+    expect(getFireTimes()).toEqual([scheduledStart]);
   });
 
   test("Snooze reminds again after 10 minutes, also across a restart", async () => {
