@@ -1,13 +1,14 @@
 import { v5 as createUuidV5 } from "uuid";
 
-import type { EditStamp } from "@/domain/task/create-task";
+import type { EditStamp, TaskDraft } from "@/domain/task/create-task";
 import {
   createDerivedTask,
   hasUserEdits,
   isUserTimestamp,
   isWithdrawn,
-  withdrawDerivedTask,
+  refreshDerivedTask,
 } from "@/domain/task/derived-task";
+import { editTask } from "@/domain/task/edit-task";
 import { getReplacementId } from "@/domain/task/replacement-id";
 import { taskFieldsSchema, type GetTask, type Recurrence, type Task } from "@/domain/task/task";
 import { toClockTime, toInstant, toLocalDate, type LocalDate } from "@/domain/time/local-date";
@@ -38,6 +39,28 @@ function canRevive(nextTask: Task, previousCompletedAt: string): boolean {
   return isWithdrawn(nextTask) || nextTask.deletedAt <= previousCompletedAt;
 }
 
+/**
+ * The stamp for `deletedAt`: the current time at one millisecond a second. It stays in 1970, yet
+ * lets a later completion on one device outrank an earlier reopening on another.
+ */
+function getExistenceStamp(stamp: EditStamp): EditStamp {
+  return { ...stamp, instant: new Date(Date.parse(stamp.instant) / 1000).toISOString() };
+}
+
+function createOrRevive(draft: TaskDraft, tombstone: Task | undefined, stamp: EditStamp): Task {
+  const existenceStamp = getExistenceStamp(stamp);
+  if (tombstone !== undefined) {
+    const refreshedTask = refreshDerivedTask(tombstone, draft, stamp);
+    return editTask(refreshedTask, { deletedAt: null }, existenceStamp);
+  }
+  const task = createDerivedTask(draft, stamp);
+  return {
+    ...task,
+    updatedAt: existenceStamp.instant,
+    fieldUpdatedAt: { ...task.fieldUpdatedAt, deletedAt: existenceStamp.instant },
+  };
+}
+
 function createNextOccurrence(getTask: GetTask, task: Task, stamp: EditStamp): Task | undefined {
   const { recurrence, completedAt, scheduledStart } = task;
   if (recurrence === null || completedAt === null || task.deletedAt !== null) return undefined;
@@ -51,7 +74,7 @@ function createNextOccurrence(getTask: GetTask, task: Task, stamp: EditStamp): T
   const { source, title, notes, priority, durationMin } = task;
   const nextStart = scheduledStart && toInstant(dueDate, toClockTime(scheduledStart)).toISOString();
   const draft = { id, source, title, notes, priority, durationMin, recurrence, dueDate };
-  return createDerivedTask({ ...draft, scheduledStart: nextStart }, storedTask, stamp);
+  return createOrRevive({ ...draft, scheduledStart: nextStart }, storedTask, stamp);
 }
 
 function wasReopened({ fieldUpdatedAt, createdAt }: Task): boolean {
@@ -76,5 +99,5 @@ export function updateNextOccurrence(
   const nextTask = findNextOccurrence(getTask, task);
   if (nextTask?.deletedAt !== null || hasUserEdits(nextTask)) return undefined;
   // Dated at the completion that it takes back, so that undoing the reopening revives it.
-  return withdrawDerivedTask(nextTask, task.completedAt, stamp);
+  return editTask(nextTask, { deletedAt: task.completedAt }, getExistenceStamp(stamp));
 }

@@ -1,6 +1,7 @@
 import type { EditStamp } from "@/domain/task/create-task";
-import { hasUserEdits, isWithdrawn } from "@/domain/task/derived-task";
+import { getLowestStamp, hasUserEdits, isWithdrawn } from "@/domain/task/derived-task";
 import { editTask, pickChangedFields } from "@/domain/task/edit-task";
+import { shouldOverrideServer } from "@/domain/task/imported-task";
 import { getReplacementId } from "@/domain/task/replacement-id";
 import {
   sharedTaskSchema,
@@ -36,14 +37,10 @@ function isSameVersion(localTask: Task, serverTask: SharedTask): boolean {
   );
 }
 
-/**
- * A pending task is left alone, since the push that follows merges it on the server. The exception
- * is an Undo that would withdraw a task which the user has edited on another device.
- */
+/** A pending task is left alone, since the push that follows merges it on the server. */
 function shouldAdopt(localTask: Task | undefined, serverTask: SharedTask): boolean {
   if (localTask === undefined) return true;
-  if (!isPending(localTask)) return !isSameVersion(localTask, serverTask);
-  return isWithdrawn(localTask) && !hasUserEdits(localTask) && hasUserEdits(serverTask);
+  return !isPending(localTask) && !isSameVersion(localTask, serverTask);
 }
 
 export function reconcilePull(getTask: GetTask, pulled: PulledChanges): LocalChanges {
@@ -63,14 +60,26 @@ function isRestoredHere(task: Task): boolean {
   return task.isRestored === true && task.deletedAt === null;
 }
 
-/**
- * The server counts a tombstone's age from its upload, so it can hold one that this device has
- * purged. A restore outranks that tombstone, as it does a purged one.
- */
+function reconcileSavedTask(task: Task): Task {
+  return { ...adoptServerTask(task, toSharedTask(task)), importedAt: task.importedAt };
+}
+
 function reconcileMergedTask(task: Task, serverTask: SharedTask, stamp: EditStamp): Task {
   const mergedTask = adoptServerTask(task, serverTask);
-  const shouldRestore = isRestoredHere(task) && isExpiredTombstone(serverTask, stamp.instant);
-  return shouldRestore ? editTask(mergedTask, { deletedAt: null }, stamp) : mergedTask;
+  if (shouldOverrideServer(task, serverTask)) {
+    const { deletedAt, importedAt } = task;
+    return { ...editTask(mergedTask, { deletedAt }, getLowestStamp(stamp)), importedAt };
+  }
+  // One device took back the creation of a task that the user has edited on another.
+  if (isWithdrawn(serverTask) && hasUserEdits(serverTask)) {
+    return editTask(mergedTask, { deletedAt: null }, getLowestStamp(stamp));
+  }
+  // The server counts a tombstone's age from its upload, so it can hold one that this device has
+  // purged. A restore outranks that tombstone, as it does a purged one.
+  if (isRestoredHere(task) && isExpiredTombstone(serverTask, stamp.instant)) {
+    return editTask(mergedTask, { deletedAt: null }, stamp);
+  }
+  return mergedTask;
 }
 
 /** A task that the user restored moves to its replacement id, where the server merges it. */
@@ -106,7 +115,7 @@ export function reconcilePush(
     }
     // Tasks are immutable, so any write since the push has replaced the object.
     if (task !== sentTask) return;
-    if (result.status === "saved") changes.tasks.push(adoptServerTask(task, toSharedTask(task)));
+    if (result.status === "saved") changes.tasks.push(reconcileSavedTask(task));
     if (result.status === "merged") {
       changes.tasks.push(reconcileMergedTask(task, result.task, stamp));
     }

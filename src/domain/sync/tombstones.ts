@@ -24,7 +24,7 @@ export function findExpiredTombstoneIds(
 
 /**
  * The tombstones to drop before this device joins an account. Those of a previous account hold its
- * deleted text. A withdrawn import or occurrence would delete the account's task with the same id.
+ * deleted text. A withdrawn next occurrence would delete the account's task with the same id.
  */
 export function findForeignTombstoneIds(
   tasks: readonly Task[],

@@ -17,41 +17,22 @@ export function hasUserEdits(task: SharedTask): boolean {
   return CONTENT_FIELD_NAMES.some((name) => isUserTimestamp(task.fieldUpdatedAt[name]));
 }
 
-/**
- * The stamp for `deletedAt`: the current time at one millisecond a second. It stays in 1970, yet
- * lets a later creation on one device outrank an earlier Undo on another.
- */
-function getExistenceStamp(stamp: EditStamp): EditStamp {
-  return { ...stamp, instant: new Date(Date.parse(stamp.instant) / 1000).toISOString() };
+/** An edit under this stamp outranks the value that it replaces, and no edit by the user. */
+export function getLowestStamp(stamp: EditStamp): EditStamp {
+  return { ...stamp, instant: LOWEST_TIMESTAMP };
 }
 
-/** When `tombstone` holds the id, it is revived, and the fields that the user edited stay. */
-export function createDerivedTask(
-  draft: TaskDraft,
-  tombstone: Task | undefined,
-  stamp: EditStamp,
-): Task {
-  const lowestStamp = { ...stamp, instant: LOWEST_TIMESTAMP };
-  const existenceStamp = getExistenceStamp(stamp);
-  const task = createTask(draft, lowestStamp);
-  if (tombstone === undefined) {
-    return {
-      ...task,
-      createdAt: stamp.instant,
-      updatedAt: existenceStamp.instant,
-      fieldUpdatedAt: { ...task.fieldUpdatedAt, deletedAt: existenceStamp.instant },
-    };
-  }
+export function createDerivedTask(draft: TaskDraft, stamp: EditStamp): Task {
+  return { ...createTask(draft, getLowestStamp(stamp)), createdAt: stamp.instant };
+}
+
+/** Gives the values of `draft` to the content fields of `task` that the user has not edited. */
+export function refreshDerivedTask(task: Task, draft: TaskDraft, stamp: EditStamp): Task {
+  const draftTask = createDerivedTask(draft, stamp);
   const uneditedEntries = CONTENT_FIELD_NAMES.filter(
-    (name) => !isUserTimestamp(tombstone.fieldUpdatedAt[name]),
-  ).map((name) => [name, task[name]]);
-  const refreshedTask = editTask(tombstone, Object.fromEntries(uneditedEntries), lowestStamp);
-  return editTask(refreshedTask, { deletedAt: null }, existenceStamp);
-}
-
-/** Takes back the creation of `task`. */
-export function withdrawDerivedTask(task: Task, deletedAt: string, stamp: EditStamp): Task {
-  return editTask(task, { deletedAt }, getExistenceStamp(stamp));
+    (name) => !isUserTimestamp(task.fieldUpdatedAt[name]),
+  ).map((name) => [name, draftTask[name]]);
+  return editTask(task, Object.fromEntries(uneditedEntries), getLowestStamp(stamp));
 }
 
 /** The creation of `task` was taken back, as opposed to a deletion by the user. */

@@ -56,6 +56,8 @@ export const taskSchema = sharedTaskSchema.extend({
   rejectionMessage: z.string().optional(),
   /** The user brought the task back on this device, so a purge on the server must not remove it. */
   isRestored: z.boolean().optional(),
+  /** When this device imported the task. Dropped once the server holds another device's version. */
+  importedAt: instantSchema.optional(),
 });
 
 export type Task = z.infer<typeof taskSchema>;

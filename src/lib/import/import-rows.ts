@@ -1,4 +1,4 @@
-import { createDerivedTask, withdrawDerivedTask } from "@/domain/task/derived-task";
+import { createImportedTask, withdrawImportedTask } from "@/domain/task/imported-task";
 import type { Runtime } from "@/lib/runtime/runtime";
 import { createTaskLookup } from "@/lib/tasks/create-task-lookup";
 import type { Undo } from "@/lib/tasks/task-repository";
@@ -10,7 +10,7 @@ type ImportRuntime = Pick<Runtime, "tasks"> & { services: Pick<Runtime["services
 
 /**
  * Adds each row whose task is not there yet, so a retry after an interruption completes the import.
- * Resolves with the Undo for all of `rows`.
+ * Resolves with the Undo, which removes the tasks of `rows` that this device added.
  */
 export async function importRows(
   { tasks, services }: ImportRuntime,
@@ -24,22 +24,21 @@ export async function importRows(
       tasks.write((stamp) => ({
         tasks: batch.flatMap(({ draft }) => {
           const storedTask = findTask(draft.id);
-          if (storedTask?.deletedAt === null) return [];
-          // The server may have purged the same id after an earlier import.
-          return { ...createDerivedTask(draft, storedTask, stamp), isRestored: true };
+          return storedTask?.deletedAt === null ? [] : createImportedTask(draft, storedTask, stamp);
         }),
       })),
     reportProgress,
   );
 
   return () =>
-    tasks.write((stamp) => {
+    tasks.write(() => {
       const findCurrentTask = createTaskLookup(tasks);
       const deletedAt = services.getNow().toISOString();
       return {
         tasks: rows.flatMap(({ draft }) => {
           const task = findCurrentTask(draft.id);
-          return task?.deletedAt === null ? withdrawDerivedTask(task, deletedAt, stamp) : [];
+          const isAddedHere = task?.deletedAt === null && task.importedAt !== undefined;
+          return isAddedHere ? withdrawImportedTask(task, deletedAt) : [];
         }),
       };
     });

@@ -196,16 +196,20 @@ describe("taking a completion back", () => {
     expect(getOpenTasks()).toEqual([]);
   });
 
-  test("keeps a next occurrence that another device has edited meanwhile", async () => {
-    await completeTask(device, id);
-    await syncDevices(device, otherDevice);
-    await editTask(otherDevice, nextId, { notes: "Bring the key" });
-    await reopenTask();
+  test.each(["before", "after"])(
+    "keeps a next occurrence whose edit on another device is uploaded %s it",
+    async (order) => {
+      await completeTask(device, id);
+      await syncDevices(device, otherDevice);
+      await editTask(otherDevice, nextId, { notes: "Bring the key" });
+      await reopenTask();
 
-    await syncDevices(otherDevice, device, otherDevice);
+      const devices = order === "before" ? [otherDevice, device] : [device, otherDevice];
+      await syncDevices(...devices, ...devices);
 
-    expect(getOpenTasks(otherDevice)).toMatchObject([{ id }, { notes: "Bring the key" }]);
-  });
+      expect(getOpenTasks(otherDevice)).toMatchObject([{ id }, { notes: "Bring the key" }]);
+    },
+  );
 
   test("removes a next occurrence that was saved under a replacement id", async () => {
     await purgeNextOccurrence();

@@ -64,7 +64,7 @@ test("a generated copy of a task takes the other device's rename without a confl
   const [first, second] = devices;
   const draft = { id: first.services.createId(), title: "Water plants", source: "typed" } as const;
   for (const { tasks } of devices) {
-    await tasks.write((stamp) => ({ tasks: [createDerivedTask(draft, undefined, stamp)] }));
+    await tasks.write((stamp) => ({ tasks: [createDerivedTask(draft, stamp)] }));
   }
   await editTask(second, draft.id, { title: "Theirs" });
 

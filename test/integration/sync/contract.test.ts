@@ -11,7 +11,7 @@ import { readCsv } from "@/lib/import/read-csv";
 import type { SyncServer } from "@/lib/services/sync-server";
 
 import { startRealServer } from "./start-real-server";
-import { addTasks, signIn, syncDevices } from "./sync-devices";
+import { addTasks, getTitles, signIn, syncDevices } from "./sync-devices";
 import { InMemorySyncServer } from "../../InMemorySyncServer";
 import { buildTask } from "../../support/build-task";
 import { loadTestRuntime } from "../../support/load-test-runtime";
@@ -199,7 +199,24 @@ describe.each([
     await syncDevices(first, second);
 
     expect(second.tasks.getSnapshot()).toHaveLength(5);
-    expect(new Set(second.tasks.getSnapshot())).toEqual(new Set(first.tasks.getSnapshot()));
+    expect(new Set(second.tasks.getSnapshot().map(toSharedTask))).toEqual(
+      new Set(first.tasks.getSnapshot().map(toSharedTask)),
+    );
+  });
+
+  test("lets Undo remove an import only on the device that added it", async () => {
+    const [first, second] = [await loadDevice(), await loadDevice()];
+    const { rows } = await readCsv("TYPE,CONTENT,PRIORITY\ntask,Call plumber,4", new Date(EARLIER));
+    const [undoFirst, undoSecond] = [await importRows(first, rows), await importRows(second, rows)];
+    await syncDevices(first, second);
+
+    await undoSecond();
+    await syncDevices(second, first);
+    expect(getTitles(first.tasks.getSnapshot())).toEqual(["Call plumber"]);
+
+    await undoFirst();
+    await syncDevices(first, second);
+    expect(getTitles(second.tasks.getSnapshot())).toEqual([]);
   });
 
   test("carries 1,200 tasks from one engine to another", async () => {
