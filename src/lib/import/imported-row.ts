@@ -23,7 +23,7 @@ export type SkipReason =
   | "invalid"
   | "exists";
 
-export type ChangeReason = "date" | "repeat" | "duration" | "priority" | "notesLength";
+export type ChangeReason = "date" | "nextDate" | "repeat" | "duration" | "priority" | "notesLength";
 
 /** `rowNumber` is null for a task of a backup. */
 export type RowReport = {

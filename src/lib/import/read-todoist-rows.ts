@@ -1,8 +1,11 @@
+import { z } from "zod";
+
 import type { Priority } from "@/domain/task/task";
+import { parseJson } from "@/lib/storage/parse-json";
 
 import { createRowReport, type RowReport, type SourceTask } from "./imported-row";
 import { createDateCellReader } from "./numeric-dates";
-import { parseTodoistDate, type TodoistDate } from "./parse-todoist-date";
+import { getMonthAndDay, parseTodoistDate, type TodoistDate } from "./parse-todoist-date";
 import type { TableRow } from "./read-table";
 import { createTimeZoneLookup } from "./time-zone";
 
@@ -15,6 +18,20 @@ const PRIORITIES_BY_LEVEL = new Map<number, Priority>([
   [4, "medium"],
 ]);
 const MINUTES_PER_DAY = 24 * 60;
+const ATTACHMENT_PREFIX = "[[file ";
+const ATTACHMENT_SUFFIX = "]]";
+
+const attachmentSchema = z.object({ file_name: z.string(), file_url: z.string() }).partial();
+
+/** Todoist writes a comment's attachment after its text, as JSON. */
+function replaceAttachment(comment: string): string {
+  const startIndex = comment.indexOf(ATTACHMENT_PREFIX);
+  if (startIndex < 0 || !comment.endsWith(ATTACHMENT_SUFFIX)) return comment;
+  const json = comment.slice(startIndex + ATTACHMENT_PREFIX.length, -ATTACHMENT_SUFFIX.length);
+  const attachment = parseJson(json, attachmentSchema);
+  const label = [attachment?.file_name, attachment?.file_url].filter(Boolean).join(" ");
+  return label === "" ? comment : comment.slice(0, startIndex) + label;
+}
 
 function getRowType(row: TableRow): string {
   return row.getCell("type").toLowerCase();
@@ -32,7 +49,7 @@ function groupRows(rows: readonly TableRow[]): {
   for (const row of rows) {
     const type = getRowType(row);
     if (type === "note") {
-      comments?.push(row.getCell("content"));
+      comments?.push(replaceAttachment(row.getCell("content")));
       if (comments !== null) attachedRows.add(row);
       continue;
     }
@@ -85,11 +102,11 @@ export function createTodoistReader(
     const hasBothDates = date !== null && deadline !== null;
     const title = row.getCell("content");
     const description = row.getCell("description");
-    // A date such as "every Friday" resolves differently from week to week.
-    const isFixedDate = /\d{4}|\d[./]\d/.test(dateText) && date?.recurrence === null;
+    // "Every Friday" resolves differently from week to week, and a spreadsheet may add a year.
+    const dateIdentity = date?.isAbsolute ? getMonthAndDay(date.date) : dateText;
     return {
       rowNumber: row.rowNumber,
-      identity: ["todoist", section, title, description, isFixedDate ? date.date : dateText],
+      identity: ["todoist", section, title, description, dateIdentity],
       title,
       noteParagraphs: [
         description,
@@ -103,7 +120,10 @@ export function createTodoistReader(
       recurrence: date?.recurrence ?? null,
       durationMin: readDurationMin(row),
       completedAt: null,
-      changeReasons: isDateLost || isDeadlineLost ? ["date"] : [],
+      changeReasons: [
+        ...(isDateLost || isDeadlineLost ? (["date"] as const) : []),
+        ...(date?.isNextDateGuessed ? (["nextDate"] as const) : []),
+      ],
     };
   };
 
