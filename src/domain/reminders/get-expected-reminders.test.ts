@@ -35,7 +35,7 @@ test("a block that was planned within the lead time is announced at its start", 
 
 test("a block that was imported within the lead time is announced at its start", () => {
   const draft = buildTask({ scheduledStart: toIsoInstant("2027-02-10T08:05") });
-  const task = createDerivedTask(draft, undefined, { instant: NOW.toISOString(), deviceId: "a" });
+  const task = createDerivedTask(draft, { instant: NOW.toISOString(), deviceId: "a" });
 
   expect(getFireTimes([task])).toEqual([new Date("2027-02-10T08:05")]);
 });
