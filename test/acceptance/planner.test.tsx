@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { isTaskActive } from "@/domain/task/task-status";
 import { registerNotificationHandler } from "@/lib/reminders/handle-notification-response";
 import { reconcileReminders } from "@/lib/reminders/reconcile-reminders";
 
@@ -198,6 +199,19 @@ describe("the import screen", () => {
     await press("Import 6 tasks");
 
     expect(screen.getByText("6 tasks imported")).toBeOnTheScreen();
+  });
+
+  test("adds another project's equal rows on request, and Undo removes only those", async () => {
+    const { tasks } = await chooseFile(todoistText);
+    await press("Import 6 tasks");
+    await press("Choose another file");
+    fireEvent(screen.getByLabelText("Add tasks that are already here"), "valueChange", true);
+
+    await press("Import 6 tasks");
+    expect(tasks.getSnapshot().filter(isTaskActive)).toHaveLength(12);
+    await press("Undo");
+
+    expect(tasks.getSnapshot().filter(isTaskActive)).toHaveLength(6);
   });
 
   test("stays as it was when the picker is closed", async () => {

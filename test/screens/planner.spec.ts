@@ -21,6 +21,8 @@ test("importing", async ({ page }) => {
   await chooseFile(page, "test/fixtures/import/todoist.csv");
   await page.getByText("There is nothing new in this file").waitFor();
   await captureScreen(page, "import-nothing-new");
+  await page.getByRole("switch", { name: "Add tasks that are already here" }).click();
+  await captureScreen(page, "import-copies");
 });
 
 test("restoring a backup", async ({ page }) => {

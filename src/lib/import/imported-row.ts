@@ -58,6 +58,11 @@ function normalizeIdentityValue(value: string): string {
 
 export type ImportedRow = { rowNumber: number; draft: TaskDraft; changes: RowReport[] };
 
+/** The id for one more task with the content of the row that gave `id`. */
+export function getCopyId(id: string): string {
+  return createUuidV5(`copy ${id}`, IMPORT_NAMESPACE);
+}
+
 /**
  * Returns a function that turns the tasks of one file into drafts. An id follows from the task's
  * identity and the number of equal tasks before it, so the same file always gives the same ids.

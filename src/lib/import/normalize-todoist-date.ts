@@ -20,6 +20,8 @@ export function normalizeTodoistDate(cell: string): string {
     .replace("!", "")
     .replace(/\s*@\s*/, " at ")
     .replace(SPREADSHEET_DATE, "$1 $2 20$3")
+    // The parser would take a leading "15. " for the number of a list item.
+    .replace(/^(\d\d?)\. /, "$1 ")
     .replace(/^ev /i, "every ")
     .replace(LAST_DAY_RULE, "every 31")
     .replace(DAY_OF_MONTH_RULE, `${DAY_OF_MONTH_PREFIX}$1th`)

@@ -5,9 +5,9 @@ import { createTaskLookup } from "@/lib/tasks/create-task-lookup";
 import type { TaskRepository } from "@/lib/tasks/task-repository";
 
 import { FileProblemError } from "./file-problem";
-import { createRowReport, type ImportedRow, type RowReport } from "./imported-row";
+import { createRowReport, getCopyId, type ImportedRow, type RowReport } from "./imported-row";
 import { readCsv, type CsvContents } from "./read-csv";
-import type { ReportProgress } from "./run-in-batches";
+import { runInBatches, type ReportProgress } from "./run-in-batches";
 
 type BackupPreview = {
   format: "backup";
@@ -19,8 +19,17 @@ type BackupPreview = {
   skippedRows: RowReport[];
 };
 
-/** What importing a file would do. The `rows` of a CSV file are those that are not here yet. */
-export type FilePreview = CsvContents | BackupPreview;
+/** `rows` are those that are not here yet. */
+type CsvPreview = CsvContents & {
+  /**
+   * The rows that are already here, under unused ids. A Todoist export does not name its project,
+   * so only the user can tell a second import from another project with equal rows.
+   */
+  copyRows: ImportedRow[];
+};
+
+/** What importing a file would do. */
+export type FilePreview = CsvPreview | BackupPreview;
 
 function previewBackup(tasks: TaskRepository, contents: BackupContents): BackupPreview {
   const findTask = createTaskLookup(tasks);
@@ -42,19 +51,38 @@ function previewBackup(tasks: TaskRepository, contents: BackupContents): BackupP
   return preview;
 }
 
-function previewCsv(
+async function previewCsv(
   tasks: TaskRepository,
   { format, rows, skippedRows }: CsvContents,
-): CsvContents {
+): Promise<CsvPreview> {
   const findTask = createTaskLookup(tasks);
-  const isStored = ({ draft }: ImportedRow): boolean => findTask(draft.id)?.deletedAt === null;
-  const storedRows = rows
-    .filter(isStored)
-    .map(({ rowNumber, draft }) => createRowReport(rowNumber, draft.title, "exists"));
+  const isStored = (id: string): boolean => findTask(id)?.deletedAt === null;
+  const preview: CsvPreview = { format, rows: [], copyRows: [], skippedRows: [...skippedRows] };
+
+  const addRow = (row: ImportedRow): void => {
+    const { rowNumber, draft } = row;
+    if (!isStored(draft.id)) {
+      preview.rows.push(row);
+      return;
+    }
+    preview.skippedRows.push(createRowReport(rowNumber, draft.title, "exists"));
+    if (format !== "todoist") return;
+    let id = getCopyId(draft.id);
+    while (isStored(id)) id = getCopyId(id);
+    preview.copyRows.push({ ...row, draft: { ...draft, id } });
+  };
+  await runInBatches(rows, (batch) => batch.forEach(addRow));
+  preview.skippedRows.sort((first, second) => (first.rowNumber ?? 0) - (second.rowNumber ?? 0));
+  return preview;
+}
+
+/** The preview once the user has chosen to add the rows that are already here. */
+export function includeCopyRows({ format, rows, copyRows, skippedRows }: CsvPreview): CsvPreview {
   return {
     format,
-    rows: rows.filter((row) => !isStored(row)),
-    skippedRows: [...skippedRows, ...storedRows],
+    copyRows,
+    rows: [...rows, ...copyRows].sort((first, second) => first.rowNumber - second.rowNumber),
+    skippedRows: skippedRows.filter(({ reason }) => reason !== "exists"),
   };
 }
 

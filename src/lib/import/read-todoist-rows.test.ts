@@ -77,6 +77,12 @@ test.each([
   expect((await readRow(text)).draft.scheduledStart).toBe(new Date(start).toISOString());
 });
 
+test("a German date with a time is not taken for a numbered list", async () => {
+  const { draft } = await readRow("15. März 14:00", "de");
+
+  expect(draft.scheduledStart).toBe(new Date("2027-03-15T14:00").toISOString());
+});
+
 describe("a task's id", () => {
   test.each([
     ["15 Mar", "15-Mar"],

@@ -12,7 +12,12 @@ import { formatRecurrence } from "@/i18n/format-recurrence";
 import type { RowReport } from "@/lib/import/imported-row";
 
 import { PagedSection } from "./PagedSection";
-import { countTasksToSave, type PreviewState } from "./use-file-import";
+import {
+  countTasksToSave,
+  getChosenPreview,
+  type PreviewOptions,
+  type PreviewState,
+} from "./use-file-import";
 
 function TaskSection({ title, tasks }: { title: string; tasks: readonly TaskDraft[] }): ReactNode {
   const { t } = useTranslation();
@@ -57,12 +62,12 @@ function ReportSection({ title, reports, ...iconProps }: ReportSectionProps): Re
 
 type ImportPreviewProps = {
   state: PreviewState;
-  onIncludesDeletedChange: (includesDeleted: boolean) => void;
+  onOptionsChange: (options: Partial<PreviewOptions>) => void;
 };
 
-export function ImportPreview({ state, onIncludesDeletedChange }: ImportPreviewProps): ReactNode {
+export function ImportPreview({ state, onOptionsChange }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
-  const { preview } = state;
+  const preview = getChosenPreview(state);
   const hasDeletedTasks = preview.format === "backup" && preview.deletedTasks.length > 0;
 
   return (
@@ -86,7 +91,16 @@ export function ImportPreview({ state, onIncludesDeletedChange }: ImportPreviewP
             icon="arrow-undo-outline"
             label={t("data.preview.includeDeleted")}
             isOn={state.includesDeleted}
-            onChange={onIncludesDeletedChange}
+            onChange={(includesDeleted) => onOptionsChange({ includesDeleted })}
+          />
+        )}
+        {preview.format !== "backup" && preview.copyRows.length > 0 && (
+          <SwitchRow
+            icon="copy-outline"
+            label={t("data.preview.includeCopies")}
+            detail={t("data.preview.includeCopiesDetail")}
+            isOn={state.includesCopies}
+            onChange={(includesCopies) => onOptionsChange({ includesCopies })}
           />
         )}
       </Section>

@@ -61,7 +61,7 @@ function ImportProgress({ title, progress }: { title: string; progress?: Progres
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
-  const { state, chooseFile, setIncludesDeleted, saveTasks, undoImport } = useFileImport();
+  const { state, chooseFile, setOptions, saveTasks, undoImport } = useFileImport();
   // Leaving would hide a failure, and lose the Undo.
   useLeaveGuard(state.step === "saving", async () => false);
 
@@ -85,10 +85,7 @@ export function ImportScreen(): ReactNode {
         );
       case "preview":
         return (
-          <ImportPreview
-            state={state}
-            onIncludesDeletedChange={(isOn) => setIncludesDeleted(state, isOn)}
-          />
+          <ImportPreview state={state} onOptionsChange={(options) => setOptions(state, options)} />
         );
       case "done": {
         const { undo, taskCount: count } = state;

@@ -8,15 +8,16 @@ import { restoreTasks } from "@/lib/backup/restore-tasks";
 import { FileProblemError, type FileProblem } from "@/lib/import/file-problem";
 import { importRows } from "@/lib/import/import-rows";
 import { BYTES_PER_MEGABYTE, MAX_BACKUP_MEGABYTES } from "@/lib/import/limits";
-import { previewFile, type FilePreview } from "@/lib/import/preview-file";
+import { includeCopyRows, previewFile, type FilePreview } from "@/lib/import/preview-file";
 import type { Progress } from "@/lib/import/run-in-batches";
 import type { Undo } from "@/lib/tasks/task-repository";
 
-export type PreviewState = {
+export type PreviewOptions = { includesDeleted: boolean; includesCopies: boolean };
+
+export type PreviewState = PreviewOptions & {
   step: "preview";
   fileName: string;
   preview: FilePreview;
-  includesDeleted: boolean;
   hasSaveFailed: boolean;
 };
 
@@ -31,14 +32,19 @@ export type ImportState =
 type FileImport = {
   state: ImportState;
   chooseFile: () => Promise<void>;
-  setIncludesDeleted: (previewState: PreviewState, includesDeleted: boolean) => void;
+  setOptions: (previewState: PreviewState, options: Partial<PreviewOptions>) => void;
   saveTasks: (previewState: PreviewState) => Promise<void>;
   undoImport: (undo: Undo) => Promise<void>;
 };
 
-export function countTasksToSave({ preview, includesDeleted }: PreviewState): number {
+export function getChosenPreview({ preview, includesCopies }: PreviewState): FilePreview {
+  return includesCopies && preview.format !== "backup" ? includeCopyRows(preview) : preview;
+}
+
+export function countTasksToSave(state: PreviewState): number {
+  const preview = getChosenPreview(state);
   if (preview.format !== "backup") return preview.rows.length;
-  const deletedCount = includesDeleted ? preview.deletedTasks.length : 0;
+  const deletedCount = state.includesDeleted ? preview.deletedTasks.length : 0;
   return preview.addedTasks.length + preview.updatedTasks.length + deletedCount;
 }
 
@@ -59,11 +65,19 @@ export function useFileImport(): FileImport {
       now: getNow(),
       reportProgress: (progress) => setState({ step: "reading", progress }),
     });
-    const fileName = file.name;
-    return { step: "preview", fileName, preview, includesDeleted: false, hasSaveFailed: false };
+    return {
+      step: "preview",
+      fileName: file.name,
+      preview,
+      includesDeleted: false,
+      includesCopies: false,
+      hasSaveFailed: false,
+    };
   };
 
-  const writeTasks = async ({ preview, includesDeleted }: PreviewState): Promise<Undo | null> => {
+  const writeTasks = async (previewState: PreviewState): Promise<Undo | null> => {
+    const preview = getChosenPreview(previewState);
+    const { includesDeleted } = previewState;
     const reportProgress = (progress: Progress): void => setState({ step: "saving", progress });
     if (preview.format !== "backup") return importRows(runtime, preview.rows, reportProgress);
     const backupTasks = [...preview.addedTasks, ...preview.updatedTasks, ...preview.deletedTasks];
@@ -82,8 +96,7 @@ export function useFileImport(): FileImport {
         }),
       );
     },
-    setIncludesDeleted: (previewState, includesDeleted) =>
-      setState({ ...previewState, includesDeleted }),
+    setOptions: (previewState, options) => setState({ ...previewState, ...options }),
     saveTasks: (previewState) =>
       writeTasks(previewState).then(
         (undo) => setState({ step: "done", taskCount: countTasksToSave(previewState), undo }),

@@ -36,6 +36,40 @@ test("a file that was imported before has nothing to add", async () => {
   });
 });
 
+describe("a Todoist row that equals one from another project", () => {
+  const PROJECT = "TYPE,CONTENT,PRIORITY\ntask,Send the invoice,4\ntask,Send the invoice,4";
+
+  async function listCopyRows(runtime: TestRuntime, text = PROJECT) {
+    const preview = await previewFile(runtime.tasks, text, { now: NOW });
+    return preview.format === "backup" ? [] : preview.copyRows;
+  }
+
+  test("can be added for each further project", async () => {
+    const runtime = await loadTestRuntime();
+    await importText(runtime, PROJECT);
+
+    await importRows(runtime, await listCopyRows(runtime));
+    await importRows(runtime, await listCopyRows(runtime));
+
+    expect(countTasks(runtime)).toBe(6);
+  });
+
+  test("gets the same id on every device", async () => {
+    const [first, second] = [await loadTestRuntime(), await loadTestRuntime()];
+    await importText(first, PROJECT);
+    await importText(second, PROJECT);
+
+    expect(await listCopyRows(first)).toEqual(await listCopyRows(second));
+  });
+
+  test("has no counterpart in a TickTick backup, which holds every list", async () => {
+    const runtime = await loadTestRuntime();
+    await importText(runtime, TICKTICK);
+
+    expect(await listCopyRows(runtime, TICKTICK)).toEqual([]);
+  });
+});
+
 test("one Undo removes the whole import and nothing else", async () => {
   const runtime = await loadTestRuntime();
   await importText(runtime, TICKTICK);
