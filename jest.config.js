@@ -43,6 +43,9 @@ function createNativeProject(platform) {
 module.exports = {
   // The first test of a file compiles every route.
   testTimeout: 300_000,
+  // A worker's heap grows with each test file. Jest allows it 500 ms to exit, which is too short to
+  // free a large heap, and then warns of a leaked handle. A worker above this limit is restarted.
+  workerIdleMemoryLimit: "400MB",
   projects: [
     {
       displayName: "logic",
