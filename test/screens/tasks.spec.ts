@@ -33,6 +33,16 @@ test("reviewing several tasks", async ({ page }) => {
   await captureScreen(page, "review-candidate");
 });
 
+test("reviewing more tasks than one page holds", async ({ page }) => {
+  const lines = Array.from({ length: 25 }, (_, index) => `Mark essay ${index + 1} by Friday`);
+  await openApp(page);
+  await captureText(page, lines.join("\n"));
+  await page.getByRole("button", { name: "Show 5 more" }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "review-show-more");
+  await pressButton(page, "Show 5 more");
+  await expect(page.getByRole("checkbox")).toHaveCount(lines.length);
+});
+
 test("Review when the text is too long and storage is full", async ({ page }) => {
   await openApp(page, { scenario: "storage-full" });
   await captureText(page, `Paint the fence for 12 hours\n${"Two coats of green. ".repeat(300)}`);
