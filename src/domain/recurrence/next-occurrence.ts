@@ -9,11 +9,20 @@ import {
   refreshDerivedTask,
 } from "@/domain/task/derived-task";
 import { editTask } from "@/domain/task/edit-task";
-import { getReplacementId } from "@/domain/task/replacement-id";
+import { getReplacementId, getStableId } from "@/domain/task/replacement-id";
 import { taskFieldsSchema, type GetTask, type Recurrence, type Task } from "@/domain/task/task";
-import { toClockTime, toInstant, toLocalDate, type LocalDate } from "@/domain/time/local-date";
+import { addMinutes } from "@/domain/time/interval";
+import {
+  toClockTime,
+  toInstant,
+  toLocalDate,
+  type ClockTime,
+  type LocalDate,
+} from "@/domain/time/local-date";
 
 import { getNextDueDate } from "./get-next-due-date";
+
+export type TaskReader = { getTask: GetTask; getSnapshot: () => readonly Task[] };
 
 /** Every device must derive the same id, so this function can never change. */
 export function getNextOccurrenceId(taskId: string): string {
@@ -30,6 +39,24 @@ function getNextOccurrenceDate(task: Task, rule: Recurrence, completedAt: string
   const taskDate = task.dueDate ?? toLocalDate(task.scheduledStart ?? rule.anchorDate);
   const completionDate = toLocalDate(completedAt);
   return getNextDueDate(rule, taskDate > completionDate ? taskDate : completionDate);
+}
+
+/**
+ * The local time of the series. A block at a time that the clocks skip is stored an hour later,
+ * and only the previous occurrence tells it from a block that was planned for that hour.
+ */
+function getSeriesTime(tasks: TaskReader, taskId: string, scheduledStart: string): ClockTime {
+  const start = new Date(scheduledStart);
+  const hourEarlier = addMinutes(start, -60);
+  if (start.getTimezoneOffset() >= hourEarlier.getTimezoneOffset()) return toClockTime(start);
+
+  const previousTask = tasks
+    .getSnapshot()
+    .filter((task) => task.recurrence !== null && task.scheduledStart !== null)
+    .findLast(({ id }) => getStableId(getNextOccurrenceId(id)) === getStableId(taskId));
+  const previousTime = toClockTime(previousTask?.scheduledStart ?? start);
+  const isUnmoved = toInstant(toLocalDate(start), previousTime).getTime() === start.getTime();
+  return isUnmoved ? previousTime : toClockTime(start);
 }
 
 /** A tombstone stays one when the series went on from it, or the user deleted it afterwards. */
@@ -61,10 +88,10 @@ function createOrRevive(draft: TaskDraft, tombstone: Task | undefined, stamp: Ed
   };
 }
 
-function createNextOccurrence(getTask: GetTask, task: Task, stamp: EditStamp): Task | undefined {
+function createNextOccurrence(tasks: TaskReader, task: Task, stamp: EditStamp): Task | undefined {
   const { recurrence, completedAt, scheduledStart } = task;
   if (recurrence === null || completedAt === null || task.deletedAt !== null) return undefined;
-  const storedTask = findNextOccurrence(getTask, task);
+  const storedTask = findNextOccurrence(tasks.getTask, task);
   if (storedTask !== undefined && !canRevive(storedTask, completedAt)) return undefined;
   const dueDate = getNextOccurrenceDate(task, recurrence, completedAt);
   // A series ends with the year 9999.
@@ -72,7 +99,9 @@ function createNextOccurrence(getTask: GetTask, task: Task, stamp: EditStamp): T
 
   const id = getNextOccurrenceId(task.id);
   const { source, title, notes, priority, durationMin } = task;
-  const nextStart = scheduledStart && toInstant(dueDate, toClockTime(scheduledStart)).toISOString();
+  const nextStart =
+    scheduledStart &&
+    toInstant(dueDate, getSeriesTime(tasks, task.id, scheduledStart)).toISOString();
   const draft = { id, source, title, notes, priority, durationMin, recurrence, dueDate };
   return createOrRevive({ ...draft, scheduledStart: nextStart }, storedTask, stamp);
 }
@@ -86,17 +115,17 @@ function wasReopened({ fieldUpdatedAt, createdAt }: Task): boolean {
  * Reopening, by Undo or later, withdraws it unless the user has edited or completed it.
  */
 export function updateNextOccurrence(
-  getTask: GetTask,
+  tasks: TaskReader,
   { task, editedTask }: { task: Task; editedTask: Task },
   stamp: EditStamp,
 ): Task | undefined {
   if (task.completedAt === null) {
-    const nextTask = createNextOccurrence(getTask, editedTask, stamp);
+    const nextTask = createNextOccurrence(tasks, editedTask, stamp);
     // The server may have purged the occurrence that the reopening withdrew.
     return nextTask && wasReopened(task) ? { ...nextTask, isRestored: true } : nextTask;
   }
   if (editedTask.completedAt !== null) return undefined;
-  const nextTask = findNextOccurrence(getTask, task);
+  const nextTask = findNextOccurrence(tasks.getTask, task);
   if (nextTask?.deletedAt !== null || hasUserEdits(nextTask)) return undefined;
   // Dated at the completion that it takes back, so that undoing the reopening revives it.
   return editTask(nextTask, { deletedAt: task.completedAt }, getExistenceStamp(stamp));

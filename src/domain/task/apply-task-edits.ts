@@ -1,4 +1,4 @@
-import { updateNextOccurrence } from "@/domain/recurrence/next-occurrence";
+import { updateNextOccurrence, type TaskReader } from "@/domain/recurrence/next-occurrence";
 
 import type { EditStamp } from "./create-task";
 import { editTask, pickChangedFields } from "./edit-task";
@@ -15,7 +15,7 @@ type EditResult = {
 
 /** `edits` holds at most one edit a task. An edit of a task that no longer exists is skipped. */
 export function applyTaskEdits(
-  getTask: GetTask,
+  { getTask, getSnapshot }: TaskReader,
   edits: readonly TaskEdit[],
   stamp: EditStamp,
 ): EditResult {
@@ -30,7 +30,11 @@ export function applyTaskEdits(
     if (editedTask === task) continue;
     changedTasksById.set(id, editedTask);
     undoEdits.push({ id, changes: pickChangedFields(editedTask, task) });
-    const nextTask = updateNextOccurrence(getCurrentTask, { task, editedTask }, stamp);
+    const nextTask = updateNextOccurrence(
+      { getTask: getCurrentTask, getSnapshot },
+      { task, editedTask },
+      stamp,
+    );
     if (nextTask !== undefined) changedTasksById.set(nextTask.id, nextTask);
   }
   return { changedTasks: [...changedTasksById.values()], undoEdits };

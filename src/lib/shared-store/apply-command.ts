@@ -46,7 +46,7 @@ async function setField(
     // A timestamp in the future comes from a wrong clock, not from a later edit.
     if (editedAt > requestStamp.instant && editedAt <= stamp.instant) return {};
     const edit = { id: task.id, changes: { [fieldName]: value } };
-    return { tasks: applyTaskEdits(tasks.getTask, [edit], requestStamp).changedTasks };
+    return { tasks: applyTaskEdits(tasks, [edit], requestStamp).changedTasks };
   });
 }
 

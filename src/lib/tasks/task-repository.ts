@@ -61,7 +61,7 @@ export class TaskRepository implements Observable<readonly Task[]> {
   /** Applies `edits` in one write, and returns the function that restores the previous values. */
   async editTasks(edits: readonly TaskEdit[]): Promise<Undo> {
     const { undoEdits } = await this.write((stamp) => {
-      const { changedTasks, undoEdits } = applyTaskEdits(this.getTask, edits, stamp);
+      const { changedTasks, undoEdits } = applyTaskEdits(this, edits, stamp);
       return { tasks: changedTasks, undoEdits };
     });
     return () => this.editTasks(undoEdits);
