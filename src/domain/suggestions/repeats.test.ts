@@ -1,3 +1,5 @@
+import { getNextDueDate } from "@/domain/recurrence/get-next-due-date";
+
 import { extractTaskCandidates } from "./extract-task-candidates";
 import { parseTaskText } from "./parse-task-text";
 
@@ -18,11 +20,37 @@ describe("repeats", () => {
     ["de-DE", "Gießen jeden 2. Tag", "daily", 2, "2027-02-10"],
     ["fr-FR", "Loyer tous les mois", "monthly", 1, "2027-02-10"],
     ["es-ES", "Seguro cada año", "yearly", 1, "2027-02-10"],
+    ["en-US", "Rent every 15th", "monthly", 1, "2027-02-15"],
+    ["en-US", "Bins every other week on Tuesdays", "weekly", 2, "2027-02-16"],
+    ["de-DE", "Müll alle zwei Wochen dienstags", "weekly", 2, "2027-02-16"],
+    ["es-ES", "Basura los martes cada dos semanas", "weekly", 2, "2027-02-16"],
+    ["fr-FR", "Payer toutes les 2 semaines à partir du 5 mars", "weekly", 2, "2027-03-05"],
+    ["es-ES", "Pagar cada 2 semanas a partir del 5 de marzo", "weekly", 2, "2027-03-05"],
+    ["en-US", "Gym every day Monday to Friday", "weekdays", 1, "2027-02-10"],
+    ["de-DE", "Sport montags bis freitags", "weekdays", 1, "2027-02-10"],
+    ["fr-FR", "Sport tous les jours du lundi au vendredi", "weekdays", 1, "2027-02-10"],
+    ["es-ES", "Gimnasio todos los días de lunes a viernes", "weekdays", 1, "2027-02-10"],
   ])("in %s, %j repeats %s with interval %i from %s", (locale, text, frequency, interval, date) => {
     expect(parse(text, locale)).toMatchObject({
       dueDate: date,
       recurrence: { frequency, interval, anchorDate: date },
     });
+  });
+
+  test.each([
+    ["en-US", "Rent on the 30th of every month", "2027-03-30"],
+    ["en-US", "Rent monthly on the 31st", "2027-03-31"],
+    ["en-US", "Rent every 3 months on the 31st", "2027-05-31"],
+    ["en-US", "Rent every month on the last day", "2027-03-31"],
+    ["en-US", "Rent every last day of the month", "2027-03-31"],
+    ["de-DE", "Miete monatlich zum Monatsende", "2027-03-31"],
+    ["fr-FR", "Loyer le dernier jour de chaque mois", "2027-03-31"],
+    ["es-ES", "Alquiler cada fin de mes", "2027-03-31"],
+  ])("in %s, %j is due on 28 February and then on %s", (locale, text, expectedDate) => {
+    const { dueDate, recurrence } = parse(text, locale);
+
+    expect(dueDate).toBe("2027-02-28");
+    expect(getNextDueDate(recurrence!, "2027-02-28")).toBe(expectedDate);
   });
 
   test("a repeat on weekdays that is typed on a Saturday starts on Monday", () => {
@@ -45,6 +73,13 @@ describe("repeats", () => {
     ["en-US", "Yoga every Mon/Wed/Fri", "2027-02-12"],
     ["en-US", "Rent on the 1st and 15th of every month", "2027-02-15"],
     ["en-US", "Club first Monday of every month", "2027-03-01"],
+    ["en-US", "Club every first Monday of the month", "2027-03-01"],
+    ["en-US", "Club every month on the 3rd Friday", "2027-02-19"],
+    ["en-US", "Fair every year on the first Monday in May", "2027-05-03"],
+    ["en-US", "Gym every Monday to Thursday", "2027-02-15"],
+    ["de-DE", "Treffen jeden ersten Montag im Monat", "2027-03-01"],
+    ["fr-FR", "Club tous les premiers lundis du mois", "2027-03-01"],
+    ["es-ES", "Club cada mes el primer lunes", "2027-03-01"],
     ["en-US", "Walk every day except Sunday", null],
     ["de-DE", "Sport montags und donnerstags", "2027-02-11"],
     ["fr-FR", "Sport tous les lundis et jeudis", "2027-02-11"],
@@ -80,4 +115,10 @@ test("a repeat on two weekdays starts on the first of each from a stated date", 
     { title: "Piano", dueDate: "2027-03-02" },
     { title: "Piano", dueDate: "2027-03-05" },
   ]);
+});
+
+test("a repeat on two weekdays keeps its interval for each", () => {
+  const text = "Gym every 2 weeks on Monday and Thursday";
+  const task = { title: "Gym", recurrence: { frequency: "weekly", interval: 2 } };
+  expect(extractTaskCandidates(text, { now: NOW, locale: "en-US" })).toMatchObject([task, task]);
 });

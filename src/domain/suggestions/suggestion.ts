@@ -24,7 +24,7 @@ export type TaskSuggestion = {
   durationMin: number;
   isDurationClamped: boolean;
   priority: Priority;
-  /** Its `anchorDate` is the first occurrence and equals `dueDate`. */
+  /** Its `anchorDate` equals `dueDate`, unless that month is too short for the repeat's day. */
   recurrence: Recurrence | null;
   /** Sorted and without overlaps. */
   phrases: Phrase[];

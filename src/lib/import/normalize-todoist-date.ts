@@ -11,8 +11,6 @@ const RULES_BY_DAY_PART = new Map([
   ["every night", "every day at 22:00"],
 ]);
 
-export const DAY_OF_MONTH_PREFIX = "every month on the ";
-
 /** Rewrites Todoist's own shorthands as phrases that the task parser reads with the same meaning. */
 export function normalizeTodoistDate(cell: string): string {
   const text = cell
@@ -24,7 +22,7 @@ export function normalizeTodoistDate(cell: string): string {
     .replace(/^(\d\d?)\. /, "$1 ")
     .replace(/^ev /i, "every ")
     .replace(LAST_DAY_RULE, "every 31")
-    .replace(DAY_OF_MONTH_RULE, `${DAY_OF_MONTH_PREFIX}$1th`)
+    .replace(DAY_OF_MONTH_RULE, "every month on the $1th")
     // The parser would take "6:30" for the evening.
     .replace(ONE_DIGIT_HOUR, (_match, space: string, time: string) => `${space}0${time}`);
   return RULES_BY_DAY_PART.get(text.toLowerCase()) ?? text;

@@ -5,7 +5,7 @@ import type { ParseContext, TaskSuggestion } from "@/domain/suggestions/suggesti
 import type { Recurrence } from "@/domain/task/task";
 import { addDays, toInstant, toLocalDate, type LocalDate } from "@/domain/time/local-date";
 
-import { DAY_OF_MONTH_PREFIX, normalizeTodoistDate } from "./normalize-todoist-date";
+import { normalizeTodoistDate } from "./normalize-todoist-date";
 import { parseTimestamp, type Timestamp } from "./parse-timestamp";
 
 const MAX_DATE_LENGTH = 100;
@@ -76,10 +76,6 @@ function resolveSeries(
     const isSameStart =
       getMonthAndDay(earlierRule.anchorDate) === getMonthAndDay(recurrence.anchorDate);
     return { recurrence: isSameStart ? earlierRule : recurrence, isNextDateGuessed: true };
-  }
-  // January has every day of the month, so "every 31st" also falls at the end of a short month.
-  if (text.startsWith(DAY_OF_MONTH_PREFIX)) {
-    return { recurrence: parseRuleOn(`${today.slice(0, 4)}-01-01`), isNextDateGuessed: false };
   }
   const previousDayRule = parseRuleOn(addDays(today, -1));
   // The parser starts "every Wednesday" after today.

@@ -183,7 +183,10 @@ export const ENGLISH: Language = {
         {
           frequency: "weekdays",
         },
-      "every (monday | mon) {rangeTo} (friday | fri)": { frequency: "weekdays" },
+      "(every [day | week] | daily | weekly) [,] [from] (monday | mon) {rangeTo} (friday | fri)": {
+        frequency: "weekdays",
+      },
+      "[on] mondays {rangeTo} fridays": { frequency: "weekdays" },
       "every fortnight": { frequency: "weekly", interval: 2 },
       "every quarter": { frequency: "monthly", interval: 3 },
       "once (a | per) {period}": {},

@@ -48,6 +48,7 @@ export const FRENCH: Language = {
     weekend: "week-end | week-ends",
     next: "prochain | prochaine | suivant | suivante | d'après | qui vient",
     last: "dernier | dernière",
+    nth: { premiers: { nth: 1 }, derniers: { nth: -1 } },
     endOf: "[à la | en] fin [{of}]",
     startOf: "[au | en] début [{of}]",
     middleOf: "[à la] mi",
@@ -119,6 +120,8 @@ export const FRENCH: Language = {
     nextWeekday: "{listSeparator} les {habitualWeekday}",
     recurrenceIdiom: {
       "{every} {dayUnit} (ouvrés | ouvré | ouvrables | de [la] semaine)": { frequency: "weekdays" },
+      "{every} [({dayUnit} | {weekUnit}) [,] du] (lundi | lundis) {rangeTo} (vendredi | vendredis)":
+        { frequency: "weekdays" },
       "(un | une) {period} sur deux": { interval: 2 },
       "une fois par {period}": {},
       quotidiennement: { frequency: "daily" },

@@ -172,6 +172,10 @@ export const GERMAN: Language = {
       "jeden (werktag | wochentag | arbeitstag) | werktags | wochentags | an werktagen": {
         frequency: "weekdays",
       },
+      "(jeden [tag] | jede woche | täglich | immer) [,] [von] (montag | mo) {rangeTo} (freitag | fr)":
+        { frequency: "weekdays" },
+      "[immer] [von] montags {rangeTo} freitags": { frequency: "weekdays" },
+      "jeden {day 1-31} ~ . &{end}": { frequency: "monthly" },
       "einmal (pro | im | am | die | in der) {period}": {},
       täglich: { frequency: "daily" },
       wöchentlich: { frequency: "weekly" },

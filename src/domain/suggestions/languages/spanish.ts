@@ -129,6 +129,9 @@ export const SPANISH: Language = {
       "({every} | los) {dayUnit} (laborable | laborables | hábiles | de semana) | entre semana": {
         frequency: "weekdays",
       },
+      "{every} [({dayUnit} | {weekUnit}) [,] de] lunes {rangeTo} viernes": {
+        frequency: "weekdays",
+      },
       "una vez (al | a la | por) {period}": {},
       "a diario | diariamente": { frequency: "daily" },
       semanalmente: { frequency: "weekly" },

@@ -26,9 +26,12 @@ function getNextWeekday(today: Dayjs, weekday: number, includesToday = false): D
   return today.add(dayCount === 0 && !includesToday ? DAYS_PER_WEEK : dayCount, "day");
 }
 
-function getDayInMonth(year: number, month: number, { day, nth, weekday }: Fields): Dayjs | null {
-  if (nth === undefined) return createDate(year, month, day ?? 1);
+function getDayInMonth(year: number, month: number, fields: Fields): Dayjs | null {
+  const { day = 1, nth, weekday, frequency } = fields;
+  if (nth === undefined && frequency !== "monthly") return createDate(year, month, day);
   const firstDate = dayjs(new Date(year, month - 1, 1));
+  // A monthly repeat falls on the last day of a month that is too short for `day`.
+  if (nth === undefined) return firstDate.date(Math.min(day, firstDate.daysInMonth()));
   const days = Array.from({ length: firstDate.daysInMonth() }, (_, index) => index + 1).filter(
     (candidate) =>
       weekday === undefined || (firstDate.day() + candidate - 1) % DAYS_PER_WEEK === weekday,

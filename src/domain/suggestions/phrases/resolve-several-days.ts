@@ -11,15 +11,15 @@ export function resolveSeveralDays(
   match: PhraseMatch,
   today: Dayjs,
 ): TaskPhrase {
-  const rule = sentence.grammar.getRule("repeatDay");
-  const { frequency, dayPart } = match.fields;
+  const { frequency, interval, dayPart } = match.fields;
+  const rule = sentence.grammar.getRule(frequency === "monthly" ? "monthDay" : "repeatWeekday");
   const dayPhrases: TaskPhrase[] = [];
   let nextDate: Dayjs | undefined;
   for (let index = match.startIndex; index < match.endIndex; index += 1) {
     const day = findMatch(rule, sentence, index)?.fields;
-    const date = day && resolveDate(day, today);
+    const date = day && resolveDate({ ...day, frequency }, today);
     if (!date) continue;
-    const fields = { ...day, frequency, dayPart };
+    const fields = { ...day, frequency, interval, dayPart };
     dayPhrases.push({ ...match, kind: frequency ? "recurrence" : "date", fields, date });
     if (!nextDate || date.isBefore(nextDate)) nextDate = date;
   }

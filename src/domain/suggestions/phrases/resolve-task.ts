@@ -10,6 +10,7 @@ import type { ParseContext, PhraseKind, TaskSuggestion } from "../suggestion";
 import { choosePhrases, type ChosenPhrases, listUsedPhrases } from "./choose-phrases";
 import { type Clock, createClock } from "./clock";
 import { hasDateFields, resolveDate } from "./resolve-date";
+import { resolveRecurrence } from "./resolve-recurrence";
 import { resolveMinutes, resolveTime } from "./resolve-time";
 import type { TaskPhrase } from "./select-phrases";
 
@@ -28,6 +29,9 @@ function resolveStatedDate({ date, time, recurrence }: ChosenPhrases, today: Day
   if (repeatsOnDay) {
     // "Every Friday from 1 March" starts on the first Friday from then on.
     return resolveDate({ ...recurrence.fields, includesToday: Boolean(date) }, date?.date ?? today);
+  }
+  if (date && recurrence?.fields.frequency === "monthly") {
+    return resolveDate({ ...date.fields, frequency: "monthly" }, today);
   }
   return (
     date?.date ?? (time && hasDateFields(time.fields) ? resolveDate(time.fields, today) : null)
@@ -94,21 +98,20 @@ export function resolveTask(
   const phrases = allPhrases.filter((phrase) => !isIgnored(phrase, ignoredKinds));
   const chosen = choosePhrases(phrases);
   const { date, minuteOfDay, length } = resolveSchedule(chosen, phrases, clock, language);
-  const { frequency, interval = 1 } = chosen.recurrence?.fields ?? {};
-  const dueDate =
-    date && toLocalDate((frequency === "weekdays" ? skipWeekend(date) : date).toDate());
+  const isOnWeekdays = chosen.recurrence?.fields.frequency === "weekdays";
+  const dueDate = date && isOnWeekdays ? skipWeekend(date) : date;
   const statedMinutes =
     chosen.duration && !chosen.duration.fields.end
       ? resolveMinutes(chosen.duration.fields)
       : length || DEFAULT_DURATION_MIN;
   const durationMin = clampDuration(statedMinutes);
   return {
-    dueDate,
+    dueDate: dueDate && toLocalDate(dueDate.toDate()),
     startTime: minuteOfDay === undefined ? null : formatMinuteOfDay(minuteOfDay),
     durationMin,
     isDurationClamped: durationMin !== statedMinutes,
     priority: chosen.priority ? "high" : "medium",
-    recurrence: frequency && dueDate ? { anchorDate: dueDate, frequency, interval } : null,
+    recurrence: dueDate && resolveRecurrence(chosen, dueDate),
     phrases: listUsedPhrases(phrases, chosen).map(({ kind, start, end }) => ({ kind, start, end })),
   };
 }

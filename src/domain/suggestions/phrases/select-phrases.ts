@@ -154,7 +154,9 @@ function isEndOfRepeat(sentence: Passage, { kind, fields, startIndex }: PhraseMa
   const followsRepeat = sentence.matches.some(
     (other) => other.startIndex < startIndex && isRepeat(other),
   );
-  return followsRepeat && hasRuleAt(sentence, "rangeTo", startIndex);
+  // The "à" of "à partir du" is also the word for "to".
+  const isStart = hasRuleAt(sentence, "dateLeadIn", startIndex);
+  return followsRepeat && !isStart && hasRuleAt(sentence, "rangeTo", startIndex);
 }
 
 /** Drops opening hours, corrected phrases, and dates that are no due date along with their times. */

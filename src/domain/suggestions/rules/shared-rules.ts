@@ -1,50 +1,8 @@
 import { CONTEXT_RULES } from "./context-rules";
 import { DATE_RULES } from "./date-rules";
+import { RECURRENCE_RULES } from "./recurrence-rules";
 import { DURATION_RULES, TIME_RULES } from "./time-rules";
 import type { RuleDefinition } from "../grammar/fields";
-
-const RECURRENCE_RULES = {
-  interval: "{interval 1-99} [~ .] | {ordinal interval 1-99}",
-  period: {
-    "{dayUnit} | {dayPart}": { frequency: "daily" },
-    "{weekUnit} | {anyWeekday} [{dayPart}]": { frequency: "weekly" },
-    "{weekend}": { frequency: "weekly", weekday: 6 },
-    "{monthUnit}": { frequency: "monthly" },
-    "{yearUnit}": { frequency: "yearly" },
-  },
-  dayOfEveryMonth: [
-    "[{dateLeadIn}] [{the}] [{dayUnit}] {dayNumber} [{of}] {every} {monthUnit}", // the 1st of every month
-    "{every} {dayNumber} {of} [{the}] {monthUnit}", // every 1st of the month
-  ],
-  repeatWeekday: "{anyWeekday} | {habitualWeekday}",
-  listSeparator: ", [{and}] | {and} | / | + | {ampersand}",
-  nextWeekday: "{listSeparator} [{every} | {the}] {repeatWeekday}",
-  otherWeekdays: "{nextWeekday} [{nextWeekday} [{nextWeekday} [{nextWeekday} [{nextWeekday}]]]]",
-  /** One day of a repeat that has several. */
-  repeatDay: "{repeatWeekday} | {monthDay}",
-  severalRepeatDays: {
-    // Mondays and Fridays
-    "({every} {repeatWeekday} | {habitualDay}) {otherWeekdays} [{dayPart}]": {
-      frequency: "weekly",
-    },
-    // the 1st and 15th of every month
-    "[{dateLeadIn}] [{the}] {dayNumber} {and} {dayOfEveryMonth}": { frequency: "monthly" },
-    // on Monday and Thursday, once each
-    "!{start} [{dateLeadIn}] [{the}] {weekday} {otherWeekdays} &([{time}] [.] {end})": {},
-  },
-  unsupportedRepeat: {
-    "{severalRepeatDays}": { hasSeveralDays: true },
-    "[{dateLeadIn}] [{the}] {nth} {anyWeekday} {of} {every} {monthUnit}": {},
-    "{every} {nth} {anyWeekday} ({of} | {in}) [{the}] {monthUnit}": {},
-  },
-  recurrence: {
-    "{habitualDay} [{dayPart}]": { frequency: "weekly" },
-    "{every} [{interval}] {period} | {recurrenceIdiom}": {},
-    "{frequencyAdverb} &{phraseEnd}": {}, // weekly, but not "weekly report"
-    "{dayOfEveryMonth}": { frequency: "monthly" },
-    "{every} {calendarDate}": { frequency: "yearly" },
-  },
-} satisfies Record<string, RuleDefinition>;
 
 /**
  * How every language combines its words, which are in languages/, into phrases. The syntax of the
