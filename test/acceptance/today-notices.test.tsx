@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo, Keyboard, Platform } from "react-native";
+import { AccessibilityInfo, Dimensions, Keyboard, Platform } from "react-native";
 
 import { InMemoryKeyValueStore } from "../fakes/InMemoryKeyValueStore";
 import { buildEvent } from "../support/build-event";
@@ -35,6 +35,42 @@ test("a pressed chip swaps with the banner", async () => {
 
   expect(screen.getByText(OVERLAP_TEXT)).toBeOnTheScreen();
   expect(screen.getByLabelText(MISSED_TEXT)).toBeOnTheScreen();
+});
+
+describe("in a small window with 200% text", () => {
+  const defaultWindow = Dimensions.get("window");
+  beforeAll(() => Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale: 2 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test("the progress row is shown", async () => {
+    await renderThreeNotices();
+
+    expect(screen.getByText("0 of 2 done")).toBeOnTheScreen();
+  });
+
+  test("the most urgent notice is a chip too", async () => {
+    await renderThreeNotices();
+
+    expect(screen.getByLabelText(MISSED_TEXT)).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Reshuffle")).toBeNull();
+  });
+
+  test("a pressed chip shows its banner", async () => {
+    await renderThreeNotices();
+
+    await press("Overlap");
+
+    expect(screen.getByText(OVERLAP_TEXT)).toBeOnTheScreen();
+  });
+
+  test("a second press on the chip hides its banner", async () => {
+    await renderThreeNotices();
+    await press("Overlap");
+
+    await press("Overlap");
+
+    expect(screen.queryByText(OVERLAP_TEXT)).toBeNull();
+  });
 });
 
 test("only one offer shows at a time", async () => {

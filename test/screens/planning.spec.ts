@@ -1,6 +1,7 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { captureScreen } from "./capture-screen";
+import { emulateDevice } from "./emulate-device";
 import { openApp, pressButton, test } from "../e2e/support/app";
 import { liftAt } from "../e2e/support/drag";
 
@@ -93,6 +94,18 @@ test("a removed calendar", async ({ page }) => {
   await pressButton(page, "Choose calendars");
   await page.getByRole("switch", { name: "Work" }).click();
   await captureScreen(page, "settings-calendars");
+});
+
+test("Today at 320 pt in German with 200% text", async ({ page }) => {
+  const device = { width: 320, height: 640, languageTag: "de-DE", fontScale: 2 };
+  await openApp(page, { scenario: "sample-day,missed-blocks,calendar" });
+  await emulateDevice(page, device);
+  await captureScreen(page, "today-compact");
+  await page.getByRole("checkbox", { name: "2 Blöcke wurden verpasst" }).click();
+  // Scales the banner's texts, which were not mounted before.
+  await emulateDevice(page, device);
+  await expect(page.getByRole("button", { name: "Neu planen" })).toBeInViewport();
+  await captureScreen(page, "today-compact-banner");
 });
 
 test("unreadable settings", async ({ page }) => {

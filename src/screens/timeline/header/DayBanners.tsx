@@ -1,11 +1,7 @@
-import { router } from "expo-router";
 import { Fragment, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { Banner } from "@/components/Banner";
 import { Chip, ChipGroup } from "@/components/Chip";
-import { useSettings, useUpdateSettings } from "@/hooks/use-settings";
 
 import { MAX_LABEL_FONT_SCALE } from "../grid/use-grid-metrics";
 import type { DayView } from "../use-day-view";
@@ -14,22 +10,6 @@ import { useDayNotices } from "./use-day-notices";
 /** The window height that two whole banners need, for each unit of text scale. */
 const MIN_HEIGHT_FOR_TWO_BANNERS = 760;
 
-function CalendarInvitation(): ReactNode {
-  const { t } = useTranslation();
-  const { calendarEnabled, isCalendarHintDismissed } = useSettings();
-  const updateSettings = useUpdateSettings();
-  if (calendarEnabled || isCalendarHintDismissed) return null;
-  return (
-    <Banner
-      tone="info"
-      icon="calendar-outline"
-      text={t("calendar.invitation")}
-      action={{ label: t("common.openSettings"), onPress: () => router.navigate("/settings") }}
-      onDismiss={() => void updateSettings({ isCalendarHintDismissed: true })}
-    />
-  );
-}
-
 /** Where the notices do not all fit, one is a banner and the others are chips that swap with it. */
 export function DayBanners(view: DayView): ReactNode {
   const { height, fontScale } = useWindowDimensions();
@@ -37,7 +17,7 @@ export function DayBanners(view: DayView): ReactNode {
   const [expandedKey, setExpandedKey] = useState<string>();
 
   const expandedNotice = notices.find(({ key }) => key === expandedKey) ?? notices[0];
-  if (expandedNotice === undefined) return <CalendarInvitation />;
+  if (expandedNotice === undefined) return null;
 
   const maxBannerCount = height / fontScale >= MIN_HEIGHT_FOR_TWO_BANNERS ? 2 : 1;
   if (notices.length <= maxBannerCount) {

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { create } from "zustand";
@@ -8,6 +9,7 @@ import { truncateText } from "@/domain/task/task-text";
 import { openSheet } from "@/hooks/sheet-store";
 import { useCalendarRemedies } from "@/hooks/use-calendar-remedies";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useSettings, useUpdateSettings } from "@/hooks/use-settings";
 
 import type { DayView } from "../use-day-view";
 import { SyncBanner, usePausedSyncStatus } from "./SyncBanner";
@@ -49,6 +51,8 @@ function createNotice(key: string, label: string, props: BannerProps): DayNotice
 export function useDayNotices({ calendar, conflicts, missedCount }: DayView): DayNotice[] {
   const { t } = useTranslation();
   const { unreadableCount } = useRuntime().tasks;
+  const { calendarEnabled, isCalendarHintDismissed } = useSettings();
+  const updateSettings = useUpdateSettings();
   const remedies = useCalendarRemedies(calendar.refresh);
   const dismissedKeys = useDismissedKeysStore((state) => state.keys);
   const syncStatus = usePausedSyncStatus();
@@ -117,6 +121,17 @@ export function useDayNotices({ calendar, conflicts, missedCount }: DayView): Da
       icon: "cloud-offline-outline",
       banner: <SyncBanner status={syncStatus} />,
     });
+  }
+  if (notices.length === 0 && !calendarEnabled && !isCalendarHintDismissed) {
+    notices.push(
+      createNotice("calendarInvitation", t("calendar.access"), {
+        tone: "info",
+        icon: "calendar-outline",
+        text: t("calendar.invitation"),
+        action: { label: t("common.openSettings"), onPress: () => router.navigate("/settings") },
+        onDismiss: () => void updateSettings({ isCalendarHintDismissed: true }),
+      }),
+    );
   }
   return notices;
 }

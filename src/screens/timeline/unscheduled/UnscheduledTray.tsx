@@ -73,7 +73,12 @@ export function UnscheduledTray({ tasks }: { tasks: readonly Task[] }): ReactNod
 
 const useStyles = createThemedStyles((colors) => ({
   // Where height is short, the tray shrinks to its minimum before the header does.
-  tray: { flexShrink: 1000, borderTopWidth: 1, borderTopColor: colors.border },
+  tray: {
+    flexShrink: 1000,
+    minHeight: sizes.touchTarget,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   heading: {
     flexDirection: "row",
     alignItems: "center",
