@@ -1,6 +1,3 @@
-import { constants as zlibConstants } from "node:zlib";
-
-import compression from "compression";
 import express, { type Express } from "express";
 import helmet from "helmet";
 import type { Logger } from "pino";
@@ -32,15 +29,6 @@ export type AppOptions = {
   trustProxyHops: number;
 };
 
-const COMPRESSION_OPTIONS = {
-  // A smaller response fits in TCP's initial window, so compressing it saves no time.
-  threshold: "12kb",
-  level: zlibConstants.Z_BEST_SPEED,
-  memLevel: zlibConstants.Z_MAX_MEMLEVEL,
-  // A typical compressed page then takes one thread pool job and one write.
-  chunkSize: 64 * 1024,
-};
-
 export function createApp(options: AppOptions): Express {
   const { database, logger, verifyIdentity, getTime, rateLimits } = options;
   const sessionStore = createSessionStore(database, getTime);
@@ -56,7 +44,6 @@ export function createApp(options: AppOptions): Express {
 
   app.use(createRequestLogger(logger));
   app.use(helmet());
-  app.use(compression(COMPRESSION_OPTIONS));
   app.use((_request, response, next) => {
     // Neither a proxy nor the phone's HTTP cache may keep tasks or tokens.
     response.setHeader("Cache-Control", "no-store");

@@ -3,6 +3,7 @@ import { type RequestHandler, Router } from "express";
 import { getSession } from "../auth/require-session.js";
 import type { Database } from "../db/database.js";
 import { requireJsonBody } from "../http/json-body.js";
+import { sendJson } from "../http/send-json.js";
 import type { Clock } from "../time.js";
 import { parseRequest } from "../validation.js";
 import { createPageReader } from "./pull.js";
@@ -23,14 +24,14 @@ export function createSyncRouter({ database, getTime, accountGuards }: SyncRoute
     const { epoch, tasks } = parseRequest(pushEnvelopeSchema, request.body);
     const { accountId } = getSession(response);
     const results = await pushTasks(database, { accountId, epoch, tasks, now: getTime() });
-    response.json({ results } satisfies PushResponse);
+    sendJson(response, JSON.stringify({ results } satisfies PushResponse));
   });
 
   router.get("/sync/pull", ...accountGuards, async (request, response) => {
     const { since } = parseRequest(pullQuerySchema, request.query);
     const { accountId, epoch } = getSession(response);
     const pageJson = await readPage({ accountId, epoch, since, now: getTime() });
-    response.type("json").send(pageJson);
+    sendJson(response, pageJson);
   });
 
   return router;
