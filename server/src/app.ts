@@ -1,5 +1,5 @@
 import express, { type Express } from "express";
-import helmet from "helmet";
+import helmet, { type HelmetOptions } from "helmet";
 import type { Logger } from "pino";
 
 import type { IdentityVerifier } from "./auth/identity-verifier.js";
@@ -29,6 +29,21 @@ export type AppOptions = {
   trustProxyHops: number;
 };
 
+// Every response is JSON, so the policy allows nothing, and the headers for HTML pages and browser
+// plug-ins are off. helmet's defaults are several times the size of an empty pull's body.
+const HELMET_OPTIONS: HelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 export function createApp(options: AppOptions): Express {
   const { database, logger, verifyIdentity, getTime, rateLimits } = options;
   const sessionStore = createSessionStore(database, getTime);
@@ -43,7 +58,7 @@ export function createApp(options: AppOptions): Express {
   app.set("etag", false);
 
   app.use(createRequestLogger(logger));
-  app.use(helmet());
+  app.use(helmet(HELMET_OPTIONS));
   app.use((_request, response, next) => {
     // Neither a proxy nor the phone's HTTP cache may keep tasks or tokens.
     response.setHeader("Cache-Control", "no-store");

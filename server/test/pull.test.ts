@@ -122,5 +122,6 @@ test("a page is compressed and may not be cached", async () => {
     "content-encoding": "gzip",
     "cache-control": "no-store",
     "x-content-type-options": "nosniff",
+    "content-security-policy": "default-src 'none';frame-ancestors 'none'",
   });
 });
