@@ -9,6 +9,21 @@ function getBlock(page: Page, title: string): Locator {
   return page.getByTestId("timeline").getByRole("button", { name: new RegExp(`^${title},`) });
 }
 
+test("the timeline's first frame already shows the current time", async ({ page }) => {
+  await page.addInitScript(function recordFirstOffset() {
+    const timeline = document.querySelector<HTMLElement>("[data-testid=timeline]");
+    if (timeline === null) requestAnimationFrame(recordFirstOffset);
+    else timeline.dataset.firstOffset = String(timeline.scrollTop);
+  });
+
+  await openApp(page, { scenario: "sample-day" });
+
+  await expect(page.getByText("12:00", { exact: true })).toBeInViewport();
+  const timeline = page.getByTestId("timeline");
+  const offset = await timeline.evaluate(({ scrollTop }) => scrollTop);
+  await expect(timeline).toHaveAttribute("data-first-offset", String(offset));
+});
+
 test("a typed task is scheduled, survives a reload and is completed", async ({ page }) => {
   await openApp(page, { now: "2027-02-10T11:41:00Z" });
   await captureText(page, "Call plumber");

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useLayoutEffect, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedScrollHandler } from "react-native-reanimated";
 
@@ -47,6 +47,11 @@ export function TimelineGrid({
   const { scrollRef, scrollY } = useDragController();
   const session = useDragStore((state) => state.session);
   const [size, setSize] = useState({ width: useWindowDimensions().width, height: 0 });
+  // The first onLayout can follow the first frame, which would then show 00:00.
+  useLayoutEffect(() => {
+    const frame = scrollRef.current?.getNativeScrollRef()?.getBoundingClientRect();
+    if (frame) setSize(frame);
+  }, [scrollRef]);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollY.set(contentOffset.y);
   });

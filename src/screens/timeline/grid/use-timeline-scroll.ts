@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffectEvent, useLayoutEffect, useRef } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { getMinuteOfDay, type TimelineEntry } from "@/domain/scheduling/timeline-entries";
@@ -65,7 +65,7 @@ export function useTimelineScroll(
     if (!isVisible) scrollToY(y - viewportHeight * LEAD_FRACTION, !isMotionReduced);
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isMeasured) return;
     const previousInputs = previousInputsRef.current;
     // A change of text size rescales the grid, so the old offset would show another hour.
