@@ -43,3 +43,16 @@ test.each([
 test("a block that is lifted at the edge does not scroll until it moves", () => {
   expect(getScrollSpeed({ ...move, originPointerY: 590 }, { x: 100, y: 590 }, viewport)).toBe(0);
 });
+
+test.each([
+  ["top", 204, 185],
+  ["bottom", 596, 615],
+])("a short drag at the %s edge does not scroll", (_edge, originPointerY, y) => {
+  expect(getScrollSpeed({ ...move, originPointerY }, { x: 100, y }, viewport)).toBe(0);
+});
+
+test("a longer drag from the edge scrolls", () => {
+  const speed = getScrollSpeed({ ...move, originPointerY: 596 }, { x: 100, y: 640 }, viewport);
+
+  expect(speed).toBeGreaterThan(0);
+});

@@ -3,6 +3,8 @@ import { SLOT_STEP_MIN } from "@/domain/scheduling/find-free-slots";
 import { GRID_TOP_PADDING } from "../grid/use-grid-metrics";
 
 const SCROLL_ZONE_HEIGHT = 56;
+/** A shorter drag adjusts a block that lies near an edge, and scrolling would overshoot. */
+const MIN_SCROLL_TRAVEL = 28;
 const MAX_SCROLL_POINTS_PER_MS = 0.6;
 
 /** "schedule" drags an unscheduled task onto the timeline. */
@@ -66,8 +68,8 @@ export function getScrollSpeed(geometry: DragGeometry, pointer: Point, viewport:
   const bottomDepth = pointer.y - (viewport.y + viewport.height - zoneHeight);
   const direction = topDepth > 0 ? -1 : 1;
   const depth = Math.max(topDepth, bottomDepth, 0);
-  // A block that is lifted near an edge must not start the scroll until it moves towards it.
-  const travel = isScheduling ? depth : (pointer.y - geometry.originPointerY) * direction;
-  const intensity = Math.min(Math.max(Math.min(depth, travel), 0) / zoneHeight, 1);
-  return intensity === 0 ? 0 : direction * intensity * MAX_SCROLL_POINTS_PER_MS;
+  const travelToEdge = (pointer.y - geometry.originPointerY) * direction;
+  const effectiveDepth = isScheduling ? depth : Math.min(depth, travelToEdge - MIN_SCROLL_TRAVEL);
+  if (effectiveDepth <= 0) return 0;
+  return direction * Math.min(effectiveDepth / zoneHeight, 1) * MAX_SCROLL_POINTS_PER_MS;
 }
