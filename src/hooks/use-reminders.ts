@@ -55,13 +55,8 @@ type ReminderControls = {
 export function useReminderControls(): ReminderControls {
   const { reminders, services } = useRuntime();
   const guardWrite = useWriteGuard();
-  const updateSettings: ReminderControls["updateSettings"] = (changes) => {
-    const isLeadChosen = changes.isEnabled === true || changes.leadMin !== undefined;
-    const leadStamp = isLeadChosen ? { leadChosenAt: services.getNow().toISOString() } : {};
-    return guardWrite(() =>
-      reminders.settings.update((current) => ({ ...current, ...changes, ...leadStamp })),
-    );
-  };
+  const updateSettings: ReminderControls["updateSettings"] = (changes) =>
+    guardWrite(() => reminders.settings.update((current) => ({ ...current, ...changes })));
 
   return {
     settings: useObservable(reminders.settings),

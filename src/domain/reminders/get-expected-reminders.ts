@@ -11,15 +11,20 @@ export const SNOOZE_DURATION_MIN = 10;
 /** `taskTime` is the result of getTaskTime when the user snoozed: moving the task ends a snooze. */
 export type Snooze = { taskTime: string; until: string };
 
+/**
+ * A reminder that this device scheduled for a time before its block starts. It counts as delivered
+ * once `fireAt` has passed.
+ */
+export type EarlyReminder = { taskId: string; scheduledStart: string; fireAt: string };
+
 export type ReminderOptions = {
   isEnabled: boolean;
   /** Minutes before a block starts. */
   leadMin: number;
-  /** When the user last turned reminders on or chose `leadMin`. */
-  leadChosenAt?: string;
   /** When an unscheduled task is announced on its due date. */
   dueTime: ClockTime;
   snoozesByTaskId: Readonly<Record<string, Snooze>>;
+  deliveredReminders: readonly EarlyReminder[];
 };
 
 export type Reminder = Pick<Task, "title" | "scheduledStart" | "durationMin" | "dueDate"> & {
@@ -32,21 +37,28 @@ export function getTaskTime(task: Task): string | null {
   return isTaskActive(task) ? (task.scheduledStart ?? task.dueDate) : null;
 }
 
-function getRegularFireTime(task: Task, taskTime: string, options: ReminderOptions): Date {
+/** A block whose lead time passed without a delivery is announced at its start. */
+function getRegularFireTime(
+  task: Task,
+  taskTime: string,
+  options: ReminderOptions,
+  now: Date,
+): Date {
   if (task.scheduledStart === null) return toInstant(taskTime, options.dueTime);
+
+  const deliveredReminder = options.deliveredReminders.find(
+    ({ taskId, scheduledStart }) => taskId === task.id && scheduledStart === task.scheduledStart,
+  );
+  if (deliveredReminder !== undefined) return new Date(deliveredReminder.fireAt);
 
   const start = new Date(task.scheduledStart);
   const leadTime = addMinutes(start, -options.leadMin);
-  // A block that was planned at shorter notice than the lead time is announced when it starts.
-  // The timestamp of an imported or repeated block is in 1970, so its creation counts too.
-  const plannedInstants = [task.fieldUpdatedAt.scheduledStart, task.createdAt];
-  if (options.leadChosenAt !== undefined) plannedInstants.push(options.leadChosenAt);
-  return plannedInstants.every((instant) => leadTime > new Date(instant)) ? leadTime : start;
+  return leadTime > now ? leadTime : start;
 }
 
 /** A snooze only postpones, so snoozing an outdated notification cannot cancel a later reminder. */
-function getFireTime(task: Task, taskTime: string, options: ReminderOptions): Date {
-  const regularTime = getRegularFireTime(task, taskTime, options);
+function getFireTime(task: Task, taskTime: string, options: ReminderOptions, now: Date): Date {
+  const regularTime = getRegularFireTime(task, taskTime, options, now);
   const snooze = options.snoozesByTaskId[task.id];
   if (snooze?.taskTime !== taskTime) return regularTime;
   const snoozeEnd = new Date(snooze.until);
@@ -54,11 +66,11 @@ function getFireTime(task: Task, taskTime: string, options: ReminderOptions): Da
 }
 
 /** The task's one reminder, whether or not its time has passed. */
-export function getTaskReminder(task: Task, options: ReminderOptions): Reminder | null {
+export function getTaskReminder(task: Task, options: ReminderOptions, now: Date): Reminder | null {
   const taskTime = getTaskTime(task);
   if (!options.isEnabled || taskTime === null) return null;
   const { id: taskId, title, scheduledStart, durationMin, dueDate } = task;
-  const fireAt = getFireTime(task, taskTime, options);
+  const fireAt = getFireTime(task, taskTime, options, now);
   return { taskId, title, scheduledStart, durationMin, dueDate, fireAt };
 }
 
@@ -67,13 +79,17 @@ function selectCandidates(tasks: readonly Task[], options: ReminderOptions, now:
   const nowInstant = now.toISOString();
   const leadEnd = addMinutes(now, options.leadMin).toISOString();
   const today = toLocalDate(now);
+  const snoozedOrDeliveredIds = new Set([
+    ...Object.keys(options.snoozesByTaskId),
+    ...options.deliveredReminders.map(({ taskId }) => taskId),
+  ]);
   const imminentTasks: Task[] = [];
   const scheduledTasks: Task[] = [];
   const dueTasks: Task[] = [];
   for (const task of tasks) {
     const taskTime = getTaskTime(task);
     if (taskTime === null) continue;
-    if (task.id in options.snoozesByTaskId || taskTime === today) imminentTasks.push(task);
+    if (snoozedOrDeliveredIds.has(task.id) || taskTime === today) imminentTasks.push(task);
     else if (task.scheduledStart === null) {
       if (taskTime > today) dueTasks.push(task);
     } else if (taskTime > leadEnd) scheduledTasks.push(task);
@@ -98,7 +114,7 @@ export function getExpectedReminders(
 ): Reminder[] {
   if (!options.isEnabled) return [];
   return selectCandidates(tasks, options, now)
-    .flatMap((task) => getTaskReminder(task, options) ?? [])
+    .flatMap((task) => getTaskReminder(task, options, now) ?? [])
     .filter(({ fireAt }) => fireAt > now)
     .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime())
     .slice(0, MAX_REMINDER_COUNT);

@@ -1,7 +1,20 @@
-import { getExpectedReminders, getTaskReminder } from "@/domain/reminders/get-expected-reminders";
+import {
+  getExpectedReminders,
+  getTaskReminder,
+  type EarlyReminder,
+  type Reminder,
+} from "@/domain/reminders/get-expected-reminders";
 import type { Runtime } from "@/lib/runtime/runtime";
 
 import { getNotificationId, getNotificationTaskId } from "./notification-id";
+
+function selectEarlyReminders(reminders: Reminder[]): EarlyReminder[] {
+  return reminders.flatMap(({ taskId, scheduledStart, fireAt }) =>
+    scheduledStart !== null && fireAt < new Date(scheduledStart)
+      ? { taskId, scheduledStart, fireAt: fireAt.toISOString() }
+      : [],
+  );
+}
 
 /** Resolves with whether the system accepted every reminder. */
 async function applyExpectedReminders({ services, tasks, reminders }: Runtime): Promise<boolean> {
@@ -9,8 +22,11 @@ async function applyExpectedReminders({ services, tasks, reminders }: Runtime): 
   const listedIds = new Set(await notifications.listIds());
   const settings = reminders.settings.getSnapshot();
   const isEnabled = settings.isEnabled && (await notifications.getPermission()) === "granted";
-  const options = { ...settings, isEnabled };
   const now = services.getNow();
+  const deliveredReminders = settings.earlyReminders.filter(
+    ({ fireAt }) => new Date(fireAt) <= now,
+  );
+  const options = { ...settings, isEnabled, deliveredReminders };
   const locale = services.getDeviceLocale();
   const expectedById = new Map(
     getExpectedReminders(tasks.getSnapshot(), options, now).map((reminder) => [
@@ -22,7 +38,7 @@ async function applyExpectedReminders({ services, tasks, reminders }: Runtime): 
   // Such a notification is on display, or Android is delivering it late.
   const isElapsedAndCurrent = (id: string): boolean => {
     const task = tasks.getTask(getNotificationTaskId(id));
-    const reminder = task ? getTaskReminder(task, options) : null;
+    const reminder = task ? getTaskReminder(task, options, now) : null;
     return (
       reminder !== null && reminder.fireAt <= now && getNotificationId(reminder, locale) === id
     );
@@ -44,6 +60,19 @@ async function applyExpectedReminders({ services, tasks, reminders }: Runtime): 
       isComplete = false;
     }
   }
+
+  // isElapsedAndCurrent needs a delivered reminder for as long as its notification is listed.
+  const listedTaskIds = new Set([...listedIds].map(getNotificationTaskId));
+  const acceptedReminders = [...expectedById].flatMap(([id, reminder]) =>
+    listedIds.has(id) || reminders.scheduledIds.has(id) ? reminder : [],
+  );
+  const earlyReminders = [
+    ...deliveredReminders.filter(
+      ({ taskId, scheduledStart }) => new Date(scheduledStart) > now || listedTaskIds.has(taskId),
+    ),
+    ...selectEarlyReminders(acceptedReminders),
+  ];
+  await reminders.settings.update((current) => ({ ...current, earlyReminders }));
   return isComplete;
 }
 

@@ -9,13 +9,16 @@ import { loadStoredValue, type StoredValue } from "@/lib/storage/stored-value";
 const reminderSettingsSchema = z.object({
   isEnabled: z.boolean().default(false),
   leadMin: z.int().min(0).default(0),
-  leadChosenAt: instantSchema.optional(),
   dueTime: z.iso.time({ precision: -1 }).default("09:00"),
   /** The user has answered the offer on Today, or has used the switch in Settings. */
   hasAnsweredOffer: z.boolean().default(false),
   snoozesByTaskId: z
     .record(z.string(), z.object({ taskTime: z.string(), until: instantSchema }))
     .default({}),
+  /** The system lists neither a dismissed notification nor one that was never scheduled. */
+  earlyReminders: z
+    .array(z.object({ taskId: z.string(), scheduledStart: instantSchema, fireAt: instantSchema }))
+    .default([]),
 });
 
 export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
