@@ -19,6 +19,7 @@ const reminderSettingsSchema = z.object({
   earlyReminders: z
     .array(z.object({ taskId: z.string(), scheduledStart: instantSchema, fireAt: instantSchema }))
     .default([]),
+  wasUnreadable: z.boolean().default(false),
 });
 
 export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
@@ -38,13 +39,29 @@ export type ReminderState = {
   tappedTaskId: ObservableValue<string | null>;
 };
 
+/**
+ * Snooze and reconciliation write this record without a screen, before the user has seen that it was
+ * reset. So the record itself stores `wasUnreadable` until `rewrite` is called.
+ */
+async function loadReminderSettings(
+  storage: KeyValueStore,
+): Promise<StoredValue<ReminderSettings>> {
+  const settings = await loadStoredValue(storage, {
+    key: "reminders",
+    schema: reminderSettingsSchema,
+    defaultValue: reminderSettingsSchema.parse({}),
+    markUnreadable: (value) => ({ ...value, wasUnreadable: true }),
+  });
+  return {
+    ...settings,
+    wasUnreadable: settings.getSnapshot().wasUnreadable,
+    rewrite: () => settings.update((value) => ({ ...value, wasUnreadable: false })),
+  };
+}
+
 export async function loadReminderState(storage: KeyValueStore): Promise<ReminderState> {
   return {
-    settings: await loadStoredValue(storage, {
-      key: "reminders",
-      schema: reminderSettingsSchema,
-      defaultValue: reminderSettingsSchema.parse({}),
-    }),
+    settings: await loadReminderSettings(storage),
     queue: new SerialQueue(),
     scheduledIds: new Set(),
     hasFailed: new ObservableValue(false),

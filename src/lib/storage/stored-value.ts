@@ -22,17 +22,27 @@ type StoredValueOptions<Value> = {
   defaultValue: Value;
   /** Used when the key exists but gives no value, where `defaultValue` would not be safe. */
   unreadableValue?: Value;
+  /** Applied to the value that replaces unreadable JSON, so that the next write stores a flag. */
+  markUnreadable?: (value: Value) => Value;
 };
 
 export async function loadStoredValue<Value>(
   storage: Pick<KeyValueStore, "getItem" | "setItem">,
-  { key, schema, defaultValue, unreadableValue = defaultValue }: StoredValueOptions<Value>,
+  {
+    key,
+    schema,
+    defaultValue,
+    unreadableValue = defaultValue,
+    markUnreadable = (value) => value,
+  }: StoredValueOptions<Value>,
 ): Promise<StoredValue<Value>> {
   const storedJson = await storage.getItem(key);
   const parsedValue = storedJson === null ? defaultValue : parseJson(storedJson, schema);
   const wasUnreadable = parsedValue === undefined;
   const current = new ObservableValue<Value>(
-    wasUnreadable ? (parseValidFields(storedJson, schema) ?? unreadableValue) : parsedValue,
+    wasUnreadable
+      ? markUnreadable(parseValidFields(storedJson, schema) ?? unreadableValue)
+      : parsedValue,
   );
   const queue = new SerialQueue();
   return {

@@ -171,3 +171,33 @@ describe("without a screen", () => {
     expect(getFireTimes()).toEqual(["2027-02-10T13:10:00.000Z"]);
   });
 });
+
+describe("an unreadable reminders record", () => {
+  beforeEach(async () => {
+    await device.services.storage.setItem("reminders", '{"isEnabled":true,"leadMin":-1}');
+    device = await restartDevice(device);
+  });
+
+  test("is still reported after Snooze has replaced it", async () => {
+    await notifications.respond("Call plumber", "snooze");
+
+    expect((await restartDevice(device)).reminders.settings.wasUnreadable).toBe(true);
+  });
+
+  test("that Snooze has replaced is not reported after a rewrite", async () => {
+    await notifications.respond("Call plumber", "snooze");
+    device = await restartDevice(device);
+
+    await device.reminders.settings.rewrite();
+
+    expect((await restartDevice(device)).reminders.settings.wasUnreadable).toBe(false);
+  });
+
+  test("is not reported again by a Snooze that follows a rewrite", async () => {
+    await device.reminders.settings.rewrite();
+
+    await notifications.respond("Call plumber", "snooze");
+
+    expect((await restartDevice(device)).reminders.settings.wasUnreadable).toBe(false);
+  });
+});
