@@ -100,6 +100,53 @@ describe("repeats", () => {
   });
 });
 
+describe("the start month of a repeat", () => {
+  test.each([
+    ["en-US", "Yoga every Friday starting in April", "2027-04-02"],
+    ["en-US", "Yoga every Thursday from April", "2027-04-01"],
+    ["en-US", "Yoga every Friday beginning April 2028", "2028-04-07"],
+    ["en-US", "Yoga daily starting in April", "2027-04-01"],
+    ["en-US", "Yoga monthly on the 15th starting in April", "2027-04-15"],
+    ["en-US", "Yoga every 2 weeks on Tuesday starting in April", "2027-04-06"],
+    ["de-DE", "Yoga jeden Freitag ab April", "2027-04-02"],
+    ["de-DE", "Yoga freitags ab April 18 Uhr", "2027-04-02"],
+    ["de-DE", "Ab April jeden Freitag Yoga", "2027-04-02"],
+    ["fr-FR", "Yoga tous les vendredis à partir d'avril", "2027-04-02"],
+    ["fr-FR", "Yoga chaque vendredi dès le mois de mai", "2027-05-07"],
+    ["es-ES", "Yoga todos los viernes a partir de abril", "2027-04-02"],
+  ])("in %s, %j starts on %s", (locale, text, dueDate) => {
+    expect(parse(text, locale)).toMatchObject({
+      dueDate,
+      recurrence: { anchorDate: dueDate },
+      titleWithoutPhrases: "Yoga",
+    });
+  });
+
+  test.each(["starting in February", "from January"])("%j has already begun", (phrase) => {
+    expect(parse(`Yoga every Friday ${phrase}`).dueDate).toBe("2027-02-12");
+  });
+
+  test("leaves the time to the repeat", () => {
+    expect(parse("Yoga monthly on the 15th starting in April at 6pm").startTime).toBe("18:00");
+  });
+
+  test("applies to each task of a repeat on two weekdays", () => {
+    const text = "Yoga every Monday and Thursday starting in April";
+    expect(extractTaskCandidates(text, { now: NOW, locale: "en-US" })).toMatchObject([
+      { title: "Yoga", dueDate: "2027-04-05" },
+      { title: "Yoga", dueDate: "2027-04-01" },
+    ]);
+  });
+
+  test("gives no date without a repeat", () => {
+    expect(parse("Sort the bills from April").dueDate).toBeNull();
+  });
+
+  test("is not read in a name before the repeat", () => {
+    expect(parse("Get eggs from June every Friday").dueDate).toBe("2027-02-12");
+  });
+});
+
 test("a repeat on two weekdays is offered as a weekly task for each", () => {
   const text = "Gym every Monday and Thursday at 6pm";
   const task = { title: "Gym", startTime: "18:00", recurrence: { frequency: "weekly" } };

@@ -42,6 +42,8 @@ type DateFields = {
   isUnsupportedRepeat?: boolean;
   /** It names several days, each of which can be a task that repeats. */
   hasSeveralDays?: boolean;
+  /** The month in which a repeat starts. Without a repeat it gives no date. */
+  isStartMonth?: boolean;
   role?: "deadline" | "attribute" | "possessive";
 };
 

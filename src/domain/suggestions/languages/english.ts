@@ -37,7 +37,7 @@ export const ENGLISH: Language = {
     this: "this [coming] | the current | current",
     linkWord: `at | on | in | for | with | to | and | or | about | around | from | until | by | then | so | but
       | if | please | sharp | ish | this | next | every | is | it | i | we | that | because | before | after | no
-      | not | actually | also | oh | works | instead | re | called | titled | named`,
+      | not | actually | also | oh | works | instead | re | called | titled | named | starting | beginning`,
     today: `today | todays | later today | for the day
       | ([right | just] now | at (the moment | this time)) &{end}`,
     tomorrow: `tomorrow | tomorrows | tmrw | tmr | tmw | tomoz | tommorrow | tomorow | tommorow
@@ -199,6 +199,9 @@ export const ENGLISH: Language = {
       quarterly: { frequency: "monthly", interval: 3 },
       "yearly | annually": { frequency: "yearly" },
     },
+    // In "eggs from June every Friday", the month is a name.
+    startMonthLeadIn: `(starting | starts | beginning | begins | commencing) [in | from] | as (of | from)
+      | &{start} from | from !({month} ({every} | {habitualDay} | {frequencyAdverb}))`,
     urgent: `[it's | its | it is | this is] [very | really | super] (urgent | urgently) | asap | a s a p
       | as soon as (possible | i can | you can) | (high | highest | top) (priority | prio) | priority [:] high
       | immediately | right away | straight away | time (sensitive | critical)`,

@@ -129,6 +129,7 @@ export const FRENCH: Language = {
       mensuellement: { frequency: "monthly" },
       annuellement: { frequency: "yearly" },
     },
+    startMonthLeadIn: "(à (partir | compter) {of} | dès [le]) [mois {of}] | en commençant en",
     urgent: `[c'est] [très] (urgent | urgente | urgents | urgentes | prioritaire)
       | (en | d | de toute) urgence | urgemment | au plus (vite | tôt) | dès que possible
       | le plus (vite | tôt | rapidement) possible | tout de suite | immédiatement

@@ -184,6 +184,7 @@ export const GERMAN: Language = {
       vierteljährlich: { frequency: "monthly", interval: 3 },
       jährlich: { frequency: "yearly" },
     },
+    startMonthLeadIn: "(ab [dem] | beginnend (im | ab)) [monat]",
     urgent: `[(es | das) ist | ist] [sehr | ganz] (dringend | eilig | wichtig) | dringende
       | dringender | dringendes | dringenden | [es] eilt | sofort | umgehend | unverzüglich
       | schnellstens | schnellstmöglich | baldmöglichst | so (schnell | bald) wie möglich

@@ -78,6 +78,8 @@ type PhraseRuleName =
   | "habitualDay"
   | "recurrenceIdiom"
   | "frequencyAdverb"
+  /** Precedes the month in which a repeat starts: "starting in". */
+  | "startMonthLeadIn"
   | "urgent"
   /** Means "urgent" only when no noun follows: "important". */
   | "important"

@@ -31,7 +31,7 @@ export const SPANISH: Language = {
     in: "en | dentro de | de aquí a | en (un | el) plazo de",
     this: "este | esta",
     linkWord: `a | al | con | en | para | por | y | o | de | del | el | desde | hasta | entre | sobre | que
-      | es | tengo | hay | sin | mejor | perdón | digo`,
+      | es | tengo | hay | sin | mejor | perdón | digo | empezando | comenzando`,
     today: "hoy [mismo] | este día | (ahora | ahorita | en este momento) &{end}",
     tomorrow: "mañana | mñn | día siguiente",
     dayAfterTomorrow: "pasado mañana | día después de mañana",
@@ -138,6 +138,7 @@ export const SPANISH: Language = {
       mensualmente: { frequency: "monthly" },
       anualmente: { frequency: "yearly" },
     },
+    startMonthLeadIn: "(a partir {of} | desde [el]) [mes de] | (empezando | comenzando) en",
     urgent: `[es] [muy] (urgente | urgentes | prioritario | prioritaria) | urgentemente | urge
       | con urgencia | cuanto antes | lo (antes | más pronto | más rápido) posible | inmediatamente
       | de inmediato | ahora mismo | ya mismo | alta prioridad | prioridad [:] (alta | máxima)

@@ -1,7 +1,7 @@
 import type { PhraseKind } from "../suggestion";
 import type { TaskPhrase } from "./select-phrases";
 
-export type ChosenPhrases = Partial<Record<PhraseKind, TaskPhrase>>;
+export type ChosenPhrases = Partial<Record<PhraseKind | "startMonth", TaskPhrase>>;
 
 function isAttribute({ fields }: TaskPhrase): boolean {
   return fields.role === "attribute" || fields.role === "possessive";
@@ -38,6 +38,7 @@ function chooseTime(
       (other) =>
         !isAttribute(other) &&
         !other.isIssueDate &&
+        !other.fields.isStartMonth &&
         getDistance(time, other) < getDistance(time, date),
     );
   return times
@@ -50,10 +51,9 @@ export function choosePhrases(phrases: readonly TaskPhrase[]): ChosenPhrases {
   const chosen: ChosenPhrases = {};
   for (const phrase of phrases) {
     if (phrase.kind === "context") continue;
-    const current = chosen[phrase.kind];
-    if (!current || (phrase.kind === "date" && rankDate(phrase) > rankDate(current))) {
-      chosen[phrase.kind] = phrase;
-    }
+    const key = phrase.fields.isStartMonth ? "startMonth" : phrase.kind;
+    const current = chosen[key];
+    if (!current || (key === "date" && rankDate(phrase) > rankDate(current))) chosen[key] = phrase;
   }
   // A weekday elsewhere in the text is not the first day of "every Monday".
   const isOtherWeekday =
@@ -80,6 +80,8 @@ export function listUsedPhrases(
 ): (TaskPhrase & { kind: PhraseKind })[] {
   return phrases.filter(
     (phrase): phrase is TaskPhrase & { kind: PhraseKind } =>
-      phrase.kind === "priority" || (phrase.kind !== "context" && chosen[phrase.kind] === phrase),
+      phrase.kind === "priority" ||
+      phrase === chosen.startMonth ||
+      (phrase.kind !== "context" && chosen[phrase.kind] === phrase),
   );
 }

@@ -24,7 +24,18 @@ const SUNDAY = 0;
 /** "Tonight at 1" is on the next calendar day. */
 const END_OF_NIGHT_MINUTE = 6 * 60;
 
-function resolveStatedDate({ date, time, recurrence }: ChosenPhrases, today: Dayjs): Dayjs | null {
+/** The first day from `startDate` on that the repeat names, or `startDate` if it names none. */
+function resolveFirstOccurrence({ date, recurrence }: ChosenPhrases, startDate: Dayjs): Dayjs {
+  const occurrences = (date?.dayPhrases ?? [date]).flatMap(
+    (day) =>
+      resolveDate({ ...day?.fields, ...recurrence?.fields, includesToday: true }, startDate) ?? [],
+  );
+  return occurrences.sort((first, second) => first.diff(second))[0] ?? startDate;
+}
+
+function resolveStatedDate(chosen: ChosenPhrases, today: Dayjs): Dayjs | null {
+  const { date, time, recurrence, startMonth } = chosen;
+  if (startMonth?.date) return resolveFirstOccurrence(chosen, startMonth.date);
   const repeatsOnDay = recurrence && hasDateFields(recurrence.fields);
   if (repeatsOnDay) {
     // "Every Friday from 1 March" starts on the first Friday from then on.

@@ -148,6 +148,28 @@ function toDatePhrase(
   };
 }
 
+/** Beside a repeat, "starting in April" becomes a date: the first day of April from today on. */
+function toStartMonthPhrase(
+  sentence: Passage,
+  match: PhraseMatch,
+  context: SelectionContext,
+): TaskPhrase {
+  if (!sentence.matches.some(isRepeat)) return match;
+  const { today } = context;
+  const firstDate = resolveDate(match.fields, today.date(1));
+  if (!firstDate || isPastMention(sentence, match, firstDate, context)) return match;
+  return { ...match, kind: "date", date: firstDate.isBefore(today) ? today : firstDate };
+}
+
+function toTaskPhrase(
+  sentence: Passage,
+  match: PhraseMatch,
+  context: SelectionContext,
+): TaskPhrase | null {
+  if (match.fields.isStartMonth) return toStartMonthPhrase(sentence, match, context);
+  return match.kind === "date" ? toDatePhrase(sentence, match, context) : match;
+}
+
 /** A repeat has no last day, so the "until 1 June" of "every Tuesday until 1 June" is only text. */
 function isEndOfRepeat(sentence: Passage, { kind, fields, startIndex }: PhraseMatch): boolean {
   if (kind !== "date" || fields.month === undefined) return false;
@@ -172,8 +194,7 @@ export function selectTaskPhrases(
   for (const match of linkRangeEnd(sentence, applyCorrections(sentence))) {
     if (match.startIndex >= openingHoursIndex && isWeeklyHours(match)) continue;
     if (isEndOfRepeat(sentence, match)) continue;
-    const phrase =
-      match.kind === "date" ? toDatePhrase(sentence, match, { today, isDocument }) : match;
+    const phrase = toTaskPhrase(sentence, match, { today, isDocument });
     if (phrase) phrases.push(phrase);
     else hasDroppedDate = true;
   }

@@ -57,6 +57,7 @@ export const CONTEXT_RULES = {
     "[{attributeLeadIn}] [{the}] {falsePhrase} | {falseNumber} | {falseDuration} | {falseDate}": {},
     "{falseName}": {},
     "{notUrgent}": { isNotUrgent: true },
+    "{startMonth}": { day: 1, isStartMonth: true },
     // These give no value either, but they decide what "at 7" means.
     "{dayPartPhrase}": {},
     "{morningActivity}": { likelyMeridiem: "am" },

@@ -13,7 +13,7 @@ const CALENDAR_RULES = {
   /** Shapes that are a date wherever they stand. */
   dateShape: [
     "!{itemNumber} {monthDay} [{dateSeparator}] {month} [[{dateSeparator}] {year}]", // 5 March 2027
-    "{month} [{dateSeparator}] {monthDay} !({month} !{number}) [[{dateSeparator}] {year}]", // March 5, 2027
+    "{month} [{dateSeparator}] {monthDay} !({month} !{number} | {clockWord}) [[{dateSeparator}] {year}]", // March 5, 2027
     "{digits} (~ [/ | .] | {hyphenated}) {month} [{joinedSeparator}] ~ {twoDigits}", // 5-Mar-27
     "{year} [{dateSeparator}] {month} [{dateSeparator}] {monthDay} !([,] {year})", // 2027/Mar/5
     "{year} {joinedSeparator} {digits} ({joinedSeparator} ~ {digits} | [/] {month})", // 2027-03-05

@@ -44,6 +44,8 @@ export const RECURRENCE_RULES = {
     "{periodLeadIn} {nth} {anyWeekday} [({of} | {in}) {namedMonth}]": {}, // monthly on the third Friday
     "({every} {repeatWeekday} | {habitualDay}) {rangeTo} {repeatWeekday as end}": {},
   },
+  startMonth:
+    "{startMonthLeadIn} [{this} | {next}] !{calendarDate} {month} [{next} &{phraseEnd} | [{of}] {year} | {yearSuffix}] !{possessive}",
   recurrence: {
     "{habitualDay} [{dayPart}]": { frequency: "weekly" },
     "{everyPeriod}": {},
