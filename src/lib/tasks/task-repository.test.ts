@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { TaskRepository } from "./task-repository";
+import { FaultyKeyValueStore } from "../../../test/fakes/FaultyKeyValueStore";
 import { InMemoryKeyValueStore } from "../../../test/fakes/InMemoryKeyValueStore";
 
 const getStamp = () => ({ instant: "2027-02-10T09:00:00.000Z", deviceId: "test-device" });
@@ -72,6 +73,19 @@ test("a failed write rejects and leaves the task as it was", async () => {
   expect(repository.getSnapshot()).toEqual([task]);
 });
 
+test("a batch that failed halfway and was captured again is there once after a restart", async () => {
+  const storage = new FaultyKeyValueStore();
+  const { repository } = await createRepository(storage);
+  const buildBatch = () => [buildDraft({ title: "Pay rent" }), buildDraft({ title: "Buy milk" })];
+  storage.setFault({ kind: "failure", writeIndex: 1 });
+  await expect(repository.createTasks(buildBatch())).rejects.toThrow("failure");
+
+  await repository.createTasks(buildBatch());
+
+  const tasks = (await TaskRepository.load(storage, getStamp)).getSnapshot();
+  expect(tasks.map(({ title }) => title)).toEqual(["Call plumber", "Pay rent", "Buy milk"]);
+});
+
 test("an unreadable record does not stop the others", async () => {
   const { storage, task } = await createRepository(
     new InMemoryKeyValueStore({ "task:damaged": "{" }),
@@ -86,4 +100,16 @@ test("an unreadable record stays in storage", async () => {
   const { storage } = await createRepository(new InMemoryKeyValueStore({ "task:damaged": "{" }));
 
   expect(storage.values.get("task:damaged")).toBe("{");
+});
+
+test("an unreadable record stays in storage after a failed attempt to replace it", async () => {
+  const draft = buildDraft();
+  const storage = new FaultyKeyValueStore({ [`task:${draft.id}`]: "{" });
+  const { repository } = await createRepository(storage);
+  storage.setFault({ kind: "failure", writeIndex: 0 });
+  await expect(repository.createTasks([draft])).rejects.toThrow("failure");
+
+  await repository.createTasks([buildDraft()]);
+
+  expect(storage.values.get(`task:${draft.id}`)).toBe("{");
 });

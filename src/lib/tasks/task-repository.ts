@@ -21,13 +21,15 @@ export type Undo = () => Promise<unknown>;
 export class TaskRepository implements Observable<readonly Task[]> {
   private readonly queue = new SerialQueue();
   private readonly snapshot: ObservableValue<readonly Task[]>;
+  /** The keys that a failed write may have added to storage. The next write removes them. */
+  private orphanedKeys: string[] = [];
 
   private constructor(
     private readonly storage: KeyValueStore,
     private readonly getStamp: () => EditStamp,
     private readonly tasksById: Map<string, Task>,
     /** Records that failed to parse at launch. They stay in storage untouched. */
-    readonly unreadableCount: number,
+    private readonly unreadableKeys: ReadonlySet<string>,
   ) {
     this.snapshot = new ObservableValue<readonly Task[]>([...tasksById.values()]);
   }
@@ -35,11 +37,17 @@ export class TaskRepository implements Observable<readonly Task[]> {
   static async load(storage: KeyValueStore, getStamp: () => EditStamp): Promise<TaskRepository> {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(TASK_KEY_PREFIX));
     const tasksById = new Map<string, Task>();
-    for (const [, json] of await storage.multiGet(keys)) {
+    const unreadableKeys = new Set<string>();
+    for (const [key, json] of await storage.multiGet(keys)) {
       const task = parseJson(json, taskSchema);
-      if (task !== undefined) tasksById.set(task.id, task);
+      if (task === undefined) unreadableKeys.add(key);
+      else tasksById.set(task.id, task);
     }
-    return new TaskRepository(storage, getStamp, tasksById, keys.length - tasksById.size);
+    return new TaskRepository(storage, getStamp, tasksById, unreadableKeys);
+  }
+
+  get unreadableCount(): number {
+    return this.unreadableKeys.size;
   }
 
   getSnapshot = (): readonly Task[] => this.snapshot.getSnapshot();
@@ -81,17 +89,32 @@ export class TaskRepository implements Observable<readonly Task[]> {
     });
   }
 
+  private async storeBatch(tasks: readonly Task[]): Promise<void> {
+    try {
+      await this.storage.multiSet(
+        tasks.map((task) => [TASK_KEY_PREFIX + task.id, JSON.stringify(task)]),
+      );
+    } catch (error) {
+      this.orphanedKeys = tasks
+        .filter(({ id }) => !this.tasksById.has(id))
+        .map(({ id }) => TASK_KEY_PREFIX + id)
+        .filter((key) => !this.unreadableKeys.has(key));
+      throw error;
+    }
+    tasks.forEach((task) => this.tasksById.set(task.id, task));
+  }
+
   private async storeChanges({ tasks = [], removedIds = [] }: TaskChanges): Promise<void> {
+    if (this.orphanedKeys.length > 0) await this.storage.multiRemove(this.orphanedKeys);
+    this.orphanedKeys = [];
+
     let hasChanged = false;
     try {
       // multiSet is not atomic on iOS. Active tasks are stored before any task is completed, deleted
       // or removed, so an interruption cannot lose a next occurrence or a replacement.
       const batches = [tasks.filter(isTaskActive), tasks.filter((task) => !isTaskActive(task))];
       for (const batch of batches.filter(({ length }) => length > 0)) {
-        await this.storage.multiSet(
-          batch.map((task) => [TASK_KEY_PREFIX + task.id, JSON.stringify(task)]),
-        );
-        batch.forEach((task) => this.tasksById.set(task.id, task));
+        await this.storeBatch(batch);
         hasChanged = true;
       }
       if (removedIds.length > 0) {
