@@ -1,7 +1,6 @@
 import type { EditStamp } from "@/domain/task/create-task";
 import { getLowestStamp, hasUserEdits, isWithdrawn } from "@/domain/task/derived-task";
 import { editTask, pickChangedFields } from "@/domain/task/edit-task";
-import { shouldOverrideServer } from "@/domain/task/imported-task";
 import { getReplacementId } from "@/domain/task/replacement-id";
 import {
   sharedTaskSchema,
@@ -26,7 +25,8 @@ export function toSharedTask(task: Task): SharedTask {
 function adoptServerTask(localTask: Task | undefined, serverTask: SharedTask): Task {
   const conflictText = localTask && findConflictText(localTask, serverTask);
   const syncState = conflictText ? "conflict" : "synced";
-  return { ...serverTask, syncState, pendingFields: [], conflictText };
+  const importKey = localTask?.importKey;
+  return { ...serverTask, syncState, pendingFields: [], conflictText, importKey };
 }
 
 function isSameVersion(localTask: Task, serverTask: SharedTask): boolean {
@@ -60,16 +60,8 @@ function isRestoredHere(task: Task): boolean {
   return task.isRestored === true && task.deletedAt === null;
 }
 
-function reconcileSavedTask(task: Task): Task {
-  return { ...adoptServerTask(task, toSharedTask(task)), importedAt: task.importedAt };
-}
-
 function reconcileMergedTask(task: Task, serverTask: SharedTask, stamp: EditStamp): Task {
   const mergedTask = adoptServerTask(task, serverTask);
-  if (shouldOverrideServer(task, serverTask)) {
-    const { deletedAt, importedAt } = task;
-    return { ...editTask(mergedTask, { deletedAt }, getLowestStamp(stamp)), importedAt };
-  }
   // One device took back the creation of a task that the user has edited on another.
   if (isWithdrawn(serverTask) && hasUserEdits(serverTask)) {
     return editTask(mergedTask, { deletedAt: null }, getLowestStamp(stamp));
@@ -115,7 +107,7 @@ export function reconcilePush(
     }
     // Tasks are immutable, so any write since the push has replaced the object.
     if (task !== sentTask) return;
-    if (result.status === "saved") changes.tasks.push(reconcileSavedTask(task));
+    if (result.status === "saved") changes.tasks.push(adoptServerTask(task, toSharedTask(task)));
     if (result.status === "merged") {
       changes.tasks.push(reconcileMergedTask(task, result.task, stamp));
     }

@@ -4,14 +4,13 @@ import {
   taskSchema,
   type Task,
   type TaskFields,
-  type TaskSource,
 } from "./task";
 import { sanitizeText } from "./task-text";
 
 /** Who writes, and when by the server's clock as far as this device knows it. */
 export type EditStamp = { instant: string; deviceId: string };
 
-export type TaskDraft = Partial<TaskFields> & { id: string; title: string; source: TaskSource };
+export type TaskDraft = Partial<TaskFields> & Pick<Task, "id" | "title" | "source" | "importKey">;
 
 const DEFAULT_FIELDS: Omit<TaskFields, "title"> = {
   notes: "",

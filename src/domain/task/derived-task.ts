@@ -1,6 +1,6 @@
-// A derived task is one that several devices may create with the same id: the next occurrence of a
-// repeating task, or a row of an imported file. Its timestamps lie in 1970, below those of every
-// edit, so a copy that reaches the server late overwrites nothing that the user changed.
+// A derived task is one that the app made: the next occurrence of a repeating task, or a row of an
+// imported file. Its timestamps lie in 1970, below those of every edit. So sync can tell whether the
+// user has edited it, and a second device's copy of an occurrence overwrites nothing.
 import { createTask, type EditStamp, type TaskDraft } from "./create-task";
 import { editTask } from "./edit-task";
 import { TASK_FIELD_NAMES, type SharedTask, type Task } from "./task";

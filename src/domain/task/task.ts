@@ -56,8 +56,8 @@ export const taskSchema = sharedTaskSchema.extend({
   rejectionMessage: z.string().optional(),
   /** The user brought the task back on this device, so a purge on the server must not remove it. */
   isRestored: z.boolean().optional(),
-  /** When this device imported the task. Dropped once the server holds another device's version. */
-  importedAt: instantSchema.optional(),
+  /** A hash of the CSV row that this device imported. It would confirm a guess, so it never syncs. */
+  importKey: z.string().optional(),
 });
 
 export type Task = z.infer<typeof taskSchema>;

@@ -1,45 +1,52 @@
-import { createImportedTask, withdrawImportedTask } from "@/domain/task/imported-task";
+import { createDerivedTask, getLowestStamp } from "@/domain/task/derived-task";
+import { editTask } from "@/domain/task/edit-task";
 import type { Runtime } from "@/lib/runtime/runtime";
-import { createTaskLookup } from "@/lib/tasks/create-task-lookup";
 import type { Undo } from "@/lib/tasks/task-repository";
 
+import { getTaskIdsByImportKey } from "./existing-tasks";
 import type { ImportedRow } from "./imported-row";
 import { runInBatches, type ReportProgress } from "./run-in-batches";
 
-type ImportRuntime = Pick<Runtime, "tasks"> & { services: Pick<Runtime["services"], "getNow"> };
+type ImportRuntime = Pick<Runtime, "tasks"> & {
+  services: Pick<Runtime["services"], "createId" | "getNow">;
+};
+
+/** With the lowest stamp, sync keeps a task that the user has edited on another device. */
+function withdrawTasks({ tasks, services }: ImportRuntime, ids: string[]): Promise<unknown> {
+  const deletedAt = services.getNow().toISOString();
+  return tasks.write((stamp) => ({
+    tasks: ids.flatMap((id) => {
+      const task = tasks.getTask(id);
+      return task?.deletedAt === null ? editTask(task, { deletedAt }, getLowestStamp(stamp)) : [];
+    }),
+  }));
+}
 
 /**
  * Adds each row whose task is not there yet, so a retry after an interruption completes the import.
- * Resolves with the Undo, which removes the tasks of `rows` that this device added.
+ * Resolves with the Undo, which also removes what an interrupted attempt added.
  */
 export async function importRows(
-  { tasks, services }: ImportRuntime,
+  runtime: ImportRuntime,
   rows: readonly ImportedRow[],
   reportProgress?: ReportProgress,
 ): Promise<Undo> {
-  const findTask = createTaskLookup(tasks);
-  await runInBatches(
-    rows,
-    (batch) =>
-      tasks.write((stamp) => ({
-        tasks: batch.flatMap(({ draft }) => {
-          const storedTask = findTask(draft.id);
-          return storedTask?.deletedAt === null ? [] : createImportedTask(draft, storedTask, stamp);
-        }),
-      })),
-    reportProgress,
-  );
+  const { tasks, services } = runtime;
+  const importedIds: string[] = [];
 
-  return () =>
-    tasks.write(() => {
-      const findCurrentTask = createTaskLookup(tasks);
-      const deletedAt = services.getNow().toISOString();
-      return {
-        tasks: rows.flatMap(({ draft }) => {
-          const task = findCurrentTask(draft.id);
-          const isAddedHere = task?.deletedAt === null && task.importedAt !== undefined;
-          return isAddedHere ? withdrawImportedTask(task, deletedAt) : [];
-        }),
-      };
+  const importBatch = (batch: readonly ImportedRow[]): Promise<unknown> =>
+    tasks.write((stamp) => {
+      const storedIdsByKey = getTaskIdsByImportKey(tasks.getSnapshot());
+      const newTasks = [];
+      for (const { draft } of batch) {
+        const storedId = storedIdsByKey.get(draft.importKey);
+        const id = storedId ?? services.createId();
+        importedIds.push(id);
+        if (storedId === undefined) newTasks.push(createDerivedTask({ ...draft, id }, stamp));
+      }
+      return { tasks: newTasks };
     });
+
+  await runInBatches(rows, importBatch, reportProgress);
+  return () => withdrawTasks(runtime, importedIds);
 }

@@ -56,16 +56,19 @@ function normalizeIdentityValue(value: string): string {
   return sanitizeText(value).normalize().replace(/\s+/g, " ");
 }
 
-export type ImportedRow = { rowNumber: number; draft: TaskDraft; changes: RowReport[] };
+/** The task gets its id, a random one, when it is saved. */
+type ImportDraft = Omit<TaskDraft, "id"> & { importKey: string };
 
-/** The id for one more task with the content of the row that gave `id`. */
-export function getCopyId(id: string): string {
-  return createUuidV5(`copy ${id}`, IMPORT_NAMESPACE);
+export type ImportedRow = { rowNumber: number; draft: ImportDraft; changes: RowReport[] };
+
+/** The key for one more task with the content of the row that gave `importKey`. */
+export function getCopyKey(importKey: string): string {
+  return createUuidV5(`copy ${importKey}`, IMPORT_NAMESPACE);
 }
 
 /**
- * Returns a function that turns the tasks of one file into drafts. An id follows from the task's
- * identity and the number of equal tasks before it, so the same file always gives the same ids.
+ * Returns a function that turns the tasks of one file into drafts. `importKey` follows from the
+ * task's identity and the number of equal tasks before it, so one file always gives the same keys.
  */
 export function createRowBuilder(): (task: SourceTask) => ImportedRow | RowReport {
   const countsByIdentity = new Map<string, number>();
@@ -96,7 +99,7 @@ export function createRowBuilder(): (task: SourceTask) => ImportedRow | RowRepor
       rowNumber,
       changes: [...reasons].map((reason) => createRowReport(rowNumber, title, reason)),
       draft: {
-        id: createUuidV5(`${equalCount} ${identity}`, IMPORT_NAMESPACE),
+        importKey: createUuidV5(`${equalCount} ${identity}`, IMPORT_NAMESPACE),
         source: "typed",
         title,
         notes: truncateText(notes, MAX_NOTES_LENGTH),

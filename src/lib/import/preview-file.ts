@@ -4,8 +4,9 @@ import { mergeBackupTask } from "@/lib/backup/restore-tasks";
 import { createTaskLookup } from "@/lib/tasks/create-task-lookup";
 import type { TaskRepository } from "@/lib/tasks/task-repository";
 
+import { createContentMatcher, getTaskIdsByImportKey } from "./existing-tasks";
 import { FileProblemError } from "./file-problem";
-import { createRowReport, getCopyId, type ImportedRow, type RowReport } from "./imported-row";
+import { createRowReport, getCopyKey, type ImportedRow, type RowReport } from "./imported-row";
 import { readCsv, type CsvContents } from "./read-csv";
 import { runInBatches, type ReportProgress } from "./run-in-batches";
 
@@ -22,7 +23,7 @@ type BackupPreview = {
 /** `rows` are those that are not here yet. */
 type CsvPreview = CsvContents & {
   /**
-   * The rows that are already here, under unused ids. A Todoist export does not name its project,
+   * The rows that are already here, under unused keys. A Todoist export does not name its project,
    * so only the user can tell a second import from another project with equal rows.
    */
   copyRows: ImportedRow[];
@@ -55,21 +56,21 @@ async function previewCsv(
   tasks: TaskRepository,
   { format, rows, skippedRows }: CsvContents,
 ): Promise<CsvPreview> {
-  const findTask = createTaskLookup(tasks);
-  const isStored = (id: string): boolean => findTask(id)?.deletedAt === null;
+  const storedIdsByKey = getTaskIdsByImportKey(tasks.getSnapshot());
+  const matchContent = createContentMatcher(tasks.getSnapshot());
   const preview: CsvPreview = { format, rows: [], copyRows: [], skippedRows: [...skippedRows] };
 
   const addRow = (row: ImportedRow): void => {
     const { rowNumber, draft } = row;
-    if (!isStored(draft.id)) {
+    if (!storedIdsByKey.has(draft.importKey) && !matchContent(draft)) {
       preview.rows.push(row);
       return;
     }
     preview.skippedRows.push(createRowReport(rowNumber, draft.title, "exists"));
     if (format !== "todoist") return;
-    let id = getCopyId(draft.id);
-    while (isStored(id)) id = getCopyId(id);
-    preview.copyRows.push({ ...row, draft: { ...draft, id } });
+    let { importKey } = draft;
+    while (storedIdsByKey.has(importKey)) importKey = getCopyKey(importKey);
+    preview.copyRows.push({ ...row, draft: { ...draft, importKey } });
   };
   await runInBatches(rows, (batch) => batch.forEach(addRow));
   preview.skippedRows.sort((first, second) => (first.rowNumber ?? 0) - (second.rowNumber ?? 0));

@@ -117,13 +117,15 @@ describe("a Todoist export", () => {
   test("keeps two equal rows as two tasks", async () => {
     const [first, second] = await readDrafts(buildTodoist({}, {}));
 
-    expect(first?.id).not.toBe(second?.id);
+    expect(first?.importKey).not.toBe(second?.importKey);
   });
 
-  test("gives the same ids a week later", async () => {
+  test("gives the same import keys a week later", async () => {
     const { rows } = await readCsv(TODOIST, new Date("2027-02-17T08:00"));
 
-    expect(await readDrafts(TODOIST)).toMatchObject(rows.map(({ draft }) => ({ id: draft.id })));
+    expect(await readDrafts(TODOIST)).toMatchObject(
+      rows.map(({ draft }) => ({ importKey: draft.importKey })),
+    );
   });
 });
 

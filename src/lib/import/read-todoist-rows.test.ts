@@ -83,7 +83,7 @@ test("a German date with a time is not taken for a numbered list", async () => {
   expect(draft.scheduledStart).toBe(new Date("2027-03-15T14:00").toISOString());
 });
 
-describe("a task's id", () => {
+describe("a task's import key", () => {
   test.each([
     ["15 Mar", "15-Mar"],
     ["Mar 15", "15/03/2027"],
@@ -98,7 +98,7 @@ describe("a task's id", () => {
   test.each(["15 Mar", "Monday", "in 3 days"])("for %j is the same a year later", async (text) => {
     const laterRow = await readRow(text, "en", new Date("2028-02-20T08:00"));
 
-    expect(laterRow.draft.id).toBe((await readRow(text)).draft.id);
+    expect(laterRow.draft.importKey).toBe((await readRow(text)).draft.importKey);
   });
 });
 

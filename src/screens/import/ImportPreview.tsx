@@ -19,12 +19,14 @@ import {
   type PreviewState,
 } from "./use-file-import";
 
-function TaskSection({ title, tasks }: { title: string; tasks: readonly TaskDraft[] }): ReactNode {
+type ListedTask = Omit<TaskDraft, "id">;
+
+function TaskSection({ title, tasks }: { title: string; tasks: readonly ListedTask[] }): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const today = useToday();
 
-  const getRowProps = (task: TaskDraft): ListRowProps => {
+  const getRowProps = (task: ListedTask): ListRowProps => {
     const { completedAt, scheduledStart, dueDate, recurrence, priority } = task;
     const details = [
       completedAt && t("task.status.done"),

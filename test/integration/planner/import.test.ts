@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 
 import fc from "fast-check";
 
+import type { TaskFields } from "@/domain/task/task";
 import { restoreTasks } from "@/lib/backup/restore-tasks";
 import { FileProblemError } from "@/lib/import/file-problem";
 import { importRows } from "@/lib/import/import-rows";
@@ -10,7 +11,7 @@ import { readCsv } from "@/lib/import/read-csv";
 
 import { InMemoryKeyValueStore } from "../../fakes/InMemoryKeyValueStore";
 import { loadTestRuntime, type TestRuntime } from "../../support/load-test-runtime";
-import { getTitles } from "../sync/sync-devices";
+import { addTask, getTitles } from "../sync/sync-devices";
 
 const NOW = new Date("2027-02-10T08:00");
 const readFixture = (name: string) => readFileSync(`test/fixtures/import/${name}`, "utf8");
@@ -36,6 +37,32 @@ test("a file that was imported before has nothing to add", async () => {
   });
 });
 
+describe("a row that resembles a task from elsewhere", () => {
+  const TWO_ROWS = `TYPE,CONTENT,PRIORITY,DATE${"\ntask,Pay rent,4,2027-03-01".repeat(2)}`;
+
+  async function countNewRows(fields: Partial<TaskFields>) {
+    const runtime = await loadTestRuntime();
+    await addTask(runtime, "Pay rent", { dueDate: "2027-03-01", ...fields });
+    const preview = await previewFile(runtime.tasks, TWO_ROWS, { now: NOW });
+    return preview.format === "backup" ? 0 : preview.rows.length;
+  }
+
+  test("is left out once for each equal task", async () => {
+    expect(await countNewRows({})).toBe(1);
+  });
+
+  test.each<Partial<TaskFields>>([
+    { notes: "Garage" },
+    { dueDate: "2027-02-01" },
+    { scheduledStart: "2027-03-01T09:00:00.000Z" },
+    { recurrence: { anchorDate: "2027-03-01", frequency: "monthly", interval: 1 } },
+    { completedAt: NOW.toISOString() },
+    { deletedAt: NOW.toISOString() },
+  ])("is added when that task has %j", async (fields) => {
+    expect(await countNewRows(fields)).toBe(2);
+  });
+});
+
 describe("a Todoist row that equals one from another project", () => {
   const PROJECT = "TYPE,CONTENT,PRIORITY\ntask,Send the invoice,4\ntask,Send the invoice,4";
 
@@ -52,14 +79,6 @@ describe("a Todoist row that equals one from another project", () => {
     await importRows(runtime, await listCopyRows(runtime));
 
     expect(countTasks(runtime)).toBe(6);
-  });
-
-  test("gets the same id on every device", async () => {
-    const [first, second] = [await loadTestRuntime(), await loadTestRuntime()];
-    await importText(first, PROJECT);
-    await importText(second, PROJECT);
-
-    expect(await listCopyRows(first)).toEqual(await listCopyRows(second));
   });
 
   test("has no counterpart in a TickTick backup, which holds every list", async () => {
@@ -105,6 +124,26 @@ test("an import that is interrupted within a batch and then repeated leaves each
   await importText(restartedRuntime, LONG_FILE);
 
   expect(countTasks(restartedRuntime)).toBe(1200);
+});
+
+test("two imports of the same rows at once add each task once", async () => {
+  const runtime = await loadTestRuntime();
+  const { rows } = await readCsv(LONG_FILE, NOW);
+
+  await Promise.all([importRows(runtime, rows), importRows(runtime, rows)]);
+
+  expect(countTasks(runtime)).toBe(1200);
+});
+
+test("Undo after a retry also removes what the first attempt added", async () => {
+  const runtime = await loadTestRuntime();
+  const { rows } = await readCsv(TICKTICK, NOW);
+  await importRows(runtime, rows.slice(0, 2));
+  const undo = await importRows(runtime, rows);
+
+  await undo();
+
+  expect(countTasks(runtime)).toBe(0);
 });
 
 test("importing reports its progress", async () => {

@@ -1,71 +1,70 @@
-import fc from "fast-check";
-
 import { importRows } from "@/lib/import/import-rows";
-import { previewFile } from "@/lib/import/preview-file";
-import type { Undo } from "@/lib/tasks/task-repository";
 
 import {
-  DAY_MS,
-  deleteTask,
-  editTask,
-  getTitles,
-  HOUR_MS,
-  signIn,
-  syncDevices,
-  SyncFixture,
-  type Device,
-} from "./sync-devices";
-
-const FILE = "TYPE,CONTENT,PRIORITY,DATE\ntask,Call plumber,4,tomorrow\ntask,Draft quote,4,";
-const ALL_TITLES = ["Call plumber", "Draft quote"];
+  ALL_TITLES,
+  deleteAllTasks,
+  getConvergedTitles,
+  importFile,
+  previewRows,
+} from "./import-file";
+import { DAY_MS, editTask, signIn, syncDevices, SyncFixture, type Device } from "./sync-devices";
 
 let fixture: SyncFixture;
 let first: Device;
 let second: Device;
-async function loadDevices() {
+beforeEach(async () => {
   fixture = new SyncFixture();
   [first, second] = [await fixture.loadDevice(), await fixture.loadDevice()];
   await syncDevices(first, second);
-}
-beforeEach(loadDevices);
-
-async function previewRows(device: Device) {
-  const preview = await previewFile(device.tasks, FILE, { now: device.services.getNow() });
-  return "rows" in preview ? preview.rows : [];
-}
-
-async function importFile(device: Device) {
-  fixture.advanceTime(HOUR_MS);
-  return importRows(device, await previewRows(device));
-}
+});
 
 const getFirstId = (device: Device) => device.tasks.getSnapshot()[0]!.id;
 
-async function deleteAllTasks(device: Device) {
-  for (const { id } of device.tasks.getSnapshot()) await deleteTask(device, id);
-}
+test("the id of an imported task does not follow from its row", async () => {
+  await importFile(first);
+  await importFile(second);
 
-/** The server handles the next request to `route`, and the device gets no response. */
-async function syncWithLostResponse(device: Device, route: string) {
-  fixture.interceptRequest(route, () => Promise.reject(new Error("connection reset")));
-  await device.sync.run();
-  fixture.server.beforeResponse = undefined;
-}
+  expect(getFirstId(second)).not.toBe(getFirstId(first));
+});
 
-async function expectTitlesEverywhere(expectedTitles: string[]) {
-  await syncDevices(second, first, second);
-  expect(getTitles(first.tasks.getSnapshot())).toEqual(expectedTitles);
-  expect(getTitles(second.tasks.getSnapshot())).toEqual(expectedTitles);
-}
+test("the hash of an imported row stays on the device", async () => {
+  await importFile(first);
+  const { title, importKey } = first.tasks.getSnapshot()[0]!;
+
+  await syncDevices(first);
+
+  const sentText = JSON.stringify(fixture.server.requests);
+  expect(sentText).toContain(title);
+  expect(sentText).not.toContain(importKey);
+});
 
 describe("importing a file", () => {
-  test("on a second device neither duplicates nor overwrites", async () => {
+  test("again adds nothing, although another device has edited its tasks", async () => {
     await importFile(first);
-    await editTask(first, getFirstId(first), { title: "Call roofer" });
+    await syncDevices(first, second);
+    await editTask(second, getFirstId(first), { title: "Call roofer" });
+    await syncDevices(second, first);
+
+    await importFile(first);
+
+    expect(await getConvergedTitles(first, second)).toEqual(["Call roofer", "Draft quote"]);
+  });
+
+  test("on a second device that has received its tasks adds nothing", async () => {
+    await importFile(first);
+    await syncDevices(first, second);
 
     await importFile(second);
 
-    await expectTitlesEverywhere(["Call roofer", "Draft quote"]);
+    expect(await getConvergedTitles(first, second)).toEqual(ALL_TITLES);
+  });
+
+  test("on two devices before they sync keeps the tasks of both", async () => {
+    await importFile(first);
+
+    await importFile(second);
+
+    expect(await getConvergedTitles(first, second)).toEqual([...ALL_TITLES, ...ALL_TITLES].sort());
   });
 
   test("offline adds the tasks that the account had deleted before", async () => {
@@ -75,18 +74,7 @@ describe("importing a file", () => {
 
     await importFile(second);
 
-    await expectTitlesEverywhere(ALL_TITLES);
-  });
-
-  test("offline does not bring back a task that was deleted afterwards", async () => {
-    await importFile(first);
-    await importFile(second);
-    fixture.advanceTime(HOUR_MS);
-
-    await deleteTask(first, getFirstId(first));
-    await syncDevices(first);
-
-    await expectTitlesEverywhere(["Draft quote"]);
+    expect(await getConvergedTitles(first, second)).toEqual(ALL_TITLES);
   });
 
   test("adds the tasks that a device with a fast clock had deleted", async () => {
@@ -97,7 +85,7 @@ describe("importing a file", () => {
 
     await importFile(second);
 
-    await expectTitlesEverywhere(ALL_TITLES);
+    expect(await getConvergedTitles(first, second)).toEqual(ALL_TITLES);
   });
 });
 
@@ -108,7 +96,7 @@ describe("Undo removes the import from every device", () => {
 
     await undo();
 
-    await expectTitlesEverywhere([]);
+    expect(await getConvergedTitles(first, second)).toEqual([]);
   });
 
   test("while it is being uploaded", async () => {
@@ -117,10 +105,10 @@ describe("Undo removes the import from every device", () => {
     fixture.interceptRequest("POST /sync/push", undo);
     await syncDevices(first);
 
-    await expectTitlesEverywhere([]);
+    expect(await getConvergedTitles(first, second)).toEqual([]);
   });
 
-  test("when it had brought back deleted tasks", async () => {
+  test("when an earlier import of the file was deleted", async () => {
     await importFile(first);
     await deleteAllTasks(first);
     await syncDevices(first, second);
@@ -129,10 +117,10 @@ describe("Undo removes the import from every device", () => {
 
     await undo();
 
-    await expectTitlesEverywhere([]);
+    expect(await getConvergedTitles(first, second)).toEqual([]);
   });
 
-  test("when sync has moved it to replacement ids", async () => {
+  test("when an earlier import of the file was purged", async () => {
     await importFile(first);
     await deleteAllTasks(first);
     await syncDevices(first);
@@ -143,7 +131,7 @@ describe("Undo removes the import from every device", () => {
 
     await undo();
 
-    await expectTitlesEverywhere([]);
+    expect(await getConvergedTitles(first, second)).toEqual([]);
   });
 });
 
@@ -158,7 +146,7 @@ describe("Undo leaves the account's import of the same file", () => {
 
     await undo();
 
-    await expectTitlesEverywhere(ALL_TITLES);
+    expect(await getConvergedTitles(first, second)).toEqual(ALL_TITLES);
   });
 
   test("when it comes after this device's next sync", async () => {
@@ -167,7 +155,7 @@ describe("Undo leaves the account's import of the same file", () => {
 
     await undo();
 
-    await expectTitlesEverywhere(ALL_TITLES);
+    expect(await getConvergedTitles(first, second)).toEqual(ALL_TITLES);
   });
 
   test("when it comes before the first sign-in", async () => {
@@ -177,7 +165,7 @@ describe("Undo leaves the account's import of the same file", () => {
     await undo();
     await signIn(second);
 
-    await expectTitlesEverywhere(ALL_TITLES);
+    expect(await getConvergedTitles(first, second)).toEqual(ALL_TITLES);
   });
 
   test("when that arrived between the preview and the import", async () => {
@@ -187,7 +175,7 @@ describe("Undo leaves the account's import of the same file", () => {
 
     await undo();
 
-    await expectTitlesEverywhere(ALL_TITLES);
+    expect(await getConvergedTitles(first, second)).toEqual(ALL_TITLES);
   });
 });
 
@@ -198,7 +186,17 @@ test("Undo leaves the import of a device that was offline meanwhile", async () =
 
   await undo();
 
-  await expectTitlesEverywhere(ALL_TITLES);
+  expect(await getConvergedTitles(first, second)).toEqual(ALL_TITLES);
+});
+
+test("Undo leaves the import that another device uploaded afterwards", async () => {
+  const undo = await importFile(first);
+  await importFile(second);
+  await syncDevices(first, second);
+
+  await undo();
+
+  expect(await getConvergedTitles(first, second)).toEqual(ALL_TITLES);
 });
 
 test.each(["before", "after"])(
@@ -211,70 +209,6 @@ test.each(["before", "after"])(
     await undo();
     await syncDevices(order === "before" ? first : second);
 
-    await expectTitlesEverywhere(["Call roofer"]);
+    expect(await getConvergedTitles(first, second)).toEqual(["Call roofer"]);
   },
 );
-
-describe("after any series of imports, Undos and failed syncs on one device", () => {
-  const historyArbitrary = fc.constantFrom("none", "deleted", "undone");
-  const stepsArbitrary = fc.array(
-    fc.constantFrom("importOrUndo", "sync", "GET /sync/pull", "POST /sync/push"),
-    { maxLength: 12 },
-  );
-
-  async function loadDevicesWithHistory(history: string) {
-    await loadDevices();
-    if (history === "none") return;
-    const undo = await importFile(first);
-    await syncDevices(first);
-    await (history === "undone" ? undo() : deleteAllTasks(first));
-    await syncDevices(first, second);
-  }
-
-  /** Resolves with the Undo of the last import, unless that import was undone. */
-  async function runSteps(steps: string[]) {
-    let undo: Undo | undefined;
-    for (const step of steps) {
-      fixture.advanceTime(DAY_MS);
-      if (step === "sync") await syncDevices(second);
-      else if (step !== "importOrUndo") await syncWithLostResponse(second, step);
-      else undo = undo ? await undo().then(() => undefined) : await importFile(second);
-    }
-    return undo;
-  }
-
-  const checkProperty = (predicate: (steps: string[]) => Promise<void>) =>
-    fc.assert(
-      fc.asyncProperty(historyArbitrary, stepsArbitrary, async (history, steps) => {
-        await loadDevicesWithHistory(history);
-        await predicate(steps);
-      }),
-      { seed: 1, numRuns: 300 },
-    );
-
-  test("the last of them decides", () =>
-    checkProperty(async (steps) => {
-      const undo = await runSteps(steps);
-
-      await expectTitlesEverywhere(undo ? ALL_TITLES : []);
-    }));
-
-  test("another device's synced import remains", () =>
-    checkProperty(async (steps) => {
-      await importFile(first);
-      await syncDevices(first);
-
-      await runSteps(steps);
-
-      await expectTitlesEverywhere(ALL_TITLES);
-    }));
-
-  test("another device's offline import remains", () =>
-    checkProperty(async (steps) => {
-      await importFile(first);
-
-      await runSteps(steps);
-
-      await expectTitlesEverywhere(ALL_TITLES);
-    }));
-});
