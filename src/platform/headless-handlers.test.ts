@@ -1,5 +1,7 @@
 import { registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
+import { Platform } from "react-native";
+import { registerWidgetTaskHandler } from "react-native-android-widget";
 
 import { registerHeadlessHandlers } from "./headless-handlers";
 import { loadTestRuntime } from "../../test/support/load-test-runtime";
@@ -33,4 +35,12 @@ test("the background task reports failure when the stored data cannot be loaded"
   registerHeadlessHandlers(() => Promise.reject(new Error("storage is locked")));
 
   expect(await runBackgroundTask()).toBe("failed");
+});
+
+test("the widget's handler is registered only on Android", () => {
+  jest.mocked(registerWidgetTaskHandler).mockClear();
+
+  registerHeadlessHandlers(loadTestRuntime);
+
+  expect(registerWidgetTaskHandler).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
 });

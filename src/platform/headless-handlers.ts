@@ -1,11 +1,10 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
-import { Platform } from "react-native";
-import { registerWidgetTaskHandler } from "react-native-android-widget";
 
 import { runBackgroundRefresh } from "@/lib/background/run-background-refresh";
 import type { Runtime } from "@/lib/runtime/runtime";
-import { handleWidgetEvent } from "@/widgets/handle-widget-event";
+
+import { registerWidgetHandler } from "./widget-handler";
 
 const REFRESH_TASK_NAME = "refresh";
 const REFRESH_INTERVAL_MIN = 15;
@@ -21,7 +20,5 @@ export function registerHeadlessHandlers(getRuntime: () => Promise<Runtime>): vo
     () => undefined,
   );
 
-  if (Platform.OS === "android") {
-    registerWidgetTaskHandler((event) => handleWidgetEvent(event, getRuntime));
-  }
+  registerWidgetHandler(getRuntime);
 }
