@@ -60,3 +60,13 @@ test("chrono-node is bundled in one module format only", () => {
   );
   assert.equal(new Set(formats).size, 1);
 });
+
+test("react-hook-form is bundled in one module format only", () => {
+  assert.equal(findSources("ios", /\/react-hook-form\/dist\//).length, 1);
+});
+
+test("the Android widget's library is in the Android bundle only", () => {
+  const pattern = /react-native-android-widget/;
+  assert.notDeepEqual(findSources("android", pattern), []);
+  assert.deepEqual(findSources("ios", pattern), []);
+});
