@@ -7,6 +7,9 @@ export type MatchKind = PhraseKind | "context";
 
 export type DayPart = "morning" | "afternoon" | "evening" | "night";
 
+/** A rule whose words show a nearby phrase to be a look-alike: "dilute" for "1:10". */
+export type CueName = "ratioCue" | "aspectCue" | "amountCue" | "anniversaryCue" | "pastEventCue";
+
 type DateFields = {
   year?: number;
   /** Two digits that are the year only if that year is near: "5 March 27". */
@@ -84,6 +87,7 @@ export type Fields = DateFields &
     /** The end of a range of dates or times. */
     end?: Fields;
     isNotUrgent?: boolean;
+    cue?: CueName;
   };
 
 /** A template, a list of alternatives, or alternatives with the fields that each one sets. */

@@ -55,6 +55,7 @@ export const TERMINALS: Record<string, Pattern> = {
   capitalized: restrictToken(anyWord, isCapitalized),
   upperCase: restrictToken(anyWord, isUpperCase),
   dotted: restrictToken(anyWord, ({ hasDot }) => hasDot),
+  plural: restrictToken(anyWord, ({ text }) => text.endsWith("s")),
   number: anyNumber,
   digits: restrictToken(anyNumber, ({ kind }) => kind === "digits"),
   twoDigits: restrictToken(anyNumber, ({ kind, text }) => kind === "digits" && text.length === 2),

@@ -1,6 +1,6 @@
 import type { Language } from "./language";
 
-/** English is the base that every other language adds to, so its words fill two files. */
+/** English is the base that every other language adds to, so its document words have their own file. */
 export const ENGLISH_DOCUMENT_RULES: Language["documentRules"] = {
   referenceLabel: `(statement | invoice | bill | billing | issue | order | letter | notice
     | print | document | purchase | transaction | effective | reading | tax | report) date
@@ -14,7 +14,7 @@ export const ENGLISH_DOCUMENT_RULES: Language["documentRules"] = {
     | closed | customer (care | service) | m [-] f | helpline | hotline | reception`,
   pastTense: `was | were | had | held !(on | in | at) | took | came | went | raised | won | joined | attended
     | placed | finished | ended | began | started | opened | received | sent | made | paid | thank | thanks
-    | last | ago | since`,
+    | last | ago | since | ordered | promised`,
   noActionCue: `no (further action | action | payment) | (do not | don't) need to
     | nothing (further | to pay | to do) | ingredients | next (statement | bill | [meter] reading)
     | for (your records | information only) | (takes | take | comes into) effect | paid in full

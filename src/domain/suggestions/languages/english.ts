@@ -1,4 +1,5 @@
 import { ENGLISH_DOCUMENT_RULES } from "./english-document-rules";
+import { ENGLISH_LOOK_ALIKE_RULES } from "./english-look-alike-rules";
 import type { Language } from "./language";
 
 export const ENGLISH: Language = {
@@ -211,49 +212,7 @@ export const ENGLISH: Language = {
     dateNegation: "not | instead of | rather than | except",
     negationFiller: `that | so | too | very | really | super | at all | to (do | be [done]) | it | this | needed
       | required | a | especially | particularly | exactly`,
-    numberLabel: `chapter | chapters | ch | page | pages | p | pp | pg | section | sections | problem | problems
-      | question | questions | exercise | exercises | ex | lesson | unit | units | step | steps | verse | verses
-      | slide | slides | figure | version | !{hyphenated} v | ios | android | python | node | size | sizes | room | rm | suite
-      | apt | flat | gate | platform | level | floor | aisle | seat | seats | row | route | highway | number | #
-      | ref | ext | season | episode | episodes | grade | grades | ages | age | aged | year | week | score
-      | bug | scored | rated | ratio | scale | $ | £ | €`,
-    quantityUnit: `% | (€ | $ | £) !(~ {digits}) | ° | " | ~ (l | g | k | x) | kg | kgs | mg | ml | cl | km | cm | mm | lb | lbs
-      | oz | gal | gb | mb | kwh | mph | ft | tsp | tbsp | inch | inches | mile | miles | cup | cups | pound
-      | pounds | gallon | pint | litre | liter | litres | liters | kilo | kilos | dozen | percent | dollars
-      | bucks | quid | euro | euros | eur | usd | gbp | people | persons | guests | times | degrees | stars
-      | pages | reps | sets | each | per | tank | scale | ratio`,
-    streetWord: `street | st | road | rd | avenue | ave | lane | drive | boulevard | blvd | way | close | court
-      | place | terrace | crescent | square`,
-    honorific: "mr | mrs | ms | miss | dr | prof | aunt | auntie | uncle",
-    namePrefix: "mr | mrs | ms | &{capitalized} (miss | dr)",
-    // A weekday is capitalized in any case, so its capital letter is no sign of a title.
-    mediaVerb: "(read | watch | rewatch | stream | order | listen to) !{weekday}",
-    productNoun: `ticket | tickets | subscription | membership | voucher | shirt | scarf | deals | menu
-      | recipe | article | magazine | album | dvd | poster`,
-    recordNoun: `notes | minutes | receipt | receipts | photos | pictures | email | invoice | letter
-      | leftovers | recording | feedback | referral | statement | charge | message | voicemail`,
-    pastPhrase: `[from | on] (yesterday [s] | last [{anyWeekday} | {dayPart} | {weekUnit}
-      | {weekend}] [,] [{the}] [{calendarDate}]) [{clockTime}]
-      | (since | dated | past | previous) [{the}] {singleDay} | day before yesterday
-      | ((reply | respond) to | answer | (type | write) up | follow up on) {weekday} {possessive}
-      | ((i | we | you | he | she | they) (got | bought | met | discussed | sent
-      | ordered | took | had | made) | was due | arrived | happened) [on] [{the}] {singleDay}
-      | (bought | purchased) [on] {calendarDate} | the {calendarDate} {recordNoun}
-      | {recordNoun} from [{the}] ({singleDay} | {weekend}) !{rangeTo}`,
-    falseName: `(black | tgi | freaky) (friday | fridays) | (cyber | manic | easter) monday
-      | (ruby | shrove) tuesday | ash wednesday | maundy thursday | (palm | easter) sunday | usa today
-      | !{start} &{capitalized} (good friday | blue monday | mail on sunday | psychology today)`,
-    ago: "ago | late | overdue",
-    falsePhrase: `urgent care | good (morning | afternoon | evening | night)
-      | sunday (times | paper | roast | school | best) | (friday night lights | saturday night (live | fever))
-      | (today | tonight) (show | programme) | !{start} &{capitalized} the &{capitalized} day after tomorrow
-      | tomorrow never | 60 &{capitalized} minutes | fourth of july !{phraseEnd} !{number}
-      | midnight (blue | snack | oil) | high noon | {number} may (be | have | not | need) | [at] 7 (- 11 | eleven) | 9 / 11
-      | (buy | order) {digits} ~ / ~ {digits} &{word} !{phraseEnd}
-      | (give | ask | tell | lend | owe) {month} {count 1-31} &{word} !{phraseEnd}
-      | (read | study | memorize) &{capitalized} {word} {digits} ~ : ~ {numberCluster} !{meridiem} | some sun
-      | (i | we | you | he | she | they | who | have | has | had | just) (sat | wed in)
-      | {digits} ~ (a | p) !(~ m) | daily (mail | show | telegraph) | {number} a side | 1 ~ : ~ 1`,
+    ...ENGLISH_LOOK_ALIKE_RULES,
     correction: `[no | oh] wait [no] | no | sorry | i mean | actually | make (that | it) | or rather
       | scratch that | (moved | rescheduled | postponed | changed) to`,
     moveVerb:

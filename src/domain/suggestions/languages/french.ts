@@ -1,3 +1,4 @@
+import { FRENCH_LOOK_ALIKE_RULES } from "./french-look-alike-rules";
 import type { Language } from "./language";
 
 export const FRENCH: Language = {
@@ -138,28 +139,7 @@ export const FRENCH: Language = {
     negation: "pas | rien | sans | plus",
     dateNegation: "pas | sauf | au lieu de",
     negationFiller: "très | si | trop | vraiment | du tout | d | de | forcément",
-    numberLabel: `chapitre | chapitres | chap | exercice | exercices | exos | leçon | salle
-      | chambre | porte | quai | voie | ligne | bus | taille | pointure | n ° | no | numéro
-      | article | tome | épisode | saison | étage | note | échelle | &{upperCase} a ~`,
-    quantityUnit: `mètres | grammes | personnes | fois | pouces | degrés | tasse | cuillère
-      | baguette | verre | pour cent | ans !{later}`,
-    streetWord: "rue | avenue | boulevard | chemin | impasse | allée",
-    honorific: "m | mme | monsieur | madame",
-    namePrefix: `&{dotted} m | mme | monsieur | madame
-      | (rue | avenue | place | boulevard | quai | journal) du | (film | magazine) &{relativeDay}`,
-    mediaVerb: "lire | relire | regarder | écouter",
-    recordNoun: `compte rendu | notes | photos | facture | courrier | lettre | mail | message | relevé
-      | ticket`,
-    pastPhrase: `[d | de] (hier | avant-hier) [{dayPart}] [{clockTime}]
-      | [de | du] [{the}] ({weekday} | semaine | {weekend}) ({last} | passé | passée)
-      | (depuis | daté du | datée du | en date du | acheté | commandé | reçu | reçue) [{the}] {singleDay}
-      | il y a ({dateSpan} | {timeSpan})`,
-    falsePhrase: `mardi gras | un mars
-      | (prendre | composer | appeler) le {digits} &({end} | pour | jusqu'à | à {word})
-      | (de | du) midi | midi libre | le &{capitalized} midi | le four
-      | (trousse | sortie | numéro | contact | kit | fonds | couverture | bouton) d'urgence
-      | 20 &{capitalized} minutes | [{leadIn}] [{the}] !(&{start} {dotted}) (mer | jeu) !{number} !{at}
-      | [pour] &{capitalized} sam !{number} | (repas | pause) de midi`,
+    ...FRENCH_LOOK_ALIKE_RULES,
     correction: `[ah | euh] non [attends | plutôt | pardon] | pardon | plutôt | enfin | je veux dire
       | (reporté | reportée | déplacé) (à | au)`,
     moveVerb:

@@ -1,3 +1,4 @@
+import { GERMAN_LOOK_ALIKE_RULES } from "./german-look-alike-rules";
 import type { Language } from "./language";
 import type { DayPart, Fields } from "../grammar/fields";
 
@@ -192,30 +193,7 @@ export const GERMAN: Language = {
     negation: "nicht | nichts | kein | keine",
     dateNegation: "nicht | statt | außer",
     negationFiller: "so | sehr | ganz | mehr | besonders | wirklich | allzu",
-    numberLabel: `kapitel | kap | seite | seiten | s | aufgabe | aufgaben | übung | übungen
-      | abschnitt | lektion | folie | folien | raum | zimmer | gleis | nr | nummer | größe | klasse
-      | band | folge | staffel | § | paragraph | absatz | artikel | punkt | note | kw`,
-    quantityUnit: `prozent | stück | gramm | meter | zoll | personen | leute | grad | seiten | pfund
-      | tasse | cent`,
-    streetWord: "straße | str",
-    honorific: "herr | herrn | frau",
-    namePrefix: `herr | herrn | frau | (familie | firma | onkel | tante) | straße des
-      | platz des | (bild | welt) am`,
-    recordNoun: "protokoll | notizen | fotos | mail | nachricht | reste",
-    pastPhrase: `[von] (gestern | vorgestern) [{dayPart}] [{clockTime}]
-      | [am] {singleDay} (gekauft | bestellt | besprochen | bekommen) (habe | haben | hat)
-      | seit [dem] {singleDay}
-      | ({last} | vergangenen | vergangene | vorigen | vorige | letztes) ({weekday}
-      | woche | {weekend}) [{clockTime}]
-      | vom [{anyWeekday} [,]] ({calendarDate} | {looseDate} | {weekday}) !{rangeTo}
-      | vor ({dateSpan} | {timeSpan})`,
-    falsePhrase: `(guten | gute | schönen | einen | den [ganzen]) {dayPart} | ein {month}
-      | heute (show | journal) | (zu | zum) mittag | {number} ~ : ~ {number} (gewonnen | verloren)
-      | !{start} so &{end} | für so | zum {dayNumber} (geburtstag | hochzeitstag | jubiläum | mal)`,
-    falseName: [
-      "fr &({capitalized} (anrufen | zurückrufen | schreiben | antworten | fragen | wegen))", // Fr. Müller
-      "({weekday} | {relativeDay} | {urgent}) {hyphenated} !({anyWeekday} | {dayPart}) {word}", // Morgen-Routine
-    ],
+    ...GERMAN_LOOK_ALIKE_RULES,
     correction: `[ach] nein [warte | doch] | nee | äh | ich meine | quatsch | sondern
       | [doch] lieber | besser | verschoben auf`,
     moveVerb: "verschieben | verschoben | verlegen | verlegt | umbuchen",

@@ -1,4 +1,4 @@
-import type { RuleDefinition } from "../grammar/fields";
+import type { CueName, RuleDefinition } from "../grammar/fields";
 import type { SharedRuleName } from "../rules/shared-rules";
 
 /** Words that the templates in rules/ combine into phrases. */
@@ -91,18 +91,33 @@ type PhraseRuleName =
   /** Labels a number as something other than a date: "chapter". */
   | "numberLabel"
   | "quantityUnit"
+  /** Labels two numbers with "/" or ":" as a ratio or verse: "psalm". */
+  | "pairLabel"
+  /** Does the same after them: "pace". */
+  | "pairUnit"
+  /** Precedes a mark out of 10 or 20: "got". */
+  | "scoreLabel"
+  /** An indefinite article or a possessive: "a", "my". */
+  | "determiner"
+  /** A noun that a date can qualify, besides an `eventWord`: "flight". */
+  | "datedNoun"
   | "streetWord"
   /** Makes the next word part of a name: "Mrs", "rue du". */
   | "namePrefix"
   | "honorific"
   /** A capitalized day after it starts the title of a work: "watch". */
   | "mediaVerb"
+  /** A kind of work, which its title may follow: "episode". */
+  | "workNoun"
+  /** With it, "of today" and "of tomorrow" mean an era: "world". */
+  | "eraNoun"
   /** Shows that the capitalized words before it are one name: "subscription". */
   | "productNoun"
   /** A record of something past, whose date is no due date: "invoice". */
   | "recordNoun"
   | "pastPhrase"
   | "ago"
+  | CueName
   /** Any other words that hold a date, time, duration or priority word and mean none of them. */
   | "falsePhrase"
   /** Stands between a date or time and the one that replaces it: "no wait". */

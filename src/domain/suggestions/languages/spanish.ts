@@ -1,4 +1,5 @@
 import type { Language } from "./language";
+import { SPANISH_LOOK_ALIKE_RULES } from "./spanish-look-alike-rules";
 
 export const SPANISH: Language = {
   code: "es",
@@ -147,31 +148,7 @@ export const SPANISH: Language = {
     negation: "nada | sin",
     dateNegation: "en (vez | lugar) de | excepto | salvo",
     negationFiller: "es | muy | tan | nada | hace falta | hacerlo",
-    numberLabel: `capítulo | capítulos | cap | página | páginas | pág | págs | ejercicio
-      | ejercicios | tema | temas | lección | aula | sala | habitación | puerta | piso | planta
-      | talla | línea | autobús | número | núm | nº | n º | apartado | versión | temporada | escala`,
-    quantityUnit: `litro | litros | metros | gramos | personas | veces | grados | pulgadas | taza
-      | docena | pesos | por ciento`,
-    streetWord: "calle",
-    honorific: "sr | sra | dra | don | doña",
-    namePrefix: `sr | sra | señor | señora | don | doña | tío | santo | san
-      | (calle | avenida | avda | plaza | &{capitalized} (colegio | hospital)) [del | de]
-      | (revista | periódico | diario | película) &{relativeDay}`,
-    mediaVerb: "leer | ver | escuchar",
-    recordNoun:
-      "acta | apuntes | notas | fotos | factura | carta | correo | mensaje | recibo | ticket",
-    pastPhrase: `[de] (ayer | anteayer | antier | anoche) [{dayPartPhrase}] [{clockTime}]
-      | hace ({dateSpan} | {timeSpan})
-      | [{of}] [{the}] (({weekday} | semana | {weekend}) (pasado !mañana | pasada)
-      | (pasado | pasada) ({weekday} | {calendarDate} | semana | {weekend}))
-      | (con fecha [de] | (compré | recibí | pedí | hablamos | llegó) [{the}]) {singleDay}`,
-    falsePhrase: `(turno | horario) de mañana | media mañana | por (correo | mensajería | paquetería) urgente
-      | (a | con | para) &{capitalized} (domingo | {shortWeekday}) !{number}
-      | (ejercicios | páginas | temas | capítulos) (del | de la) {numberRange} | {number} set de {word}
-      | 20 &{capitalized} minutos | un {month}
-      | (coger | tomar) el {digits} !{of} | para {count 2-12} &{dayWithPart} | hoy en día
-      | viernes santo | [{leadIn}] (el | la | del | al) mar !{number} | (mi | vi) &{end}
-      | {leadIn} mi`,
+    ...SPANISH_LOOK_ALIKE_RULES,
     correction: `no [espera | mejor | perdón] | perdón | mejor [dicho] | digo | sino | quiero decir
       | (aplazado | aplazada | se traslada) (a | al)`,
     moveVerb: "mover | cambiar | aplazar | posponer | retrasar | adelantar | traslada | aplaza",

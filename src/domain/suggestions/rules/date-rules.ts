@@ -30,6 +30,7 @@ const CALENDAR_RULES = {
   looseDate: "{looseDateShape via chrono} [~ .] !{timeUnit} !(~ :)",
   yearSuffix: {
     "[' | {of}] &{twoDigits} {shortYear 13-99} &{end}": {}, // '27
+    "{of} {year 1000-1899}": {}, // Without "of", such a number is a time or an amount.
     "[, | {of}] {century} {yearOfCentury 10-99}": {}, // twenty twenty-seven
     "[, | {of}] [{the}] ({next} {yearUnit} | {yearUnit} {next})": { yearOffset: 1 },
     "[, | {of}] {this} {yearUnit}": { yearOffset: 0 },
