@@ -264,3 +264,12 @@ test("reconciling without a change writes nothing", async () => {
 
   expect(setItem).not.toHaveBeenCalled();
 });
+
+test("a reminder fires at its lead time while storage refuses writes", async () => {
+  await addTask(device, "Call plumber", { scheduledStart: START });
+  device.services.storage.isFull = true;
+
+  await runUntil("12:40");
+
+  expect(deliveryTimes).toEqual(["12:30"]);
+});
