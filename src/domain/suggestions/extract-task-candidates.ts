@@ -2,7 +2,7 @@ import { shortenTitle } from "./documents/build-title";
 import { findDocumentTasks } from "./documents/find-document-tasks";
 import { findSpokenTasks } from "./documents/find-spoken-tasks";
 import { readLines } from "./documents/read-lines";
-import type { TaskSource } from "./documents/task-source";
+import type { CaptureContext, TaskSource } from "./documents/task-source";
 import { getGrammar } from "./grammar/grammar";
 import { createClock } from "./phrases/clock";
 import { resolveTask } from "./phrases/resolve-task";
@@ -24,9 +24,13 @@ function splitRepeat(source: TaskSource): TaskSource[] {
   }));
 }
 
-function buildCandidate(source: TaskSource, text: string, context: ParseContext): TaskCandidate {
-  const values = resolveTask(source.phrases, context);
-  const sourceText = text.slice(source.start, source.end);
+function buildCandidate(
+  source: TaskSource,
+  capture: CaptureContext,
+  context: ParseContext,
+): TaskCandidate {
+  const values = resolveTask(source.phrases, context, capture);
+  const sourceText = capture.text.slice(source.start, source.end);
   // A date that comes from a heading lies outside the source text.
   const phrases = values.phrases
     .filter(({ start }) => start >= source.start)
@@ -47,5 +51,5 @@ export function extractTaskCandidates(text: string, context: ParseContext): Task
   const sources = isRunningText
     ? lines.flatMap((line) => findSpokenTasks(line, capture))
     : findDocumentTasks(lines, capture);
-  return sources.flatMap(splitRepeat).map((source) => buildCandidate(source, text, context));
+  return sources.flatMap(splitRepeat).map((source) => buildCandidate(source, capture, context));
 }

@@ -21,11 +21,9 @@ function getParsedPrefix(text: string): string {
 }
 
 /** A date in a first line such as "Call the school tomorrow" wins over any in the text below. */
-function preferTitleDate(
-  phrases: TaskPhrase[],
-  [firstLine, secondLine]: readonly Line[],
-): TaskPhrase[] {
-  if (!firstLine || !secondLine) return phrases;
+function preferTitleDate(phrases: TaskPhrase[], lines: readonly Line[]): TaskPhrase[] {
+  const firstLine = lines[0];
+  if (!firstLine || lines.length === 1) return phrases;
   const titleEnd = getOffsets(firstLine).end;
   const dates = phrases.filter(({ kind }) => kind === "date");
   const hasCompetingDates =
@@ -37,12 +35,14 @@ function preferTitleDate(
 /** Reads the whole of `text` as one task. */
 export function parseTaskText(text: string, context: ParseContext): TaskSuggestion {
   const grammar = getGrammar(context.locale);
-  const { today } = createClock(context.now);
+  const clock = createClock(context.now);
   const lines = readLines(getParsedPrefix(text), grammar, context.now);
-  const sentences = lines.flatMap(splitSentences);
-  const foundPhrases = sentences.flatMap((sentence) =>
-    selectTaskPhrases(sentence, today, lines.length > 1),
-  );
+  const foundPhrases: TaskPhrase[] = [];
+  for (const line of lines) {
+    if (line.matches.length === 0) continue;
+    for (const sentence of splitSentences(line))
+      foundPhrases.push(...selectTaskPhrases(sentence, clock.today, lines.length > 1));
+  }
   const phrases = addExclamation(preferTitleDate(foundPhrases, lines), text);
-  return buildSuggestion(text, phrases, context);
+  return buildSuggestion(text, phrases, context, clock);
 }

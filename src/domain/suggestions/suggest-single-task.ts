@@ -49,5 +49,5 @@ export function suggestSingleTask(text: string, context: ParseContext): TaskSugg
     ...deadlinePhrases.filter(({ kind }) => kind !== "priority"),
     ...priorityPhrases,
   ].sort((first, second) => first.start - second.start);
-  return buildSuggestion(text, phrases, context);
+  return buildSuggestion(text, phrases, context, capture);
 }

@@ -30,11 +30,18 @@ function startsWithDay([, dot, second, third, fourth]: readonly Token[]): boolea
   return second.month === undefined ? second.text === "-" : !isDayThird;
 }
 
+/** The bullet, checkbox or number that starts `prefix`, or "". */
+function findMarker(prefix: string, tokens: readonly Token[]): string {
+  const bullet = BULLET.exec(prefix) ?? MISREAD_BULLET.exec(prefix);
+  if (bullet) return bullet[0];
+  const itemNumber = ITEM_NUMBER.exec(prefix);
+  return itemNumber && !startsWithDay(tokens) ? itemNumber[0] : "";
+}
+
 function createRawLine(tokens: Token[], text: string): RawLine {
   const start = tokens[0]?.start ?? 0;
   const prefix = text.slice(start, Math.min(start + MAX_MARKER_LENGTH, tokens.at(-1)?.end ?? 0));
-  const itemNumber = startsWithDay(tokens) ? null : ITEM_NUMBER.exec(prefix);
-  const [marker = ""] = BULLET.exec(prefix) ?? MISREAD_BULLET.exec(prefix) ?? itemNumber ?? [];
+  const marker = findMarker(prefix, tokens);
   return {
     tokens: marker ? tokens.filter((token) => token.start >= start + marker.length) : tokens,
     marker,
@@ -43,15 +50,16 @@ function createRawLine(tokens: Token[], text: string): RawLine {
 }
 
 function splitLines(tokens: readonly Token[], text: string): RawLine[] {
-  const startIndexes: number[] = [];
-  tokens.forEach(({ gap }, index) => {
-    if (gap === "line" || gap === "paragraph") startIndexes.push(index);
-  });
-  return startIndexes
-    .map((startIndex, position) =>
-      createRawLine(tokens.slice(startIndex, startIndexes[position + 1]), text),
-    )
-    .filter((line) => line.tokens.length > 0);
+  const lines: RawLine[] = [];
+  let startIndex = 0;
+  for (let endIndex = 1; endIndex <= tokens.length; endIndex += 1) {
+    const gap = tokens[endIndex]?.gap ?? "line";
+    if (gap !== "line" && gap !== "paragraph") continue;
+    const line = createRawLine(tokens.slice(startIndex, endIndex), text);
+    if (line.tokens.length > 0) lines.push(line);
+    startIndex = endIndex;
+  }
+  return lines;
 }
 
 /** Cuts after a full stop where there is one, so that no phrase is torn. */
@@ -73,12 +81,22 @@ function cutLongLine(line: RawLine): RawLine[] {
 /** Splits `text` into lines and finds the phrases in each. */
 export function readLines(text: string, grammar: Grammar, now: Date): Line[] {
   const rawLines = splitLines(tokenize(text, grammar.lexicon), text);
-  return joinWrappedLines(rawLines, grammar)
-    .flatMap(cutLongLine)
-    .map(({ tokens, marker, startsParagraph }) => {
+  const lines: Line[] = [];
+  for (const rawLine of joinWrappedLines(rawLines, grammar)) {
+    for (const { tokens, marker, startsParagraph } of cutLongLine(rawLine)) {
       const { matches, isMonthFirst } = addChronoPhrases(findPhrases(tokens, grammar), text, now);
       const isListItem = marker !== "";
       const isChecked = isListItem && CHECKED_MARKER.test(marker);
-      return { tokens, grammar, matches, isMonthFirst, isListItem, isChecked, startsParagraph };
-    });
+      lines.push({
+        tokens,
+        grammar,
+        matches,
+        isMonthFirst,
+        isListItem,
+        isChecked,
+        startsParagraph,
+      });
+    }
+  }
+  return lines;
 }

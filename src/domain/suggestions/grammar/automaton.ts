@@ -25,7 +25,8 @@ type List<Item> = { item: Item; rest: List<Item> } | undefined;
 /** `offset` counts tokens from the start of the match. */
 type Step<Action> = { action: Action; offset: number };
 type Path = { remaining: List<Pattern>; checks: List<Step<Check>>; captures: List<Step<Capture>> };
-type CompletePath = { checks: Step<Check>[]; captures: Step<Capture>[] };
+/** Its steps are in the order of the text, and those of a `Path` in reverse. */
+type CompletePath = Omit<Path, "remaining">;
 
 /** What one token does to a state: some paths end before it, and others consume it. */
 type Transition = { completePaths: CompletePath[]; nextState: State | undefined };
@@ -49,10 +50,10 @@ export function createAutomaton(pattern: Pattern, vocabulary: ReadonlySet<string
   return { paths: [path], offset: 0, vocabulary, transitions: new Map() };
 }
 
-function toReversedArray<Item>(list: List<Item>): Item[] {
-  const items: Item[] = [];
-  for (let node = list; node; node = node.rest) items.push(node.item);
-  return items.reverse();
+function reverseList<Item>(list: List<Item>): List<Item> {
+  let reversed: List<Item>;
+  for (let node = list; node; node = node.rest) reversed = { item: node.item, rest: reversed };
+  return reversed;
 }
 
 function getLookaheadCheck(
@@ -85,7 +86,7 @@ function buildTransition(
     captures: Path["captures"],
   ): void {
     if (!remaining) {
-      completePaths.push({ checks: toReversedArray(checks), captures: toReversedArray(captures) });
+      completePaths.push({ checks: reverseList(checks), captures: reverseList(captures) });
       return;
     }
     const { item: pattern, rest } = remaining;
@@ -125,6 +126,8 @@ function buildTransition(
 }
 
 function getTransition(state: State, token: Token | undefined): Transition {
+  const wordTransition = token && state.transitions.get(token.text);
+  if (wordTransition) return wordTransition;
   const key = token && state.vocabulary.has(token.text) ? token.text : getClassKey(token);
   let transition = state.transitions.get(key);
   if (!transition) {
@@ -135,7 +138,19 @@ function getTransition(state: State, token: Token | undefined): Transition {
 }
 
 function passesChecks({ checks }: CompletePath, input: MatchInput, startIndex: number): boolean {
-  return checks.every(({ action, offset }) => action(input, startIndex + offset));
+  for (let node = checks; node; node = node.rest) {
+    if (!node.item.action(input, startIndex + node.item.offset)) return false;
+  }
+  return true;
+}
+
+/** Undefined if a capture rejects the match. */
+function readFields(path: CompletePath, input: MatchInput, startIndex: number): Fields | undefined {
+  const captures: Captures = { fields: {}, openGroups: [] };
+  for (let node = path.captures; node; node = node.rest) {
+    if (!node.item.action(captures, input, startIndex + node.item.offset)) return undefined;
+  }
+  return captures.fields;
 }
 
 /** The index after the longest match at `startIndex`. It skips the captures. */
@@ -158,11 +173,8 @@ export function findMatch(state: State, input: MatchInput, startIndex: number): 
   const longerMatch = nextState && findMatch(nextState, input, startIndex);
   if (longerMatch || completePaths.length === 0) return longerMatch;
   for (const path of completePaths) {
-    if (!passesChecks(path, input, startIndex)) continue;
-    const captures: Captures = { fields: {}, openGroups: [] };
-    if (path.captures.every(({ action, offset }) => action(captures, input, startIndex + offset))) {
-      return { endIndex, fields: captures.fields };
-    }
+    const fields = passesChecks(path, input, startIndex) && readFields(path, input, startIndex);
+    if (fields) return { endIndex, fields };
   }
   return undefined;
 }

@@ -1,4 +1,4 @@
-import { foldText, type Lexicon, type NumberValue } from "./tokenize";
+import { foldText, type Lexicon, type NumberValue, type WordEntry } from "./tokenize";
 import type { Language } from "../languages/language";
 
 const MIN_CORRECTED_WORD_LENGTH = 5;
@@ -126,17 +126,33 @@ function listAbbreviations(language: Language): string[] {
   );
 }
 
+function buildWordEntries(
+  languages: readonly Language[],
+  numbers: ReadonlyMap<string, NumberValue>,
+): Map<string, WordEntry> {
+  const entries = new Map<string, WordEntry>();
+  function getEntry(word: string): WordEntry {
+    const entry = entries.get(word) ?? {};
+    entries.set(word, entry);
+    return entry;
+  }
+  for (const [word, correction] of [...MISREAD_TOKENS, ...languages.flatMap(listCorrections)])
+    getEntry(word).correction = correction;
+  for (const [word, splitIndex] of languages.flatMap(listJoinedWords))
+    getEntry(word).splitIndex = splitIndex;
+  for (const [word, number] of numbers) getEntry(word).number = number;
+  for (const [word, month] of languages.flatMap(listMonths)) getEntry(word).month = month;
+  return entries;
+}
+
 /** Where two languages share a word, the later one wins. */
 export function buildLexicon(languages: readonly Language[]): Lexicon {
   const numbers = new Map(languages.flatMap(listNumberWords));
   return {
-    months: new Map(languages.flatMap(listMonths)),
-    numbers,
+    words: buildWordEntries(languages, numbers),
     numberPrefixes: new Set([...numbers.keys()].flatMap(listPrefixes)),
     ordinalSuffixes: new Set(languages.flatMap(({ numbers }) => splitWords(numbers.suffixes))),
     abbreviations: new Set(languages.flatMap(listAbbreviations)),
-    corrections: new Map([...MISREAD_TOKENS, ...languages.flatMap(listCorrections)]),
     calendarNames: new Set(languages.flatMap(listCalendarNames)),
-    joinedWords: new Map(languages.flatMap(listJoinedWords)),
   };
 }

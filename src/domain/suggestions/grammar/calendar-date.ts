@@ -8,28 +8,28 @@ const { Chrono, configuration }: typeof ChronoEnglish = require("chrono-node/en"
 
 const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const YEAR_LENGTH = 4;
-const SAMPLE_DATES = ["5/3", "5/mar", "2028/3/5"];
+/** The forms in which dates reach chrono-node, each with a sample. */
+const SAMPLE_DATES = { dayFirst: "5/3", monthFirst: "3/5", yearFirst: "2028/3/5", named: "5/mar" };
 // Without a year chrono-node checks the day against one near its reference, so that is a leap year.
 const REFERENCE_DATE = new Date(2028, 5, 1);
 
-const parsersByOrder = new Map<boolean, ChronoEnglish.Chrono>();
+type DateForm = keyof typeof SAMPLE_DATES;
 
-/** Keeps only the parsers for calendar dates, and no refiner: those merge and shift results. */
-function createParser(isDayFirst: boolean): ChronoEnglish.Chrono {
-  const parsers = configuration.createConfiguration(true, isDayFirst).parsers.filter((parser) => {
+const parsersByForm: Partial<Record<DateForm, ChronoEnglish.Chrono>> = {};
+
+/** Keeps only the parser that reads `form`, and no refiner: those merge and shift results. */
+function createParser(form: DateForm): ChronoEnglish.Chrono {
+  const sample = SAMPLE_DATES[form];
+  for (const parser of configuration.createConfiguration(true, form === "dayFirst").parsers) {
     const chrono = new Chrono({ parsers: [parser], refiners: [] });
-    return SAMPLE_DATES.some((text) => chrono.parse(text, REFERENCE_DATE)[0]?.text === text);
-  });
-  return new Chrono({ parsers, refiners: [] });
+    if (chrono.parse(sample, REFERENCE_DATE)[0]?.text === sample) return chrono;
+  }
+  throw new Error(`no parser of chrono-node reads the sample date "${sample}"`);
 }
 
-function getParser(isDayFirst: boolean): ChronoEnglish.Chrono {
-  let parser = parsersByOrder.get(isDayFirst);
-  if (!parser) {
-    parser = createParser(isDayFirst);
-    parsersByOrder.set(isDayFirst, parser);
-  }
-  return parser;
+function getNumericForm(numbers: readonly string[], isMonthFirst: boolean): DateForm {
+  if (numbers[0]?.length === YEAR_LENGTH) return "yearFirst";
+  return isMonthFirst ? "monthFirst" : "dayFirst";
 }
 
 /** Digits keep their leading zero, which the year of "5.3.07" needs. */
@@ -54,7 +54,9 @@ export function readCalendarDate(tokens: readonly Token[], isMonthFirst: boolean
   const numbers = tokens.filter((token) => token.number && token !== monthToken).map(formatNumber);
   const parts = monthToken?.month ? orderParts(numbers, monthToken.month) : numbers;
   const text = parts.join("/");
-  const results = getParser(!isMonthFirst && !monthToken).parse(text, REFERENCE_DATE);
+  const form = monthToken ? "named" : getNumericForm(numbers, isMonthFirst);
+  parsersByForm[form] ??= createParser(form);
+  const results = parsersByForm[form].parse(text, REFERENCE_DATE);
   const components = results.find((result) => result.text === text)?.start;
   if (!components) return null;
   const year = components.isCertain("year") ? (components.get("year") ?? undefined) : undefined;

@@ -56,11 +56,13 @@ function createRuleGetter(ruleSets: readonly RuleSet[]): Grammar["getRule"] {
     if (typeof definition === "string") return [parseTemplate(definition, scope)];
     if (Array.isArray(definition)) return definition.flatMap(parseDefinition);
     return Object.entries(definition).map(([template, constants]) => {
+      const pattern = parseTemplate(template, scope);
+      if (Object.keys(constants).length === 0) return pattern;
       const capture = createCapture(({ fields }) => {
         Object.assign(fields, constants);
         return true;
       });
-      return createSequence([parseTemplate(template, scope), capture]);
+      return createSequence([pattern, capture]);
     });
   }
 

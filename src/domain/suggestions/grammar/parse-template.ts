@@ -15,6 +15,7 @@ import { foldText } from "./tokenize";
 
 const LEXEME = /\{[^}]+\}|[()[\]|&!~]|[^\s()[\]|&!~{]+/g;
 const NUMBER_SLOT = /^(ordinal )?(\w+) (\d+)-(\d+)$/;
+const PLAIN_WORD = /^[a-z]+$/;
 const WORD_JOINER = /(?!^)['-]/;
 const CLOSING_BRACKETS: Record<string, string> = { "(": ")", "[": "]" };
 const SEQUENCE_ENDS = ["|", ")", "]"];
@@ -23,6 +24,10 @@ const SEQUENCE_ENDS = ["|", ")", "]"];
 type TemplateScope = { getPattern: (ruleName: string) => Pattern; vocabulary: Set<string> };
 
 function parseWords(lexeme: string, vocabulary: Set<string>): Pattern {
+  if (PLAIN_WORD.test(lexeme)) {
+    vocabulary.add(lexeme);
+    return createToken(lexeme);
+  }
   const words = foldText(lexeme).split(WORD_JOINER);
   for (const word of words) vocabulary.add(word);
   return createSequence(words.map(createToken));
@@ -33,13 +38,15 @@ function createNumberSlot(field: string, isOrdinal: boolean, min: number, max: n
     const number = tokens[index]?.number;
     return number?.isOrdinal === isOrdinal && number.value >= min && number.value <= max;
   });
-  const capture = createCapture(({ fields }, { tokens }, index) =>
-    Reflect.set(fields, field, tokens[index]?.number?.value),
-  );
+  const capture = createCapture(({ fields }, { tokens }, index) => {
+    (fields as Record<string, unknown>)[field] = tokens[index]?.number?.value;
+    return true;
+  });
   return createSequence([rangeCheck, capture, createToken(NUMBER_KEY)]);
 }
 
 function parseSlot(slot: string, { getPattern }: TemplateScope): Pattern {
+  if (!slot.includes(" ")) return getPattern(slot);
   const [, ordinalFlag, field, min, max] = NUMBER_SLOT.exec(slot) ?? [];
   if (field) return createNumberSlot(field, Boolean(ordinalFlag), Number(min), Number(max));
   const [name = "", modifier, parentField = ""] = slot.split(" ");

@@ -77,8 +77,12 @@ export function createSequence(parts: readonly Pattern[]): Pattern {
 
 export function createChoice(alternatives: readonly Pattern[]): Pattern {
   if (alternatives.length === 1 && alternatives[0]) return alternatives[0];
+  const firstKeys = uniteFirstKeys(alternatives);
+  // A list of words is one token with several keys, which the automaton follows in one step.
+  if (alternatives.every(({ type }) => type === "token"))
+    return { type: "token", firstKeys, canBeEmpty: false };
   const canBeEmpty = alternatives.some((alternative) => alternative.canBeEmpty);
-  return { type: "choice", alternatives, firstKeys: uniteFirstKeys(alternatives), canBeEmpty };
+  return { type: "choice", alternatives, firstKeys, canBeEmpty };
 }
 
 export function createOptional(pattern: Pattern): Pattern {

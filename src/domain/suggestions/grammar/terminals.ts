@@ -4,6 +4,7 @@ import {
   createSequence,
   createToken,
   END_KEY,
+  type MatchInput,
   NUMBER_KEY,
   type Pattern,
   SYMBOL_KEY,
@@ -41,7 +42,7 @@ function isInnerSymbol(tokens: readonly Token[], index: number): boolean {
 }
 
 /** Whether `index` lies outside any word, number or identifier, unlike the "2" of "v2" or "3.2". */
-function isEdge(tokens: readonly Token[], index: number): boolean {
+function isEdge({ tokens }: MatchInput, index: number): boolean {
   const token = tokens[index];
   if (index === 0 || token?.gap !== "none") return true;
   if (token.kind === "symbol") return !isInnerSymbol(tokens, index);
@@ -76,7 +77,7 @@ export const TERMINALS: Record<string, Pattern> = {
     [END_KEY, SYMBOL_KEY],
   ),
   monthFirst: createCheck(({ isMonthFirst }) => isMonthFirst),
-  edge: createCheck(({ tokens }, index) => isEdge(tokens, index)),
+  edge: createCheck(isEdge),
   joined: createCheck(({ tokens }, index) => tokens[index]?.gap === "none"),
   hyphenated: createCheck(
     ({ tokens }, index) => tokens[index]?.gap === "hyphen",

@@ -21,19 +21,25 @@ export type Token = {
   hasDot: boolean;
 };
 
+/** What the tokenizer knows about one folded word. */
+export type WordEntry = {
+  /** The right spelling of a misspelled or misread word. */
+  correction?: string;
+  /** For two words without their space, the length of the first: 2 for "byfriday". */
+  splitIndex?: number;
+  number?: NumberValue;
+  month?: number;
+};
+
 /** The words that the tokenizer needs to know, all folded. */
 export type Lexicon = {
-  months: ReadonlyMap<string, number>;
-  numbers: ReadonlyMap<string, NumberValue>;
+  words: ReadonlyMap<string, WordEntry>;
   /** The leading words of each number that has several: "twenty" for "twenty five". */
   numberPrefixes: ReadonlySet<string>;
   ordinalSuffixes: ReadonlySet<string>;
   abbreviations: ReadonlySet<string>;
-  corrections: ReadonlyMap<string, string>;
   /** The full names of the months and weekdays. */
   calendarNames: ReadonlySet<string>;
-  /** Two words without their space, and the length of the first: 2 for "byfriday". */
-  joinedWords: ReadonlyMap<string, number>;
 };
 
 // A run of letters and digits, which a hyphen may break across lines, or one other character.
@@ -90,11 +96,10 @@ function createToken(
   sourceText: string,
   start: number,
   gap: Gap,
-  lexicon: Lexicon,
+  entry: WordEntry | undefined,
 ): Token {
   const kind = getKind(text);
-  const number =
-    kind === "digits" ? { value: Number(text), isOrdinal: false } : lexicon.numbers.get(text);
+  const number = kind === "digits" ? { value: Number(text), isOrdinal: false } : entry?.number;
   const end = start + sourceText.length;
   return {
     text,
@@ -104,7 +109,7 @@ function createToken(
     kind,
     gap,
     number,
-    month: lexicon.months.get(text),
+    month: entry?.month,
     hasDot: false,
   };
 }
@@ -115,7 +120,7 @@ function mergeSplitName(previous: Token, token: Token, lexicon: Lexicon): Token 
   if (token.gap !== "space" || !lexicon.calendarNames.has(name)) return undefined;
   const sourceText = previous.sourceText + token.sourceText;
   return {
-    ...createToken(name, sourceText, previous.start, previous.gap, lexicon),
+    ...createToken(name, sourceText, previous.start, previous.gap, lexicon.words.get(name)),
     end: token.end,
   };
 }
@@ -151,15 +156,17 @@ function appendChunk(
   lexicon: Lexicon,
 ): void {
   const foldedChunk = foldText(chunk);
-  const text = lexicon.corrections.get(foldedChunk) ?? foldedChunk;
-  const splitIndex = text.length === chunk.length ? lexicon.joinedWords.get(text) : undefined;
-  if (splitIndex) {
+  const foldedEntry = lexicon.words.get(foldedChunk);
+  const text = foldedEntry?.correction ?? foldedChunk;
+  const entry = text === foldedChunk ? foldedEntry : lexicon.words.get(text);
+  const splitIndex = entry?.splitIndex;
+  if (splitIndex && text.length === chunk.length) {
     appendChunk(tokens, chunk.slice(0, splitIndex), start, gap, lexicon);
     appendChunk(tokens, chunk.slice(splitIndex), start + splitIndex, "space", lexicon);
     return;
   }
   if (!LETTER_BESIDE_DIGIT.test(text)) {
-    appendToken(tokens, createToken(text, chunk, start, gap, lexicon), lexicon);
+    appendToken(tokens, createToken(text, chunk, start, gap, entry), lexicon);
     return;
   }
   // Folding may change the length, and then only the source can be split by offset.
@@ -168,9 +175,10 @@ function appendChunk(
   for (const piece of pieces) {
     const sourceText = chunk.slice(offset, offset + piece.length);
     const pieceGap = offset === 0 ? gap : "none";
+    const pieceText = foldText(piece);
     appendToken(
       tokens,
-      createToken(foldText(piece), sourceText, start + offset, pieceGap, lexicon),
+      createToken(pieceText, sourceText, start + offset, pieceGap, lexicon.words.get(pieceText)),
       lexicon,
     );
     offset += piece.length;
@@ -202,7 +210,7 @@ function mergeNumberWords(tokens: readonly Token[], lexicon: Lexicon): Token[] {
       const lastToken = tokens[lastIndex];
       if (!lastToken) break;
       text = `${text} ${lastToken.text}`;
-      const number = lexicon.numbers.get(text);
+      const number = lexicon.words.get(text)?.number;
       if (!number) continue;
       mergedToken = { ...token, text, number, end: lastToken.end };
       nextIndex = lastIndex + 1;

@@ -60,10 +60,11 @@ export function choosePhrases(phrases: readonly TaskPhrase[]): ChosenPhrases {
     chosen.date?.fields.weekday !== undefined && chosen.date.fields.day === undefined;
   if (isOtherWeekday && chosen.recurrence?.fields.weekday !== undefined) chosen.date = undefined;
   const { date } = chosen;
+  if (!date || !chosen.time) return chosen;
   const otherDates = phrases.filter(
-    (phrase) => phrase.kind === "date" && phrase.date?.valueOf() !== date?.date?.valueOf(),
+    (phrase) => phrase.kind === "date" && phrase.date?.valueOf() !== date.date?.valueOf(),
   );
-  if (date && otherDates.length > 0) {
+  if (otherDates.length > 0) {
     chosen.time = chooseTime(
       phrases.filter(({ kind }) => kind === "time"),
       date,

@@ -1,4 +1,11 @@
-import { findRule, hasRuleAt, type Passage, type PhraseMatch, type TokenRange } from "./passage";
+import {
+  createPassage,
+  findRule,
+  hasRuleAt,
+  type Passage,
+  type PhraseMatch,
+  type TokenRange,
+} from "./passage";
 import { findMatch } from "../grammar/automaton";
 import { isCapitalized, isUpperCase } from "../grammar/tokenize";
 
@@ -80,6 +87,7 @@ function isRuledOutByCue(passage: Passage, match: PhraseMatch): boolean {
 
 /** Drops the phrases that only words outside them show to be no value. */
 export function dropLookAlikes(passage: Passage): Passage {
+  if (passage.matches.length === 0) return passage;
   const matches = passage.matches.filter((match) => !isRuledOutByCue(passage, match));
-  return dropNames({ ...passage, matches });
+  return dropNames(createPassage(passage.tokens, passage.grammar, matches));
 }

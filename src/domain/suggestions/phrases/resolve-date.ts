@@ -16,14 +16,19 @@ function createDate(year: number, month: number, day: number): Dayjs | null {
   return date.date() === day ? date : null;
 }
 
+/** `date.add(dayCount, "day")` copies `date` three times, which is slow on an interpreter. */
+function shiftDate(date: Dayjs, dayCount: number): Dayjs {
+  return dayjs(date.toDate().setDate(date.date() + dayCount));
+}
+
 function getWeekdayInWeek(date: Dayjs, weekday: number): Dayjs {
   const countFromMonday = (day: number): number => (day + DAYS_PER_WEEK - MONDAY) % DAYS_PER_WEEK;
-  return date.add(countFromMonday(weekday) - countFromMonday(date.day()), "day");
+  return shiftDate(date, countFromMonday(weekday) - countFromMonday(date.day()));
 }
 
 function getNextWeekday(today: Dayjs, weekday: number, includesToday = false): Dayjs {
   const dayCount = (weekday - today.day() + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  return today.add(dayCount === 0 && !includesToday ? DAYS_PER_WEEK : dayCount, "day");
+  return shiftDate(today, dayCount === 0 && !includesToday ? DAYS_PER_WEEK : dayCount);
 }
 
 function getDayInMonth(year: number, month: number, fields: Fields): Dayjs | null {
@@ -107,9 +112,9 @@ function resolveBaseDate(fields: Fields, today: Dayjs): Dayjs | null {
   }
   const { day, nth, weekday, dayOffset, weekOffset, includesToday } = fields;
   if (day !== undefined || nth !== undefined) return resolveCalendarDate(fields, today);
-  if (dayOffset !== undefined) return today.add(dayOffset, "day");
+  if (dayOffset !== undefined) return shiftDate(today, dayOffset);
   if (weekOffset !== undefined)
-    return getWeekdayInWeek(today.add(weekOffset, "week"), weekday ?? MONDAY);
+    return getWeekdayInWeek(shiftDate(today, weekOffset * DAYS_PER_WEEK), weekday ?? MONDAY);
   return weekday === undefined ? today : getNextWeekday(today, weekday, includesToday);
 }
 
@@ -131,7 +136,7 @@ export function resolveDate(fields: Fields, today: Dayjs): Dayjs | null {
   const count = (fields.isSubtracted ? -fields.count : fields.count) - (fields.countsBase ? 1 : 0);
   const date = fields.unitMonths
     ? baseDate.add(count * fields.unitMonths, "month")
-    : baseDate.add(count * (fields.unitDays ?? 0) + (fields.extraDays ?? 0), "day");
+    : shiftDate(baseDate, count * (fields.unitDays ?? 0) + (fields.extraDays ?? 0));
   return fields.target?.weekday === undefined
     ? date
     : getWeekdayInWeek(date, fields.target.weekday);

@@ -102,11 +102,13 @@ function isIgnored({ kind, fields }: TaskPhrase, ignoredKinds: readonly PhraseKi
 /** Turns the phrases of one task, in the order of the text, into its values. */
 export function resolveTask(
   allPhrases: readonly TaskPhrase[],
-  { now, locale, ignoredKinds = [] }: ParseContext,
+  { locale, ignoredKinds }: ParseContext,
+  clock: Clock,
 ): TaskValues {
-  const clock = createClock(now);
   const { language } = getGrammar(locale);
-  const phrases = allPhrases.filter((phrase) => !isIgnored(phrase, ignoredKinds));
+  const phrases = ignoredKinds
+    ? allPhrases.filter((phrase) => !isIgnored(phrase, ignoredKinds))
+    : allPhrases;
   const chosen = choosePhrases(phrases);
   const { date, minuteOfDay, length } = resolveSchedule(chosen, phrases, clock, language);
   const isOnWeekdays = chosen.recurrence?.fields.frequency === "weekdays";

@@ -52,15 +52,16 @@ function isWeeklyHours({ kind, fields }: PhraseMatch): boolean {
 /** The index from which the times and weekdays of `sentence` are opening hours. */
 function findOpeningHours(sentence: Passage, isDocument: boolean): number {
   const { matches } = sentence;
-  const hasTimeRange = matches.some(({ kind, fields }) => kind === "time" && fields.end);
-  const hasWeekdayRange = matches.some(isWeekdayRange);
-  if (!hasTimeRange && !hasWeekdayRange) return Infinity;
+  const hasRange = matches.some(
+    (match) => match.fields.end && (match.kind === "time" || isWeekdayRange(match)),
+  );
+  if (!hasRange) return Infinity;
   const lastDateEnd = matches.findLast(
     ({ kind, fields }) => kind === "date" && fields.day,
   )?.endIndex;
   const weekdayCount = matches.filter(({ fields }) => fields.weekday !== undefined).length;
   const isRepeated = matches.some(isRepeat) && !hasRuleAt(sentence, "actionVerb", 0);
-  const isWeekly = hasWeekdayRange || weekdayCount > 1 || isRepeated;
+  const isWeekly = matches.some(isWeekdayRange) || weekdayCount > 1 || isRepeated;
   if (isDocument && isWeekly && lastDateEnd === undefined) return 0;
   return findRule(sentence, "openingHoursCue", lastDateEnd)?.startIndex ?? Infinity;
 }
@@ -140,12 +141,10 @@ function toDatePhrase(
   if (context.isDocument && !isDeadline && isReferenceDate(sentence, match)) return null;
   const isWrittenToday =
     match.fields.day !== undefined && date.valueOf() === context.today.valueOf();
-  return {
-    ...match,
-    date,
-    isDeadline,
-    isIssueDate: context.isDocument && isWrittenToday && !isDeadline,
-  };
+  const isIssueDate = context.isDocument && isWrittenToday && !isDeadline;
+  // Spreading `match` takes several times as long on an interpreter.
+  const { kind, fields, startIndex, endIndex, start, end } = match;
+  return { kind, fields, startIndex, endIndex, start, end, date, isDeadline, isIssueDate };
 }
 
 /** Beside a repeat, "starting in April" becomes a date: the first day of April from today on. */
