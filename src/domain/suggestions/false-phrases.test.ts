@@ -1,4 +1,5 @@
 import { parseTaskText } from "./parse-task-text";
+import { readLookAlikeCases } from "../../../test/fixtures/suggestions/read-cases";
 
 type LocalizedText = [locale: string, text: string];
 type LookAlikeCases = { kind: string; undated: LocalizedText[]; dated: LocalizedText[] };
@@ -165,4 +166,26 @@ test.each([
   ["es-ES", "Contestar el mensaje del lunes"],
 ])("in %s, the date of the record in %j is no due date", (locale, text) => {
   expect(parse(locale, text).dueDate).toBeNull();
+});
+
+describe("the labelled look-alikes", () => {
+  const results = readLookAlikeCases().map(({ text, now, locale, expected }) => {
+    const { dueDate, startTime } = parseTaskText(text, { now: new Date(now), locale });
+    return { text, expected, actual: { dueDate, startTime } };
+  });
+
+  test("every phrase with a date keeps its date and time", () => {
+    const misreadResults = results.filter(
+      ({ expected, actual }) =>
+        expected.dueDate !== null &&
+        (actual.dueDate !== expected.dueDate || actual.startTime !== expected.startTime),
+    );
+    expect(misreadResults).toEqual([]);
+  });
+
+  test("at most 30% of those without a date get one", () => {
+    const undatedResults = results.filter(({ expected }) => expected.dueDate === null);
+    const falseDateCount = undatedResults.filter(({ actual }) => actual.dueDate !== null).length;
+    expect(falseDateCount / undatedResults.length).toBeLessThanOrEqual(0.3);
+  });
 });

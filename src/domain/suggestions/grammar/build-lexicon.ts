@@ -6,7 +6,7 @@ const MIN_SWAP_LENGTH = 6;
 /** A shorter word without one of its letters may be another word: "viernes" and "vienes". */
 const MIN_OMISSION_LENGTH = 8;
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue", ß: "ss" };
-const WORD_WITH_UMLAUT = /[a-z]*[äöüß][a-zäöüß]*/g;
+const WORD_WITH_UMLAUT = /(?<![a-z])[a-z]*[äöüß][a-zäöüß]*/g;
 
 /** A letter, and what text recognition tends to read in its place. */
 const MISREADINGS = [

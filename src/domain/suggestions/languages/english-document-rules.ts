@@ -14,7 +14,7 @@ export const ENGLISH_DOCUMENT_RULES: Language["documentRules"] = {
     | closed | customer (care | service) | m [-] f | helpline | hotline | reception`,
   pastTense: `was | were | had | held !(on | in | at) | took | came | went | raised | won | joined | attended
     | placed | finished | ended | began | started | opened | received | sent | made | paid | thank | thanks
-    | last | ago | since | ordered | promised`,
+    | last | ago | since | ordered | promised | charged`,
   noActionCue: `no (further action | action | payment) | (do not | don't) need to
     | nothing (further | to pay | to do) | ingredients | next (statement | bill | [meter] reading)
     | for (your records | information only) | (takes | take | comes into) effect | paid in full

@@ -21,7 +21,9 @@ export const ENGLISH_LOOK_ALIKE_RULES: Language["phraseRules"] = {
   pairUnit: "!{capitalized} mark | [mile | km] pace | scale | ratio | aspect | rating",
   scoreLabel: "got | rating | pain [is]",
   falsePair: [
-    "(the | in | with) {commonFraction} &{undatedNoun}",
+    // This claims only the article, which leaves the fraction of "book the 5/8 ferry" a date.
+    "(book | confirm | cancel | reschedule | attend | schedule) (the | {determiner}) &{commonFraction}",
+    "(the | some | in | with) {commonFraction} &{undatedNoun}",
     "(to | at) {slashPair} {capitalized} &{capitalized} {streetWord}",
     "in {slashPair} (time | &{boundary})",
     "(buy | order) [a | an | some] {slashPair} &{undatedNoun}",

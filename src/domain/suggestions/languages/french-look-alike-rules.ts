@@ -11,7 +11,7 @@ export const FRENCH_LOOK_ALIKE_RULES: Language["phraseRules"] = {
   scoreLabel: "noté | notée | a eu | ai eu",
   falsePair: [
     // A French date has "le" or "du" before it.
-    "({determiner} {undatedNoun} [de] | en) {commonFraction}",
+    "({determiner} {undatedNoun} | de | en) {commonFraction} !{dayRangeEnd}",
     "(apprendre | lire | méditer) (matthieu | marc | luc | jean) {numberPair}",
   ],
   determiner: "un | une | des | son | ses | mes",

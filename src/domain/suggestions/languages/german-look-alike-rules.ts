@@ -29,7 +29,7 @@ export const GERMAN_LOOK_ALIKE_RULES: Language["phraseRules"] = {
   anniversaryCue: "geschenk | gratulieren | glückwunsch | glückwunschkarte",
   pastEventCue: "bedanken | danken",
   ambiguousPhrase: {
-    "um {number}": { cue: "amountCue" },
+    "um {number} &{amountCue}": { cue: "amountCue" },
     "zum {dayNumber}": { cue: "anniversaryCue" },
   },
   recordNoun: "protokoll | notizen | fotos | mail | nachricht | reste",

@@ -12,7 +12,7 @@ export const SPANISH_LOOK_ALIKE_RULES: Language["phraseRules"] = {
   scoreLabel: "sacó | saqué | sacado",
   falsePair: [
     // A Spanish date has "el" or "del" before it.
-    "{determiner} {undatedNoun} [de] {commonFraction} !{rangeTo}",
+    "({determiner} {undatedNoun} | de) {commonFraction} !{dayRangeEnd}",
     "(memorizar | leer | estudiar) (mateo | marcos | lucas | juan) {numberPair}",
   ],
   determiner: "un | una | unos | unas | su | sus | mis",

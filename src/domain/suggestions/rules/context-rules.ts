@@ -61,7 +61,7 @@ export const CONTEXT_RULES = {
     "{namePrefix} ({calendarDate} | &{capitalized} ({singleDay} | {repeatWeekday} | {month}))", // Mrs May
     "{mediaVerb} &{capitalized} {titleDay} !({boundary} | {determiner} | {dayPart} | {time} | {duration})", // read Tuesdays with Morrie
     "!{start} {capitalized} &{capitalized} ({weekday} | {relativeDay}) {productNoun}", // Taco Tuesday menu
-    "{digits} {month} &{capitalized} {streetWord} &{phraseEnd} !{of}", // 10 March Road
+    "{digits} ({month} | {weekday}) &{capitalized} {streetWord} &{phraseEnd} !{of}", // 10 March Road
     "{workNoun} [{number}] {of} &{capitalized} {titleDay}", // season 2 of Wednesday
   ],
   dayRangeEnd: "{rangeTo} [{the}] ({number} | {anyWeekday} | {relativeDay} | {month} | {next})",
