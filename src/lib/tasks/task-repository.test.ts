@@ -77,8 +77,9 @@ test("a batch that failed halfway and was captured again is there once after a r
   const storage = new FaultyKeyValueStore();
   const { repository } = await createRepository(storage);
   const buildBatch = () => [buildDraft({ title: "Pay rent" }), buildDraft({ title: "Buy milk" })];
-  storage.setFault({ kind: "failure", writeIndex: 1 });
-  await expect(repository.createTasks(buildBatch())).rejects.toThrow("failure");
+  storage.setFault({ kind: "interruption", writeIndex: 1 });
+  await expect(repository.createTasks(buildBatch())).rejects.toThrow("interruption");
+  storage.setFault(undefined);
 
   await repository.createTasks(buildBatch());
 
@@ -112,4 +113,36 @@ test("an unreadable record stays in storage after a failed attempt to replace it
   await repository.createTasks([buildDraft()]);
 
   expect(storage.values.get(`task:${draft.id}`)).toBe("{");
+});
+
+test("a batch that failed halfway leaves none of its tasks after a restart", async () => {
+  const storage = new FaultyKeyValueStore();
+  const { repository, task } = await createRepository(storage);
+  storage.setFault({ kind: "failure", writeIndex: 1 });
+
+  await expect(repository.createTasks([buildDraft(), buildDraft()])).rejects.toThrow("failure");
+
+  expect((await TaskRepository.load(storage, getStamp)).getSnapshot()).toEqual([task]);
+});
+
+test("a write without changes succeeds while storage is still full after a failed save", async () => {
+  const { storage, repository } = await createRepository();
+  storage.isFull = true;
+  await expect(repository.createTasks([buildDraft()])).rejects.toThrow("storage is full");
+
+  await expect(repository.write(() => ({}))).resolves.toEqual({});
+});
+
+test("a task that a retry has saved is not removed as the remains of its failed save", async () => {
+  const storage = new FaultyKeyValueStore();
+  const { repository } = await createRepository(storage);
+  const draft = buildDraft();
+  storage.setFault({ kind: "interruption", writeIndex: 0 });
+  await expect(repository.createTasks([draft])).rejects.toThrow("interruption");
+  storage.setFault({ kind: "failure", writeIndex: 0 });
+  await repository.createTasks([draft]);
+
+  await repository.createTasks([buildDraft()]);
+
+  expect(storage.values.has(`task:${draft.id}`)).toBe(true);
 });

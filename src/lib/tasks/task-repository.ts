@@ -10,6 +10,10 @@ import { SerialQueue } from "@/lib/storage/serial-queue";
 // AsyncStorage on Android cannot read a value above 2 MB, so each task has its own key.
 export const TASK_KEY_PREFIX = "task:";
 
+function getTaskKey(id: string): string {
+  return TASK_KEY_PREFIX + id;
+}
+
 export type TaskChanges = { tasks?: readonly Task[]; removedIds?: readonly string[] };
 
 export type Undo = () => Promise<unknown>;
@@ -21,8 +25,8 @@ export type Undo = () => Promise<unknown>;
 export class TaskRepository implements Observable<readonly Task[]> {
   private readonly queue = new SerialQueue();
   private readonly snapshot: ObservableValue<readonly Task[]>;
-  /** The keys that a failed write may have added to storage. The next write removes them. */
-  private orphanedKeys: string[] = [];
+  /** The keys that a failed write may have added to storage, until they are removed. */
+  private readonly orphanedKeys = new Set<string>();
 
   private constructor(
     private readonly storage: KeyValueStore,
@@ -89,25 +93,35 @@ export class TaskRepository implements Observable<readonly Task[]> {
     });
   }
 
+  private async removeOrphanedKeys(): Promise<void> {
+    if (this.orphanedKeys.size === 0) return;
+    try {
+      await this.storage.multiRemove([...this.orphanedKeys]);
+      this.orphanedKeys.clear();
+    } catch {
+      // The next write tries again.
+    }
+  }
+
   private async storeBatch(tasks: readonly Task[]): Promise<void> {
     try {
-      await this.storage.multiSet(
-        tasks.map((task) => [TASK_KEY_PREFIX + task.id, JSON.stringify(task)]),
-      );
+      await this.storage.multiSet(tasks.map((task) => [getTaskKey(task.id), JSON.stringify(task)]));
     } catch (error) {
-      this.orphanedKeys = tasks
-        .filter(({ id }) => !this.tasksById.has(id))
-        .map(({ id }) => TASK_KEY_PREFIX + id)
-        .filter((key) => !this.unreadableKeys.has(key));
+      for (const { id } of tasks) {
+        const wasStored = this.tasksById.has(id) || this.unreadableKeys.has(getTaskKey(id));
+        if (!wasStored) this.orphanedKeys.add(getTaskKey(id));
+      }
+      await this.removeOrphanedKeys();
       throw error;
     }
-    tasks.forEach((task) => this.tasksById.set(task.id, task));
+    for (const task of tasks) {
+      this.tasksById.set(task.id, task);
+      this.orphanedKeys.delete(getTaskKey(task.id));
+    }
   }
 
   private async storeChanges({ tasks = [], removedIds = [] }: TaskChanges): Promise<void> {
-    if (this.orphanedKeys.length > 0) await this.storage.multiRemove(this.orphanedKeys);
-    this.orphanedKeys = [];
-
+    await this.removeOrphanedKeys();
     let hasChanged = false;
     try {
       // multiSet is not atomic on iOS. Active tasks are stored before any task is completed, deleted
@@ -118,7 +132,7 @@ export class TaskRepository implements Observable<readonly Task[]> {
         hasChanged = true;
       }
       if (removedIds.length > 0) {
-        await this.storage.multiRemove(removedIds.map((id) => TASK_KEY_PREFIX + id));
+        await this.storage.multiRemove(removedIds.map(getTaskKey));
         removedIds.forEach((id) => this.tasksById.delete(id));
         hasChanged = true;
       }
