@@ -5,10 +5,20 @@ import type { DeviceLocale } from "@/lib/services/device-locale";
 
 const SEPARATOR = "_";
 
-/** The task's id, then a hash of all that decides the notification's time and text. */
+function hashValues({ taskId }: Reminder, values: unknown[]): string {
+  return createUuidV5(JSON.stringify(values), taskId);
+}
+
+/** The start of the id, which stays when only the notification's text changes. */
+export function getNotificationIdPrefix(reminder: Reminder): string {
+  const { taskId, fireAt, scheduledStart, dueDate } = reminder;
+  return taskId + SEPARATOR + hashValues(reminder, [fireAt, scheduledStart ?? dueDate]);
+}
+
+/** The task's id, a hash of the notification's time, and a hash of all that decides its text. */
 export function getNotificationId(reminder: Reminder, locale: DeviceLocale): string {
-  const content = JSON.stringify([reminder, locale, reminder.fireAt.getTimezoneOffset()]);
-  return reminder.taskId + SEPARATOR + createUuidV5(content, reminder.taskId);
+  const textHash = hashValues(reminder, [reminder, locale, reminder.fireAt.getTimezoneOffset()]);
+  return getNotificationIdPrefix(reminder) + SEPARATOR + textHash;
 }
 
 export function getNotificationTaskId(notificationId: string): string {

@@ -6,7 +6,11 @@ import {
 } from "@/domain/reminders/get-expected-reminders";
 import type { Runtime } from "@/lib/runtime/runtime";
 
-import { getNotificationId, getNotificationTaskId } from "./notification-id";
+import {
+  getNotificationId,
+  getNotificationIdPrefix,
+  getNotificationTaskId,
+} from "./notification-id";
 
 function selectEarlyReminders(reminders: Reminder[]): EarlyReminder[] {
   return reminders.flatMap(({ taskId, scheduledStart, fireAt }) =>
@@ -23,11 +27,22 @@ async function applyExpectedReminders({ services, tasks, reminders }: Runtime): 
   const settings = reminders.settings.getSnapshot();
   const isEnabled = settings.isEnabled && (await notifications.getPermission()) === "granted";
   const now = services.getNow();
-  const deliveredReminders = settings.earlyReminders.filter(
-    ({ fireAt }) => new Date(fireAt) <= now,
-  );
-  const options = { ...settings, isEnabled, deliveredReminders };
   const locale = services.getDeviceLocale();
+  const baseOptions = { ...settings, isEnabled, deliveredReminders: [] };
+
+  // After a failed write, `earlyReminders` can hold a reminder that a later one has replaced.
+  const isReplaced = ({ taskId, scheduledStart }: EarlyReminder): boolean => {
+    const task = tasks.getTask(taskId);
+    const reminder = task ? getTaskReminder(task, baseOptions, now) : null;
+    return (
+      reminder?.scheduledStart === scheduledStart &&
+      listedIds.has(getNotificationId(reminder, locale))
+    );
+  };
+  const deliveredReminders = settings.earlyReminders.filter(
+    (reminder) => new Date(reminder.fireAt) <= now && !isReplaced(reminder),
+  );
+  const options = { ...baseOptions, deliveredReminders };
   const expectedById = new Map(
     getExpectedReminders(tasks.getSnapshot(), options, now).map((reminder) => [
       getNotificationId(reminder, locale),
@@ -40,7 +55,9 @@ async function applyExpectedReminders({ services, tasks, reminders }: Runtime): 
     const task = tasks.getTask(getNotificationTaskId(id));
     const reminder = task ? getTaskReminder(task, options, now) : null;
     return (
-      reminder !== null && reminder.fireAt <= now && getNotificationId(reminder, locale) === id
+      reminder !== null &&
+      reminder.fireAt <= now &&
+      id.startsWith(getNotificationIdPrefix(reminder))
     );
   };
 

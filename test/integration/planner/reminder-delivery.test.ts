@@ -273,3 +273,26 @@ test("a reminder fires at its lead time while storage refuses writes", async () 
 
   expect(deliveryTimes).toEqual(["12:30"]);
 });
+
+test("a shorter lead time takes effect although its reminder could not be recorded", async () => {
+  await addTask(device, "Call plumber", { scheduledStart: START });
+  await runUntil("12:10");
+  await device.reminders.settings.update((settings) => ({ ...settings, leadMin: 5 }));
+  device.services.storage.isFull = true;
+
+  await runUntil("12:40");
+  await runUntil("12:58");
+
+  expect(deliveryTimes).toEqual(["12:55"]);
+});
+
+test("an edit of the text leaves a reminder that is on display or being delivered", async () => {
+  const id = await addTask(device, "Call plumber", { scheduledStart: START });
+  await runUntil("12:10");
+  setClock("12:31");
+
+  await editTask(device, id, { title: "Call roofer", durationMin: 45, dueDate: "2027-02-12" });
+  await runUntil("13:30");
+
+  expect(deliveryTimes).toEqual(["12:30"]);
+});
