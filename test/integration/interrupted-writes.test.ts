@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 
-import { getNextOccurrenceId } from "@/domain/recurrence/next-occurrence";
+import { getNextOccurrenceId } from "@/domain/recurrence/occurrence-id";
 import { getReshuffleEdits, planReshuffle } from "@/domain/scheduling/plan-reshuffle";
 import type { Task, TaskSource } from "@/domain/task/task";
 import { restoreTasks } from "@/lib/backup/restore-tasks";

@@ -1,5 +1,3 @@
-import { v5 as createUuidV5 } from "uuid";
-
 import type { EditStamp, TaskDraft } from "@/domain/task/create-task";
 import {
   createDerivedTask,
@@ -9,54 +7,18 @@ import {
   refreshDerivedTask,
 } from "@/domain/task/derived-task";
 import { editTask } from "@/domain/task/edit-task";
-import { getReplacementId, getStableId } from "@/domain/task/replacement-id";
-import { taskFieldsSchema, type GetTask, type Recurrence, type Task } from "@/domain/task/task";
-import { addMinutes } from "@/domain/time/interval";
-import {
-  toClockTime,
-  toInstant,
-  toLocalDate,
-  type ClockTime,
-  type LocalDate,
-} from "@/domain/time/local-date";
+import { getReplacementId } from "@/domain/task/replacement-id";
+import { taskFieldsSchema, type GetTask, type Task } from "@/domain/task/task";
+import { toInstant } from "@/domain/time/local-date";
 
-import { getNextDueDate } from "./get-next-due-date";
+import { getNextOccurrenceDate, getSeriesTime } from "./occurrence-dates";
+import { getNextOccurrenceId } from "./occurrence-id";
 
 export type TaskReader = { getTask: GetTask; getSnapshot: () => readonly Task[] };
-
-/** Every device must derive the same id, so this function can never change. */
-export function getNextOccurrenceId(taskId: string): string {
-  return createUuidV5("next-occurrence", taskId);
-}
 
 function findNextOccurrence(getTask: GetTask, task: Task): Task | undefined {
   const id = getNextOccurrenceId(task.id);
   return getTask(id) ?? getTask(getReplacementId(id));
-}
-
-/** Later than both the task's own date and its completion, so a late completion adds no backlog. */
-function getNextOccurrenceDate(task: Task, rule: Recurrence, completedAt: string): LocalDate {
-  const taskDate = task.dueDate ?? toLocalDate(task.scheduledStart ?? rule.anchorDate);
-  const completionDate = toLocalDate(completedAt);
-  return getNextDueDate(rule, taskDate > completionDate ? taskDate : completionDate);
-}
-
-/**
- * The local time of the series. A block at a time that the clocks skip is stored an hour later,
- * and only the previous occurrence tells it from a block that was planned for that hour.
- */
-function getSeriesTime(tasks: TaskReader, taskId: string, scheduledStart: string): ClockTime {
-  const start = new Date(scheduledStart);
-  const hourEarlier = addMinutes(start, -60);
-  if (start.getTimezoneOffset() >= hourEarlier.getTimezoneOffset()) return toClockTime(start);
-
-  const previousTask = tasks
-    .getSnapshot()
-    .filter((task) => task.recurrence !== null && task.scheduledStart !== null)
-    .findLast(({ id }) => getStableId(getNextOccurrenceId(id)) === getStableId(taskId));
-  const previousTime = toClockTime(previousTask?.scheduledStart ?? start);
-  const isUnmoved = toInstant(toLocalDate(start), previousTime).getTime() === start.getTime();
-  return isUnmoved ? previousTime : toClockTime(start);
 }
 
 /** A tombstone stays one when the series went on from it, or the user deleted it afterwards. */
@@ -93,7 +55,7 @@ function createNextOccurrence(tasks: TaskReader, task: Task, stamp: EditStamp): 
   if (recurrence === null || completedAt === null || task.deletedAt !== null) return undefined;
   const storedTask = findNextOccurrence(tasks.getTask, task);
   if (storedTask !== undefined && !canRevive(storedTask, completedAt)) return undefined;
-  const dueDate = getNextOccurrenceDate(task, recurrence, completedAt);
+  const dueDate = getNextOccurrenceDate(tasks.getSnapshot(), task, recurrence, completedAt);
   // A series ends with the year 9999.
   if (!taskFieldsSchema.shape.dueDate.safeParse(dueDate).success) return undefined;
 
@@ -101,7 +63,7 @@ function createNextOccurrence(tasks: TaskReader, task: Task, stamp: EditStamp): 
   const { source, title, notes, priority, durationMin } = task;
   const nextStart =
     scheduledStart &&
-    toInstant(dueDate, getSeriesTime(tasks, task.id, scheduledStart)).toISOString();
+    toInstant(dueDate, getSeriesTime(tasks.getSnapshot(), task.id, scheduledStart)).toISOString();
   const draft = { id, source, title, notes, priority, durationMin, recurrence, dueDate };
   return createOrRevive({ ...draft, scheduledStart: nextStart }, storedTask, stamp);
 }

@@ -1,4 +1,4 @@
-import { getNextOccurrenceId } from "@/domain/recurrence/next-occurrence";
+import { getNextOccurrenceId } from "@/domain/recurrence/occurrence-id";
 import { isTaskActive } from "@/domain/task/task-status";
 
 import { toIsoInstant } from "../../support/build-task";

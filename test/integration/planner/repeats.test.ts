@@ -1,4 +1,4 @@
-import { getNextOccurrenceId } from "@/domain/recurrence/next-occurrence";
+import { getNextOccurrenceId } from "@/domain/recurrence/occurrence-id";
 import type { Recurrence } from "@/domain/task/task";
 import { isTaskActive } from "@/domain/task/task-status";
 
