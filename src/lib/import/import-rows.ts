@@ -1,9 +1,9 @@
-import { createDerivedTask, getLowestStamp } from "@/domain/task/derived-task";
+import { createDerivedTask, getLowestStamp, hasUserEdits } from "@/domain/task/derived-task";
 import { editTask } from "@/domain/task/edit-task";
 import type { Runtime } from "@/lib/runtime/runtime";
 import type { Undo } from "@/lib/tasks/task-repository";
 
-import { getTaskIdsByImportKey } from "./existing-tasks";
+import { getTasksByImportKey } from "./existing-tasks";
 import type { ImportedRow } from "./imported-row";
 import { runInBatches, type ReportProgress } from "./run-in-batches";
 
@@ -11,13 +11,14 @@ type ImportRuntime = Pick<Runtime, "tasks"> & {
   services: Pick<Runtime["services"], "createId" | "getNow">;
 };
 
-/** With the lowest stamp, sync keeps a task that the user has edited on another device. */
+/** An edited task stays. With the lowest stamp, so does one whose edit has not arrived yet. */
 function withdrawTasks({ tasks, services }: ImportRuntime, ids: string[]): Promise<unknown> {
   const deletedAt = services.getNow().toISOString();
   return tasks.write((stamp) => ({
     tasks: ids.flatMap((id) => {
       const task = tasks.getTask(id);
-      return task?.deletedAt === null ? editTask(task, { deletedAt }, getLowestStamp(stamp)) : [];
+      if (task?.deletedAt !== null || hasUserEdits(task)) return [];
+      return editTask(task, { deletedAt }, getLowestStamp(stamp));
     }),
   }));
 }
@@ -36,10 +37,10 @@ export async function importRows(
 
   const importBatch = (batch: readonly ImportedRow[]): Promise<unknown> =>
     tasks.write((stamp) => {
-      const storedIdsByKey = getTaskIdsByImportKey(tasks.getSnapshot());
+      const tasksByImportKey = getTasksByImportKey(tasks.getSnapshot());
       const newTasks = [];
       for (const { draft } of batch) {
-        const storedId = storedIdsByKey.get(draft.importKey);
+        const storedId = tasksByImportKey.get(draft.importKey)?.id;
         const id = storedId ?? services.createId();
         importedIds.push(id);
         if (storedId === undefined) newTasks.push(createDerivedTask({ ...draft, id }, stamp));

@@ -37,6 +37,8 @@ export type SourceTask = Pick<TaskFields, "title" | "dueDate" | "scheduledStart"
   rowNumber: number;
   /** The values that tell this task from others, and that survive a spreadsheet. */
   identity: string[];
+  /** The row states the year of `dueDate`, although `identity` leaves it out. */
+  hasYear?: boolean;
   noteParagraphs: string[];
   priority: TaskFields["priority"] | undefined;
   durationMin: number | null;
@@ -59,7 +61,10 @@ function normalizeIdentityValue(value: string): string {
 /** The task gets its id, a random one, when it is saved. */
 type ImportDraft = Omit<TaskDraft, "id"> & { importKey: string };
 
-export type ImportedRow = { rowNumber: number; draft: ImportDraft; changes: RowReport[] };
+export type ImportedRow = Pick<SourceTask, "rowNumber" | "hasYear"> & {
+  draft: ImportDraft;
+  changes: RowReport[];
+};
 
 /** The key for one more task with the content of the row that gave `importKey`. */
 export function getCopyKey(importKey: string): string {
@@ -97,6 +102,7 @@ export function createRowBuilder(): (task: SourceTask) => ImportedRow | RowRepor
 
     return {
       rowNumber,
+      hasYear: task.hasYear,
       changes: [...reasons].map((reason) => createRowReport(rowNumber, title, reason)),
       draft: {
         importKey: createUuidV5(`${equalCount} ${identity}`, IMPORT_NAMESPACE),

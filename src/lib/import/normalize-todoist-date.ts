@@ -1,5 +1,6 @@
 const DAY_OF_MONTH_RULE =
   /^(?:every|jeden|tous les|chaque|cada(?: día)?) (\d\d?)(?:st|nd|rd|th|er|\.)?(?=$| (?:at|um|à|a las) )/i;
+const FIRST_DAY_RULE = /^every (?:first|1st) day(?=$| at )/i;
 const LAST_DAY_RULE = /^every last day(?=$| at )/i;
 /** Excel saves "5 Oct 2026" as "5-Oct-26", or as "05. Okt 26". */
 const SPREADSHEET_DATE = /^(\d\d?)(?:-|\. )(\p{L}{3,5})\.?[- ](\d\d)$/u;
@@ -21,6 +22,7 @@ export function normalizeTodoistDate(cell: string): string {
     // The parser would take a leading "15. " for the number of a list item.
     .replace(/^(\d\d?)\. /, "$1 ")
     .replace(/^ev /i, "every ")
+    .replace(FIRST_DAY_RULE, "every 1")
     .replace(LAST_DAY_RULE, "every 31")
     .replace(DAY_OF_MONTH_RULE, "every month on the $1th")
     // The parser would take "6:30" for the evening.

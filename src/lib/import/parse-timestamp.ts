@@ -5,7 +5,7 @@ import type { ClockTime, LocalDate } from "@/domain/time/local-date";
 
 // Years outside 1900-2999 are typing errors.
 const TIMESTAMP =
-  /^((?:19|2\d)\d\d-\d\d-\d\d)(?:[T, ]+(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)? ?([AP]M)? ?(Z|[+-]\d\d:?\d\d)?)?$/i;
+  /^((?:19|2\d)\d\d-\d\d-\d\d)(?:[T,\s]+(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?\s?([AP]M)?\s?(Z|[+-]\d\d:?\d\d)?)?$/i;
 
 const dateSchema = z.iso.date();
 

@@ -26,6 +26,7 @@ export type TodoistDate = Timestamp & {
   recurrence: Recurrence | null;
   /** The text names a day and a month, as opposed to "Monday" or a rule. */
   isAbsolute: boolean;
+  hasYear?: boolean;
   isNextDateGuessed?: boolean;
 };
 
@@ -93,7 +94,7 @@ export function parseTodoistDate(cell: string, language: string, now: Date): Tod
   if (timestamp !== null) {
     // A spreadsheet writes a plain date with the time 00:00.
     const time = timestamp.time === "00:00" ? null : timestamp.time;
-    return { ...timestamp, time, recurrence: null, isAbsolute: true };
+    return { ...timestamp, time, recurrence: null, isAbsolute: true, hasYear: true };
   }
   if (cell.length > MAX_DATE_LENGTH) return null;
 
@@ -123,6 +124,6 @@ export function parseTodoistDate(cell: string, language: string, now: Date): Tod
   const isSameDayOfYear =
     earlierDate !== null && getMonthAndDay(earlierDate) === getMonthAndDay(dueDate);
   const date = isSameDayOfYear ? earlierDate : dueDate;
-  const isAbsolute = isSameDayOfYear || year !== undefined;
-  return { date, time, instant: null, recurrence, isAbsolute };
+  const hasYear = year !== undefined;
+  return { date, time, instant: null, recurrence, isAbsolute: isSameDayOfYear || hasYear, hasYear };
 }

@@ -4,9 +4,9 @@ import { mergeBackupTask } from "@/lib/backup/restore-tasks";
 import { createTaskLookup } from "@/lib/tasks/create-task-lookup";
 import type { TaskRepository } from "@/lib/tasks/task-repository";
 
-import { createContentMatcher, getTaskIdsByImportKey } from "./existing-tasks";
+import { createRowMatcher } from "./existing-tasks";
 import { FileProblemError } from "./file-problem";
-import { createRowReport, getCopyKey, type ImportedRow, type RowReport } from "./imported-row";
+import { createRowReport, type ImportedRow, type RowReport } from "./imported-row";
 import { readCsv, type CsvContents } from "./read-csv";
 import { runInBatches, type ReportProgress } from "./run-in-batches";
 
@@ -56,21 +56,18 @@ async function previewCsv(
   tasks: TaskRepository,
   { format, rows, skippedRows }: CsvContents,
 ): Promise<CsvPreview> {
-  const storedIdsByKey = getTaskIdsByImportKey(tasks.getSnapshot());
-  const matchContent = createContentMatcher(tasks.getSnapshot());
+  const matchRow = createRowMatcher(tasks.getSnapshot());
   const preview: CsvPreview = { format, rows: [], copyRows: [], skippedRows: [...skippedRows] };
 
   const addRow = (row: ImportedRow): void => {
-    const { rowNumber, draft } = row;
-    if (!storedIdsByKey.has(draft.importKey) && !matchContent(draft)) {
-      preview.rows.push(row);
+    const { isStored, unusedKey } = matchRow(row);
+    const newRow = { ...row, draft: { ...row.draft, importKey: unusedKey } };
+    if (!isStored) {
+      preview.rows.push(newRow);
       return;
     }
-    preview.skippedRows.push(createRowReport(rowNumber, draft.title, "exists"));
-    if (format !== "todoist") return;
-    let { importKey } = draft;
-    while (storedIdsByKey.has(importKey)) importKey = getCopyKey(importKey);
-    preview.copyRows.push({ ...row, draft: { ...draft, importKey } });
+    preview.skippedRows.push(createRowReport(row.rowNumber, row.draft.title, "exists"));
+    if (format === "todoist") preview.copyRows.push(newRow);
   };
   await runInBatches(rows, (batch) => batch.forEach(addRow));
   preview.skippedRows.sort((first, second) => (first.rowNumber ?? 0) - (second.rowNumber ?? 0));

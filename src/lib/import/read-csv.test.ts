@@ -114,6 +114,14 @@ describe("a Todoist export", () => {
     ]);
   });
 
+  test("repeats a block from another time zone on the day that it has here", async () => {
+    const text = buildTodoist({ DATE: "every Friday at 4pm", TIMEZONE: "America/Los_Angeles" });
+
+    expect(await readDrafts(text)).toMatchObject([
+      { dueDate: "2027-02-13", recurrence: { anchorDate: "2027-02-13" } },
+    ]);
+  });
+
   test("keeps two equal rows as two tasks", async () => {
     const [first, second] = await readDrafts(buildTodoist({}, {}));
 
@@ -162,6 +170,20 @@ describe("a TickTick backup", () => {
     });
 
     expect(await readDrafts(text)).toMatchObject([{ dueDate: "2027-02-17", scheduledStart: null }]);
+  });
+
+  test("reads a time with a narrow no-break space before PM", async () => {
+    const text = buildTickTick({ "Due Date": "2/14/27 11:00\u202fPM", "Is All Day": "true" });
+
+    expect(await readDrafts(text)).toMatchObject([{ dueDate: "2027-02-15" }]);
+  });
+
+  test("repeats a block from another time zone on the day that it has here", async () => {
+    const cells = { "Due Date": "2027-02-13T00:00:00+0000", Repeat: "FREQ=WEEKLY;BYDAY=FR" };
+
+    const [draft] = await readDrafts(buildTickTick({ ...cells, Timezone: "America/Los_Angeles" }));
+
+    expect(draft?.recurrence?.anchorDate).toBe("2027-02-13");
   });
 
   test("keeps the clock time of a floating task", async () => {

@@ -1,4 +1,4 @@
-import { MAX_DURATION_MIN, type Priority } from "@/domain/task/task";
+import { MAX_DURATION_MIN, type Priority, type Recurrence } from "@/domain/task/task";
 import { MS_PER_MINUTE } from "@/domain/time/interval";
 import { addDays, toInstant, toLocalDate } from "@/domain/time/local-date";
 
@@ -7,7 +7,7 @@ import { createDateCellReader } from "./numeric-dates";
 import { parseRepeatRule } from "./parse-repeat-rule";
 import { parseTimestamp, type Timestamp } from "./parse-timestamp";
 import type { TableRow } from "./read-table";
-import { createTimeZoneLookup, type TimeZone, type WallClock } from "./time-zone";
+import { createTimeZoneLookup, shiftRecurrence, type TimeZone, type WallClock } from "./time-zone";
 
 // 0 is "none", which becomes Fernday's default.
 const PRIORITIES_BY_LEVEL = new Map<number, Priority>([
@@ -74,6 +74,18 @@ function readSchedule(
   };
 }
 
+/** The days that the rule of a block names are those of the task's own time zone. */
+function readRecurrence(
+  rule: string,
+  { dueDate, scheduledStart }: Schedule,
+  sourceStart: WallClock,
+): Recurrence | null {
+  if (dueDate === null) return null;
+  const sourceDate = scheduledStart === null ? dueDate : sourceStart.date;
+  const recurrence = parseRepeatRule(rule, sourceDate);
+  return recurrence && shiftRecurrence(recurrence, sourceDate, dueDate);
+}
+
 function findSkipReason(row: TableRow, status: number): SkipReason | null {
   if (row.hasExtraCells) return "extraCells";
   if (row.getCell("kind").toLowerCase() === "note") return "notATask";
@@ -105,14 +117,16 @@ export function createTickTickReader(
     const dueText = row.getCell(dueColumn);
     const due = readTimestamp(dueColumn);
     const timeZone = findTimeZone(row.getCell("timezone"));
+    const start = readTimestamp("start date") ?? due;
     const schedule =
-      due && timeZone
-        ? readSchedule(row, { start: readTimestamp("start date") ?? due, due }, timeZone)
-        : NO_SCHEDULE;
+      start && due && timeZone ? readSchedule(row, { start, due }, timeZone) : NO_SCHEDULE;
 
     const isOpen = status === OPEN_STATUS;
     const rule = isOpen ? row.getCell("repeat") : "";
-    const recurrence = rule && schedule.dueDate ? parseRepeatRule(rule, schedule.dueDate) : null;
+    const recurrence =
+      rule && start && timeZone
+        ? readRecurrence(rule, schedule, getWallClock(start, timeZone))
+        : null;
     const isDateLost = dueText !== "" && schedule.dueDate === null;
     const isRuleLost = rule !== "" && recurrence === null;
     const identityTimes = [readInstant("created time"), readInstant(dueColumn)];

@@ -23,6 +23,8 @@ describe("a repeating task", () => {
     ["every 1", "en", "2027-03-01", "monthly"],
     ["every 10th", "en", "2027-02-10", "monthly"],
     ["every 30th", "en", "2027-02-28", "monthly"],
+    ["every first day", "en", "2027-03-01", "monthly"],
+    ["every 1st day", "en", "2027-03-01", "monthly"],
     ["every last day", "en", "2027-02-28", "monthly"],
     ["jeden 15. um 9 Uhr", "de", "2027-02-15", "monthly"],
     ["tous les 15", "fr", "2027-02-15", "monthly"],

@@ -1,13 +1,14 @@
 import { z } from "zod";
 
 import type { Priority } from "@/domain/task/task";
+import { toLocalDate } from "@/domain/time/local-date";
 import { parseJson } from "@/lib/storage/parse-json";
 
 import { createRowReport, type RowReport, type SourceTask } from "./imported-row";
 import { createDateCellReader } from "./numeric-dates";
 import { getMonthAndDay, parseTodoistDate, type TodoistDate } from "./parse-todoist-date";
 import type { TableRow } from "./read-table";
-import { createTimeZoneLookup } from "./time-zone";
+import { createTimeZoneLookup, shiftRecurrence } from "./time-zone";
 
 // 4 is Todoist's default, so it becomes Fernday's.
 const PRIORITIES_BY_LEVEL = new Map<number, Priority>([
@@ -20,6 +21,8 @@ const PRIORITIES_BY_LEVEL = new Map<number, Priority>([
 const MINUTES_PER_DAY = 24 * 60;
 const ATTACHMENT_PREFIX = "[[file ";
 const ATTACHMENT_SUFFIX = "]]";
+
+type Schedule = Pick<SourceTask, "dueDate" | "scheduledStart" | "recurrence">;
 
 const attachmentSchema = z.object({ file_name: z.string(), file_url: z.string() }).partial();
 
@@ -92,21 +95,35 @@ export function createTodoistReader(
     return timeZone?.toInstant({ date, time }) ?? null;
   };
 
+  const readSchedule = (row: TableRow, date: TodoistDate): Schedule => {
+    const scheduledStart = readStart(row, date)?.toISOString() ?? null;
+    if (date.recurrence === null) return { dueDate: date.date, scheduledStart, recurrence: null };
+    const dueDate = scheduledStart === null ? date.date : toLocalDate(scheduledStart);
+    const recurrence = shiftRecurrence(date.recurrence, date.date, dueDate);
+    return { dueDate, scheduledStart, recurrence };
+  };
+
   const readTask = (row: TableRow, section: string, comments: string[]): SourceTask => {
     const dateText = row.getCell("date");
     const deadlineText = row.getCell("deadline");
     const date = readDate(row, "date");
     const deadline = readDate(row, "deadline");
+    const due = date ?? deadline;
     const isDateLost = dateText !== "" && date === null;
     const isDeadlineLost = deadlineText !== "" && deadline === null;
     const hasBothDates = date !== null && deadline !== null;
     const title = row.getCell("content");
     const description = row.getCell("description");
     // "Every Friday" resolves differently from week to week, and a spreadsheet may add a year.
-    const dateIdentity = date?.isAbsolute ? getMonthAndDay(date.date) : dateText;
+    const dateIdentity = due?.isAbsolute ? getMonthAndDay(due.date) : dateText || deadlineText;
+    const schedule = date
+      ? readSchedule(row, date)
+      : { dueDate: deadline?.date ?? null, scheduledStart: null, recurrence: null };
     return {
+      ...schedule,
       rowNumber: row.rowNumber,
       identity: ["todoist", section, title, description, dateIdentity],
+      hasYear: due?.hasYear,
       title,
       noteParagraphs: [
         description,
@@ -115,9 +132,6 @@ export function createTodoistReader(
         isDeadlineLost || hasBothDates ? `DEADLINE: ${deadline?.date ?? deadlineText}` : "",
       ],
       priority: PRIORITIES_BY_LEVEL.get(Number(row.getCell("priority"))),
-      dueDate: (date ?? deadline)?.date ?? null,
-      scheduledStart: (date && readStart(row, date))?.toISOString() ?? null,
-      recurrence: date?.recurrence ?? null,
       durationMin: readDurationMin(row),
       completedAt: null,
       changeReasons: [

@@ -1,4 +1,10 @@
-import type { ClockTime, LocalDate } from "@/domain/time/local-date";
+import type { Recurrence } from "@/domain/task/task";
+import {
+  addDays,
+  countDaysBetween,
+  type ClockTime,
+  type LocalDate,
+} from "@/domain/time/local-date";
 
 export type WallClock = { date: LocalDate; time: ClockTime };
 
@@ -53,5 +59,17 @@ export function createTimeZoneLookup(): (name: string) => TimeZone | null {
       }
     }
     return zonesByName.get(name) ?? null;
+  };
+}
+
+/** Moves a series whose block is on `sourceDate` in its own time zone and on `deviceDate` here. */
+export function shiftRecurrence(
+  rule: Recurrence,
+  sourceDate: LocalDate,
+  deviceDate: LocalDate,
+): Recurrence {
+  return {
+    ...rule,
+    anchorDate: addDays(rule.anchorDate, countDaysBetween(sourceDate, deviceDate)),
   };
 }

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import fc from "fast-check";
 
-import type { TaskFields } from "@/domain/task/task";
+import type { Recurrence, TaskFields } from "@/domain/task/task";
 import { restoreTasks } from "@/lib/backup/restore-tasks";
 import { FileProblemError } from "@/lib/import/file-problem";
 import { importRows } from "@/lib/import/import-rows";
@@ -11,12 +11,15 @@ import { readCsv } from "@/lib/import/read-csv";
 
 import { InMemoryKeyValueStore } from "../../fakes/InMemoryKeyValueStore";
 import { loadTestRuntime, type TestRuntime } from "../../support/load-test-runtime";
-import { addTask, getTitles } from "../sync/sync-devices";
+import { addTask, editTask, getTitles } from "../sync/sync-devices";
 
 const NOW = new Date("2027-02-10T08:00");
 const readFixture = (name: string) => readFileSync(`test/fixtures/import/${name}`, "utf8");
 const TICKTICK = readFixture("ticktick.csv");
 const LONG_FILE = `TYPE,CONTENT,PRIORITY${"\ntask,Call plumber,4".repeat(1200)}`;
+
+const buildDatedFile = (dateCells: string) =>
+  `TYPE,CONTENT,PRIORITY,DATE,DEADLINE\ntask,Pay rent,4,${dateCells}`;
 
 async function importText(runtime: TestRuntime, text: string) {
   const preview = await previewFile(runtime.tasks, text, { now: NOW });
@@ -63,6 +66,53 @@ describe("a row that resembles a task from elsewhere", () => {
   });
 });
 
+async function previewDueDates(runtime: TestRuntime, dateCells: string, now = NOW) {
+  const preview = await previewFile(runtime.tasks, buildDatedFile(dateCells), { now });
+  return preview.format === "backup" ? null : preview.rows.map(({ draft }) => draft.dueDate);
+}
+
+describe("a repeating row, beside a series from elsewhere that began on Friday 5 February", () => {
+  async function loadSeries(frequency: Recurrence["frequency"]) {
+    const runtime = await loadTestRuntime();
+    const recurrence = { anchorDate: "2027-02-05", frequency, interval: 1 };
+    await addTask(runtime, "Pay rent", { dueDate: "2027-02-05", recurrence });
+    return runtime;
+  }
+
+  test.each([
+    ["every day", "daily"],
+    ["every Friday", "weekly"],
+    ["every month", "monthly"],
+  ] as const)("is left out for %j and a %s series", async (dateText, frequency) => {
+    expect(await previewDueDates(await loadSeries(frequency), dateText)).toEqual([]);
+  });
+
+  test("is added when it names another day", async () => {
+    const runtime = await loadSeries("weekly");
+
+    expect(await previewDueDates(runtime, "every Monday")).toEqual(["2027-02-15"]);
+  });
+});
+
+describe("a Todoist row in a later export", () => {
+  test.each([
+    ["year", "2027-04-15", "2028-04-15", "2028-04-15"],
+    ["deadline", ",2027-04-15", ",2027-10-15", "2027-10-15"],
+  ])("is new when its %s has changed", async (_name, dateCells, laterCells, expectedDate) => {
+    const runtime = await loadTestRuntime();
+    await importText(runtime, buildDatedFile(dateCells));
+
+    expect(await previewDueDates(runtime, laterCells)).toEqual([expectedDate]);
+  });
+
+  test("is not new a year later when it names no year", async () => {
+    const runtime = await loadTestRuntime();
+    await importText(runtime, buildDatedFile("15 Apr"));
+
+    expect(await previewDueDates(runtime, "15 Apr", new Date("2028-02-10T08:00"))).toEqual([]);
+  });
+});
+
 describe("a Todoist row that equals one from another project", () => {
   const PROJECT = "TYPE,CONTENT,PRIORITY\ntask,Send the invoice,4\ntask,Send the invoice,4";
 
@@ -97,6 +147,16 @@ test("one Undo removes the whole import and nothing else", async () => {
   await undo?.();
 
   expect(countTasks(runtime)).toBe(4);
+});
+
+test("Undo leaves a task that was edited after the import", async () => {
+  const runtime = await loadTestRuntime();
+  const undo = await importText(runtime, TICKTICK);
+  await editTask(runtime, runtime.tasks.getSnapshot()[0]!.id, { title: "Call roofer" });
+
+  await undo?.();
+
+  expect(getTitles(runtime.tasks.getSnapshot())).toEqual(["Call roofer"]);
 });
 
 test("a file can be imported again after Undo", async () => {
