@@ -46,6 +46,7 @@ test("every task keeps its status and sync state", async () => {
     "Deleted task: deleted, synced",
     "Done task: done, synced",
     "Edited task: open, pending",
+    "Imported task: open, synced",
     "Missed task: missed, synced",
     "Open task: open, synced",
     "Rejected task: open, pending",
